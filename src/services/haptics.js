@@ -1,0 +1,8 @@
+import { trigger } from 'react-native-haptic-feedback';
+
+export function createHaptics() {
+  return {
+    playSelection: () => trigger('selection'),
+    playImpact: () => trigger('impactMedium'),
+  };
+}
