@@ -1,0 +1,60 @@
+import { hash } from 'node:crypto';
+import { camelCase, memoize } from 'lodash-es';
+
+const getPropertyName = memoize(camelCase);
+const getStatementName = memoize(text => hash('sha1', text));
+
+function convertRow(row, fields) {
+  const converted = {};
+  for (const { name } of fields) {
+    converted[getPropertyName(name)] = row[name];
+  }
+  return converted;
+}
+
+/**
+ * Returns functions that run a `sql` template on `connection` as a named
+ * prepared statement. Column names are converted to camelCase.
+ */
+function createExecutor(connection) {
+  function runStatement({ text, values }) {
+    return connection.query({ name: getStatementName(text), text, values });
+  }
+
+  async function getRows(statement) {
+    const { rows, fields } = await runStatement(statement);
+    return rows.map(row => convertRow(row, fields));
+  }
+
+  return {
+    connection,
+    getRows,
+    /** Returns the first row, or undefined. */
+    getRow: async statement => (await getRows(statement))[0],
+    /** Returns the number of affected rows. */
+    execute: async statement => (await runStatement(statement)).rowCount,
+  };
+}
+
+export function createDatabase(pool) {
+  /** Calls `callback(db)` in a transaction and returns its result after the commit. */
+  async function runTransaction(callback) {
+    const client = await pool.connect();
+    let connectionError;
+    try {
+      await client.query('BEGIN');
+      const result = await callback(createExecutor(client));
+      await client.query('COMMIT');
+      return result;
+    } catch (error) {
+      await client.query('ROLLBACK').catch(rollbackError => {
+        connectionError = rollbackError;
+      });
+      throw error;
+    } finally {
+      client.release(connectionError);
+    }
+  }
+
+  return { ...createExecutor(pool), runTransaction };
+}

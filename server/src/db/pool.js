@@ -1,0 +1,23 @@
+import { noop } from 'lodash-es';
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+const types = new pg.TypeOverrides();
+// The default parser converts a date to midnight in the time zone of the process.
+types.setTypeParser(pg.types.builtins.DATE, String);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function createPool(databaseUrl) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types,
+  });
+  // A lost connection emits `error`, which ends the process when it has no listener.
+  // The pool replaces the connection, and any query on it rejects with the same error.
+  pool.on('error', noop);
+  pool.on('connect', client => client.on('error', noop));
+  return pool;
+}

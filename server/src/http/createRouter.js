@@ -1,0 +1,57 @@
+import { Router } from 'express';
+import { authenticateRequest } from '../auth/sessions.js';
+import { parseInput } from './validation.js';
+
+/**
+ * @typedef {object} Route
+ * @property {'get' | 'post' | 'put' | 'patch' | 'delete'} method
+ * @property {string} path
+ * @property {string} summary
+ * @property {'public' | 'session' | 'member'} [access] The default, `member`, requires a session and a handle.
+ * @property {import('zod').ZodObject} [params]
+ * @property {import('zod').ZodObject} [query]
+ * @property {import('zod').ZodType} [body]
+ * @property {import('zod').ZodType} [response] A route without it replies 204.
+ * @property {number} [status] The success status, when it is not 200 or 204.
+ * @property {boolean} [isTransactional] Defaults to true for every method except GET.
+ * @property {(context: object) => Promise<unknown>} handler Receives the dependencies, `user`, `request` and the parsed inputs.
+ */
+
+export function getSuccessStatus(route) {
+  return route.status ?? (route.response ? 200 : 204);
+}
+
+function parseInputs(route, request) {
+  const inputs = {};
+  for (const location of ['params', 'query', 'body']) {
+    if (route[location]) {
+      const input = request[location] ?? {};
+      inputs[location] = parseInput(route[location], input, location);
+    }
+  }
+  return inputs;
+}
+
+function createRequestHandler(route, dependencies) {
+  const { access = 'member', isTransactional = route.method !== 'get' } = route;
+
+  return async (request, response) => {
+    const user = await authenticateRequest(dependencies.db, request, access);
+    const inputs = parseInputs(route, request);
+    const runHandler = db =>
+      route.handler({ ...dependencies, ...inputs, db, request, user });
+    const result = isTransactional
+      ? await dependencies.db.runTransaction(runHandler)
+      : await runHandler(dependencies.db);
+    response.status(getSuccessStatus(route)).json(result);
+  };
+}
+
+/** @param {Route[]} routes */
+export function createRouter(routes, dependencies) {
+  const router = Router();
+  for (const route of routes) {
+    router[route.method](route.path, createRequestHandler(route, dependencies));
+  }
+  return router;
+}

@@ -1,0 +1,71 @@
+import { STATUS_CODES } from 'node:http';
+import { z } from 'zod';
+
+/** The HTTP status of each error code. Codes are part of the API and do not change. */
+const STATUS_BY_CODE = {
+  malformed_request: 400,
+  authentication_required: 401,
+  invalid_code: 401,
+  invalid_credentials: 401,
+  followers_only: 403,
+  handle_required: 403,
+  not_owner: 403,
+  private_content: 403,
+  reauthentication_failed: 403,
+  not_found: 404,
+  handle_taken: 409,
+  row_deleted: 410,
+  payload_too_large: 413,
+  common_password: 422,
+  future_date: 422,
+  unknown_reference: 422,
+  validation_failed: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  database_unavailable: 503,
+  mail_unavailable: 503,
+};
+
+export const problemSchema = z
+  .object({
+    title: z.string(),
+    status: z.int(),
+    code: z.enum(Object.keys(STATUS_BY_CODE)),
+    detail: z.string(),
+    errors: z.array(z.object({ field: z.string(), message: z.string() })),
+  })
+  .meta({ id: 'Problem' });
+
+/** An error that is sent to the client as RFC 9457 problem details. */
+export class Problem extends Error {
+  constructor(code, detail, { errors = [], headers = {}, cause } = {}) {
+    super(detail, { cause });
+    this.code = code;
+    this.status = STATUS_BY_CODE[code];
+    this.errors = errors;
+    this.headers = headers;
+  }
+
+  toJSON() {
+    return {
+      title: STATUS_CODES[this.status],
+      status: this.status,
+      code: this.code,
+      detail: this.message,
+      errors: this.errors,
+    };
+  }
+}
+
+export function createFieldProblem(code, field, message) {
+  return new Problem(code, message, { errors: [{ field, message }] });
+}
+
+export function createNotFoundProblem(resourceName, id) {
+  return new Problem('not_found', `${resourceName} ${id} does not exist`);
+}
+
+export function createReferenceProblem(field, id) {
+  const message = `${field} must refer to an existing row, received ${id}`;
+  return createFieldProblem('unknown_reference', field, message);
+}

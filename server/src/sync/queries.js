@@ -1,0 +1,50 @@
+import sql from 'sql-template-tag';
+
+/**
+ * Assigns the user's next version to the record of `write.rowId`, and stores the
+ * timestamp and deletion flag of `write` unless the record has a later timestamp.
+ * Returns undefined when the record belongs to another user or entity.
+ *
+ * The row lock on `users` lasts until the commit, so the versions of one user
+ * become visible in order and a pull cannot skip one.
+ */
+export function upsertSyncRecord(db, write) {
+  return db.getRow(sql`
+    WITH owner AS (
+      UPDATE users
+      SET sync_version = sync_version + 1
+      WHERE id = ${write.userId}
+      RETURNING id, sync_version
+    )
+    INSERT INTO sync_records AS stored (row_id, entity, user_id, version, updated_at, is_deleted)
+    SELECT ${write.rowId}, ${write.entity}, owner.id, owner.sync_version, ${write.updatedAt}, ${write.isDeletion}
+    FROM owner
+    ON CONFLICT (row_id) DO UPDATE
+    SET version = excluded.version,
+        updated_at = CASE
+          WHEN ${write.isCreation} THEN stored.updated_at
+          ELSE greatest(stored.updated_at, excluded.updated_at)
+        END,
+        is_deleted = CASE
+          WHEN ${write.isCreation} OR stored.updated_at > excluded.updated_at THEN stored.is_deleted
+          ELSE excluded.is_deleted
+        END
+    WHERE stored.user_id = excluded.user_id
+      AND stored.entity = excluded.entity
+    -- xmax is 0 for a row that was inserted rather than updated.
+    RETURNING xmax = 0 AS is_new,
+              updated_at = ${write.updatedAt} AS is_latest,
+              is_deleted
+  `);
+}
+
+export function findSyncRecords(db, { userId, afterVersion, limit }) {
+  return db.getRows(sql`
+    SELECT entity, row_id, version
+    FROM sync_records
+    WHERE user_id = ${userId}
+      AND version > ${afterVersion}
+    ORDER BY version
+    LIMIT ${limit}
+  `);
+}
