@@ -1,11 +1,18 @@
 import { z } from 'zod';
-import { idSchema, nameSchema, timestampSchema } from '../http/schemas.js';
+import {
+  createPageSchema,
+  createTextSchema,
+  idSchema,
+  nameSchema,
+  timestampSchema,
+} from '../http/schemas.js';
 import { createFields } from '../sync/writeSchemas.js';
 
-const MIN_YEAR = 1000;
-const MAX_YEAR = 2100;
+export const MIN_YEAR = 1000;
+export const MAX_YEAR = 2100;
+const MAX_QUERY_LENGTH = 200;
 
-const itemKindSchema = z
+export const itemKindSchema = z
   .enum(['album', 'song', 'artist'])
   .meta({ id: 'ItemKind' });
 
@@ -37,3 +44,37 @@ export const catalogItemCreateSchema = z
     year: z.int().min(MIN_YEAR).max(MAX_YEAR).nullish(),
   })
   .meta({ id: 'CatalogItemCreate' });
+
+const trackSchema = z
+  .object({
+    ...catalogItemSchema.shape,
+    position: z.string().nullable().meta({
+      description: 'As printed on the release, such as A1. Null when unknown.',
+    }),
+  })
+  .meta({ id: 'Track' });
+
+export const catalogItemDetailSchema = z
+  .object({
+    ...catalogItemSchema.shape,
+    album: z.union([catalogItemSchema, z.null()]),
+    tracks: z.array(trackSchema),
+    releases: z.array(catalogItemSchema).meta({
+      description:
+        "An artist's albums, newest first, then their most popular songs.",
+    }),
+  })
+  .meta({ id: 'CatalogItemDetail' });
+
+export const catalogSearchQuerySchema = z.object({
+  q: createTextSchema(MAX_QUERY_LENGTH),
+  kind: itemKindSchema.optional(),
+  cursor: z
+    .string()
+    .regex(/^\d{1,2}$/, 'must be the nextCursor of a previous page')
+    .default('0'),
+});
+
+export const catalogItemPageSchema = createPageSchema(catalogItemSchema).meta({
+  id: 'CatalogItemPage',
+});

@@ -1,0 +1,101 @@
+import sql from 'sql-template-tag';
+import { computeKey, computeMatchKey } from './keys.js';
+import { buildVocabularyUpsert } from './search/queries.js';
+import { buildSearchVector, computeTitleKey } from './search/tokens.js';
+
+/** The columns that an entry supplies. */
+const entryColumns = sql`
+  id, kind, source, source_id, source_rank, title, artist_name, album_title, year, art_url,
+  artist_id, other_artist_ids, album_id, release_count, popularity, created_by
+`;
+
+/**
+ * Serializes the transactions that write items, until the current one ends.
+ * A unique index cannot express the matching rule.
+ */
+export function lockCatalog(db) {
+  return db.execute(
+    sql`SELECT pg_advisory_xact_lock('catalog_items'::regclass::bigint)`,
+  );
+}
+
+export function findItemsByDiscogsIds(db, sourceIds) {
+  return db.getRows(sql`
+    SELECT requested.key, ${entryColumns}
+    FROM unnest(${sourceIds}::text[]) AS requested (key)
+    JOIN catalog_items ON source_id = requested.key AND source = 'discogs'
+  `);
+}
+
+export function findItemsByMatchKeys(db, matchKeys) {
+  return db.getRows(sql`
+    SELECT requested.key, ${entryColumns}
+    FROM unnest(${matchKeys}::text[]) AS requested (key)
+    JOIN catalog_items ON match_key = requested.key::uuid
+  `);
+}
+
+export function findItemsByIdempotencyKeys(db, keys) {
+  const hashes = keys.map(key => computeKey(key));
+  return db.getRows(sql`
+    SELECT requested.key, ${entryColumns}
+    FROM unnest(${keys}::text[], ${hashes}::uuid[]) AS requested (key, hash)
+    JOIN catalog_idempotency_keys AS stored ON stored.key = requested.hash
+    JOIN catalog_items ON catalog_items.id = stored.item_id
+  `);
+}
+
+/** @param {{ key: string, itemId: string }[]} rows */
+export function insertIdempotencyKeys(db, rows) {
+  const hashes = rows.map(row => computeKey(row.key));
+  const itemIds = rows.map(row => row.itemId);
+  return db.execute(sql`
+    INSERT INTO catalog_idempotency_keys (key, item_id)
+    SELECT *
+    FROM unnest(${hashes}::uuid[], ${itemIds}::uuid[])
+    ON CONFLICT (key) DO NOTHING
+  `);
+}
+
+function convertToRow(item) {
+  return {
+    id: item.id,
+    kind: item.kind,
+    source: item.source,
+    source_id: item.sourceId,
+    source_rank: item.sourceRank,
+    title: item.title,
+    artist_name: item.artistName,
+    album_title: item.albumTitle,
+    year: item.year,
+    art_url: item.artUrl,
+    artist_id: item.artistId,
+    other_artist_ids: item.otherArtistIds,
+    album_id: item.albumId,
+    release_count: item.releaseCount,
+    popularity: Math.max(item.popularity, item.releaseCount),
+    created_by: item.createdBy,
+    match_key: computeMatchKey(item),
+    title_key: computeTitleKey(item.kind, item.title),
+    search_vector: buildSearchVector(item),
+  };
+}
+
+/** Inserts or replaces `items` and adds their words to the vocabulary. */
+export function upsertItems(db, items) {
+  const rows = JSON.stringify(items.map(convertToRow));
+  return db.execute(sql`
+    WITH written AS (
+      INSERT INTO catalog_items (${entryColumns}, match_key, title_key, search_vector)
+      SELECT ${entryColumns}, match_key, title_key, search_vector
+      FROM json_populate_recordset(NULL::catalog_items, ${rows})
+      ON CONFLICT (id) DO UPDATE
+      SET (${entryColumns}, match_key, title_key, search_vector, cached_at) = (
+        SELECT ${entryColumns}, match_key, title_key, search_vector, now()
+        FROM (SELECT excluded.*) AS replacement
+      )
+      RETURNING search_vector, popularity
+    )
+    ${buildVocabularyUpsert(sql`written`)}
+  `);
+}

@@ -1,0 +1,130 @@
+import sql from 'sql-template-tag';
+import { catalogItemJson, getItems } from '../queries.js';
+
+const TOP_ITEM_COUNT = 1500;
+const MAX_CANDIDATE_COUNT = 1000;
+const MIN_WORD_LENGTH = 4;
+const MAX_EDIT_DISTANCE = 2;
+
+/** The predicates of the partial indexes. A generic plan can use them only as literals. */
+const TIER_CONDITIONS = {
+  popular: sql`popularity >= 5`,
+  other: sql`popularity < 5`,
+};
+
+/** Returns the `limit` most popular rows of the subquery `candidates` as CatalogItems. */
+function findMostPopular(db, candidates, limit) {
+  return getItems(
+    db,
+    sql`
+      SELECT ${catalogItemJson} AS item
+      FROM (
+        SELECT id, popularity
+        FROM (${candidates}) AS candidates
+        ORDER BY popularity DESC, id
+        LIMIT ${limit}
+      ) AS selected
+      JOIN catalog_items ON catalog_items.id = selected.id
+      ORDER BY selected.popularity DESC, selected.id
+    `,
+  );
+}
+
+export function findExactTitles(db, titleKeys, limit) {
+  const candidates = sql`
+    SELECT matches.*
+    FROM unnest(${titleKeys}::uuid[]) AS requested (key)
+    CROSS JOIN LATERAL (
+      SELECT id, popularity
+      FROM catalog_items
+      WHERE title_key = requested.key
+      ORDER BY popularity DESC, id
+      LIMIT ${limit}
+    ) AS matches
+  `;
+  return findMostPopular(db, candidates, limit);
+}
+
+/** Scans the top items of each kind in order, which ranks a prefix that has too many candidates. */
+export function findTopMatches(db, { searchQuery, kinds, limit }) {
+  const candidates = sql`
+    SELECT matches.*
+    FROM unnest(${kinds}::item_kind[]) AS requested (kind)
+    CROSS JOIN LATERAL (
+      SELECT id, popularity
+      FROM (
+        SELECT id, popularity, search_vector
+        FROM catalog_items
+        WHERE kind = requested.kind
+          AND ${TIER_CONDITIONS.popular}
+        ORDER BY popularity DESC, id
+        LIMIT ${TOP_ITEM_COUNT}
+      ) AS top_items
+      WHERE search_vector @@ ${searchQuery}::tsquery
+      ORDER BY popularity DESC, id
+      LIMIT ${limit}
+    ) AS matches
+  `;
+  return findMostPopular(db, candidates, limit);
+}
+
+/** @param {'popular' | 'other'} tier */
+export function findTierMatches(db, tier, { searchQuery, limit }) {
+  const candidates = sql`
+    SELECT id, popularity
+    FROM catalog_items
+    WHERE search_vector @@ ${searchQuery}::tsquery
+      AND ${TIER_CONDITIONS[tier]}
+    LIMIT ${MAX_CANDIDATE_COUNT}
+  `;
+  return findMostPopular(db, candidates, limit);
+}
+
+/** Returns `tokens`, with the nearest word in place of each one that is no prefix of a word. */
+export async function correctSpelling(db, tokens) {
+  const rows = await db.getRows(sql`
+    SELECT coalesce(nearest.word, typed.token) AS token
+    FROM unnest(${tokens}::text[]) WITH ORDINALITY AS typed (token, token_index)
+    LEFT JOIN LATERAL (
+      SELECT word
+      FROM catalog_words
+      WHERE word % typed.token
+        AND levenshtein(word, typed.token) <= ${MAX_EDIT_DISTANCE}
+        AND char_length(typed.token) >= ${MIN_WORD_LENGTH}
+        AND NOT EXISTS (
+          SELECT
+          FROM catalog_words AS completions
+          -- The tilde sorts after every letter of the vocabulary.
+          WHERE completions.word BETWEEN typed.token AND typed.token || '~'
+        )
+      ORDER BY levenshtein(word, typed.token), popularity DESC, word
+      LIMIT 1
+    ) AS nearest ON true
+    ORDER BY typed.token_index
+  `);
+  return rows.map(row => row.token);
+}
+
+/**
+ * Returns a statement that adds the words of the relation `items` to the vocabulary.
+ * Only ASCII words are kept, because pg_trgm sees no other letters in locale C.
+ */
+export function buildVocabularyUpsert(items) {
+  return sql`
+    INSERT INTO catalog_words (word, popularity)
+    SELECT word, popularity
+    FROM (
+      SELECT word COLLATE "C", max(popularity) AS popularity
+      FROM (SELECT unnest(tsvector_to_array(search_vector)) AS word, popularity FROM ${items}) AS lexemes
+      WHERE octet_length(word) >= ${MIN_WORD_LENGTH}
+      GROUP BY 1
+    ) AS words
+    WHERE word ~ '^[a-z]+$'
+      AND popularity > coalesce(
+        (SELECT stored.popularity FROM catalog_words AS stored WHERE stored.word = words.word),
+        -1
+      )
+    ON CONFLICT (word) DO UPDATE
+    SET popularity = excluded.popularity
+  `;
+}

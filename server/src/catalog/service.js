@@ -1,0 +1,63 @@
+import { orderBy } from 'lodash-es';
+import { createNotFoundProblem, Problem } from '../http/problems.js';
+import { lockCatalog } from './bulkQueries.js';
+import {
+  findAlbumTracks,
+  findArtistItems,
+  findItem,
+  findItemWithCreator,
+} from './queries.js';
+import { findOrCreateItems } from './storage.js';
+
+const MAX_TRACK_COUNT = 500;
+const MAX_ARTIST_ALBUM_COUNT = 100;
+const MAX_ARTIST_SONG_COUNT = 20;
+
+export async function createManualItem(db, user, input) {
+  await lockCatalog(db);
+  const stored = input.id && (await findItemWithCreator(db, input.id));
+  if (stored && stored.createdBy !== user.id) {
+    const detail = `id must not identify another catalog item, received ${input.id}`;
+    throw new Problem('not_owner', detail);
+  }
+  if (stored) {
+    return stored.item;
+  }
+  const idempotencyKey = input.id && `request:${input.id}`;
+  const [match] = await findOrCreateItems(db, [
+    { ...input, idempotencyKey, createdBy: user.id },
+  ]);
+  return findItem(db, match.item.id);
+}
+
+async function listReleases(db, artistId) {
+  const [albums, songs] = await Promise.all([
+    findArtistItems(db, {
+      artistId,
+      kind: 'album',
+      limit: MAX_ARTIST_ALBUM_COUNT,
+    }),
+    findArtistItems(db, {
+      artistId,
+      kind: 'song',
+      limit: MAX_ARTIST_SONG_COUNT,
+    }),
+  ]);
+  return [...orderBy(albums, album => album.year ?? 0, 'desc'), ...songs];
+}
+
+export async function getItemDetail(db, itemId) {
+  const item = await findItem(db, itemId);
+  if (!item) {
+    throw createNotFoundProblem('catalog item', itemId);
+  }
+  return {
+    ...item,
+    album: item.albumId ? await findItem(db, item.albumId) : null,
+    tracks:
+      item.kind === 'album'
+        ? await findAlbumTracks(db, itemId, MAX_TRACK_COUNT)
+        : [],
+    releases: item.kind === 'artist' ? await listReleases(db, itemId) : [],
+  };
+}
