@@ -323,7 +323,7 @@ export interface paths {
         };
         get?: never;
         put?: never;
-        /** Create a manual item */
+        /** Create a manual item, or return the item that it matches */
         post: {
             parameters: {
                 query?: never;
@@ -357,6 +357,102 @@ export interface paths {
                 };
             };
         };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/catalog/search": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search items by title and artist */
+        get: {
+            parameters: {
+                query: {
+                    q: string;
+                    kind?: components["schemas"]["ItemKind"];
+                    cursor?: string;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["CatalogItemPage"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/catalog/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get an item with its album, tracks or releases */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["CatalogItemDetail"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -741,6 +837,56 @@ export interface components {
             title: string;
             artistName?: string | null;
             year?: number | null;
+        };
+        CatalogItemPage: {
+            items: components["schemas"]["CatalogItem"][];
+            nextCursor: string | null;
+        };
+        CatalogItemDetail: {
+            /** Format: uuid */
+            id: string;
+            kind: components["schemas"]["ItemKind"];
+            /** @enum {string} */
+            source: "discogs" | "genius" | "manual";
+            sourceId: string;
+            title: string;
+            artistName: string | null;
+            /** @description Distinguishes artists that have the same name. */
+            disambiguation: string | null;
+            year: number | null;
+            artUrl: string | null;
+            /** Format: uuid */
+            artistId: string | null;
+            /** Format: uuid */
+            albumId: string | null;
+            /** Format: date-time */
+            cachedAt: string;
+            album: components["schemas"]["CatalogItem"] | null;
+            tracks: components["schemas"]["Track"][];
+            /** @description An artist's albums, newest first, then their most popular songs. */
+            releases: components["schemas"]["CatalogItem"][];
+        };
+        Track: {
+            /** Format: uuid */
+            id: string;
+            kind: components["schemas"]["ItemKind"];
+            /** @enum {string} */
+            source: "discogs" | "genius" | "manual";
+            sourceId: string;
+            title: string;
+            artistName: string | null;
+            /** @description Distinguishes artists that have the same name. */
+            disambiguation: string | null;
+            year: number | null;
+            artUrl: string | null;
+            /** Format: uuid */
+            artistId: string | null;
+            /** Format: uuid */
+            albumId: string | null;
+            /** Format: date-time */
+            cachedAt: string;
+            /** @description As printed on the release, such as A1. Null when unknown. */
+            position: string | null;
         };
         LogPage: {
             items: components["schemas"]["Log"][];

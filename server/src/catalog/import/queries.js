@@ -1,0 +1,149 @@
+import sql from 'sql-template-tag';
+import { buildCreditCondition } from '../queries.js';
+import { buildVocabularyUpsert } from '../search/queries.js';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+const MAX_DISAMBIGUATION_TITLE_LENGTH = 60;
+
+/** Records `releaseIds` as imported and returns those that were not yet. */
+export async function insertReleaseIds(db, releaseIds) {
+  const rows = await db.getRows(sql`
+    INSERT INTO discogs_releases (id)
+    SELECT unnest(${releaseIds}::bigint[])
+    ON CONFLICT (id) DO NOTHING
+    RETURNING id
+  `);
+  return rows.map(row => row.id);
+}
+
+export function updateReleaseCounts(db, items) {
+  const ids = items.map(item => item.id);
+  const counts = items.map(item => item.releaseCount);
+  return db.execute(sql`
+    UPDATE catalog_items
+    SET release_count = counts.release_count
+    FROM unnest(${ids}::uuid[], ${counts}::integer[]) AS counts (id, release_count)
+    WHERE catalog_items.id = counts.id
+  `);
+}
+
+/** Stores each track list unless its album has one with a lower rank. */
+export function upsertTrackLists(db, trackLists) {
+  return db.execute(sql`
+    INSERT INTO catalog_track_lists AS stored (album_id, source_rank, song_ids, positions)
+    SELECT *
+    FROM json_to_recordset(${JSON.stringify(trackLists)})
+      AS track_lists ("albumId" uuid, "sourceRank" bigint, "songIds" uuid[], positions text[])
+    ON CONFLICT (album_id) DO UPDATE
+    SET source_rank = excluded.source_rank,
+        song_ids = excluded.song_ids,
+        positions = excluded.positions
+    WHERE excluded.source_rank < stored.source_rank
+  `);
+}
+
+/**
+ * Moves the songs and keys of an album to `replacementId` and deletes the album.
+ * Returns false, and changes nothing, when user data refers to the album.
+ */
+export async function replaceUnusedAlbum(db, albumId, replacementId) {
+  const statements = [
+    sql`UPDATE catalog_items SET album_id = ${replacementId} WHERE album_id = ${albumId}`,
+    sql`UPDATE catalog_track_lists SET album_id = ${replacementId} WHERE album_id = ${albumId}`,
+    sql`UPDATE catalog_idempotency_keys SET item_id = ${replacementId} WHERE item_id = ${albumId}`,
+    sql`DELETE FROM catalog_items WHERE id = ${albumId}`,
+  ];
+  let isReplaced = true;
+  await db.execute(sql`SAVEPOINT replace_album`);
+  try {
+    for (const statement of statements) {
+      await db.execute(statement);
+    }
+  } catch (error) {
+    if (error.code !== FOREIGN_KEY_VIOLATION) {
+      throw error;
+    }
+    await db.execute(sql`ROLLBACK TO SAVEPOINT replace_album`);
+    isReplaced = false;
+  }
+  await db.execute(sql`RELEASE SAVEPOINT replace_album`);
+  return isReplaced;
+}
+
+/** Yields batches of the items that name an artist or album without a link to it. */
+export async function* readUnlinkedItems(db) {
+  await db.execute(sql`
+    DECLARE unlinked_items CURSOR FOR
+    SELECT id, kind, artist_name, album_title, year, artist_id, album_id
+    FROM catalog_items
+    WHERE (source = 'manual' AND artist_name IS NOT NULL AND artist_id IS NULL)
+       OR (album_title IS NOT NULL AND album_id IS NULL)
+  `);
+  const fetchItems = () => db.getRows(sql`FETCH 5000 FROM unlinked_items`);
+  for (
+    let items = await fetchItems();
+    items.length > 0;
+    items = await fetchItems()
+  ) {
+    yield items;
+  }
+}
+
+export function updateLinks(db, items) {
+  return db.execute(sql`
+    UPDATE catalog_items
+    SET artist_id = links."artistId",
+        album_id = links."albumId"
+    FROM json_to_recordset(${JSON.stringify(items)}) AS links (id uuid, "artistId" uuid, "albumId" uuid)
+    WHERE catalog_items.id = links.id
+  `);
+}
+
+export function updatePopularity(db) {
+  return db.execute(sql`
+    WITH updated AS (
+      UPDATE catalog_items
+      SET popularity = release_count
+      WHERE release_count > popularity
+      RETURNING search_vector, popularity
+    )
+    ${buildVocabularyUpsert(sql`updated`)}
+  `);
+}
+
+/** Describes each artist that shares a name by their most popular album, or else song. */
+export function updateDisambiguations(db) {
+  return db.execute(sql`
+    WITH artists AS (
+      SELECT id, count(*) OVER (PARTITION BY match_key) AS namesake_count
+      FROM catalog_items
+      WHERE kind = 'artist'
+    ), descriptions AS (
+      SELECT artists.id, best_known.description
+      FROM artists
+      LEFT JOIN LATERAL (
+        SELECT concat(
+          'Known for ',
+          left(title, ${MAX_DISAMBIGUATION_TITLE_LENGTH}),
+          CASE WHEN char_length(title) > ${MAX_DISAMBIGUATION_TITLE_LENGTH} THEN '…' END,
+          ' (' || year || ')'
+        ) AS description
+        FROM catalog_items
+        WHERE ${buildCreditCondition(sql`artists.id`)}
+        ORDER BY kind = 'album' DESC, popularity DESC, year, title
+        LIMIT 1
+      ) AS best_known ON true
+      WHERE artists.namesake_count > 1
+    )
+    UPDATE catalog_items
+    SET disambiguation = descriptions.description
+    FROM descriptions
+    WHERE catalog_items.id = descriptions.id
+      AND catalog_items.disambiguation IS DISTINCT FROM descriptions.description
+  `);
+}
+
+/** Updates the planner statistics and merges the pending lists of the GIN indexes, which slow searches. */
+export function vacuumCatalog(db) {
+  return db.execute(sql`VACUUM (ANALYZE) catalog_items, catalog_words`);
+}
