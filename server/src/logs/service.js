@@ -1,18 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { mapConstraintErrors } from '../db/errors.js';
 import { buildPage } from '../http/pagination.js';
 import {
   createFieldProblem,
   createReferenceProblem,
 } from '../http/problems.js';
-import { parseInput } from '../http/validation.js';
 import { assertNotFuture } from '../lib/dates.js';
-import { resolveUpdate } from '../sync/resolveUpdate.js';
-import {
-  recordCreation,
-  recordDeletion,
-  recordUpdate,
-} from '../sync/writes.js';
+import { createRow, deleteRow, updateRow } from '../sync/rows.js';
 import { requireVisibleRow } from '../users/visibility.js';
 import {
   deleteLogRow,
@@ -22,10 +15,6 @@ import {
   upsertLog,
 } from './queries.js';
 import { logRecreateSchema } from './schemas.js';
-
-function describeWrite(user, logId, { updatedAt }) {
-  return { entity: 'logs', rowId: logId, userId: user.id, updatedAt };
-}
 
 function storeLog(db, log) {
   return mapConstraintErrors(upsertLog(db, log), {
@@ -39,35 +28,26 @@ function storeLog(db, log) {
   });
 }
 
-export async function createLog(db, user, input) {
-  const { id = randomUUID(), visibility = user.defaultVisibility } = input;
+const logRepository = {
+  entity: 'logs',
+  findRow: findLog,
+  storeRow: storeLog,
+  deleteRow: deleteLogRow,
+  recreateSchema: logRecreateSchema,
+};
+
+export function createLog(db, user, input) {
   assertNotFuture('listenedOn', input.listenedOn, input.utcOffsetMinutes);
-  const { isNew, updatedAt } = await recordCreation(
-    db,
-    describeWrite(user, id, input),
-  );
-  if (!isNew) {
-    return findLog(db, id);
-  }
-  return storeLog(db, { ...input, id, userId: user.id, visibility, updatedAt });
+  return createRow(db, logRepository, { user, input });
 }
 
-export async function updateLog(db, user, logId, input) {
+export function updateLog(db, user, logId, input) {
   assertNotFuture('listenedOn', input.listenedOn, input.utcOffsetMinutes);
-  const record = await recordUpdate(db, describeWrite(user, logId, input));
-  const storedLog = await findLog(db, logId);
-  const update = storedLog
-    ? input
-    : parseInput(logRecreateSchema, input, 'body');
-  const values = resolveUpdate(storedLog, update, record);
-  return storeLog(db, { ...values, id: logId, userId: user.id });
+  return updateRow(db, logRepository, { user, rowId: logId, input });
 }
 
-export async function deleteLog(db, user, logId, input) {
-  const record = await recordDeletion(db, describeWrite(user, logId, input));
-  if (record.isDeleted) {
-    await deleteLogRow(db, logId);
-  }
+export function deleteLog(db, user, logId, input) {
+  return deleteRow(db, logRepository, { user, rowId: logId, input });
 }
 
 export async function getLog(db, viewer, logId) {
