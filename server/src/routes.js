@@ -1,16 +1,22 @@
 import { accountRoutes } from './account/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
+import { concertRoutes } from './concerts/routes.js';
 import { healthRoutes } from './health/routes.js';
+import { listRoutes } from './lists/routes.js';
 import { logRoutes } from './logs/routes.js';
 import { syncRoutes } from './sync/routes.js';
+import { venueRoutes } from './venues/routes.js';
 
 /** @type {import('./http/createRouter.js').Route[]} */
 export const routes = [
   ...accountRoutes,
   ...authRoutes,
   ...catalogRoutes,
+  ...concertRoutes,
   ...healthRoutes,
+  ...listRoutes,
   ...logRoutes,
   ...syncRoutes,
+  ...venueRoutes,
 ];

@@ -13,13 +13,18 @@ const STATUS_BY_CODE = {
   private_content: 403,
   reauthentication_failed: 403,
   not_found: 404,
+  duplicate_entry: 409,
   handle_taken: 409,
+  entry_deleted: 410,
   row_deleted: 410,
   payload_too_large: 413,
   common_password: 422,
+  foreign_entry: 422,
   future_date: 422,
+  list_full: 422,
   unknown_reference: 422,
   validation_failed: 422,
+  wrong_kind: 422,
   rate_limited: 429,
   internal_error: 500,
   database_unavailable: 503,
@@ -33,16 +38,25 @@ export const problemSchema = z
     code: z.enum(Object.keys(STATUS_BY_CODE)),
     detail: z.string(),
     errors: z.array(z.object({ field: z.string(), message: z.string() })),
+    existingId: z.uuid().optional().meta({
+      description:
+        'With `duplicate_entry`, the id of the entry that has the ref.',
+    }),
   })
   .meta({ id: 'Problem' });
 
 /** An error that is sent to the client as RFC 9457 problem details. */
 export class Problem extends Error {
-  constructor(code, detail, { errors = [], headers = {}, cause } = {}) {
+  constructor(
+    code,
+    detail,
+    { errors = [], extensions = {}, headers = {}, cause } = {},
+  ) {
     super(detail, { cause });
     this.code = code;
     this.status = STATUS_BY_CODE[code];
     this.errors = errors;
+    this.extensions = extensions;
     this.headers = headers;
   }
 
@@ -53,6 +67,7 @@ export class Problem extends Error {
       code: this.code,
       detail: this.message,
       errors: this.errors,
+      ...this.extensions,
     };
   }
 }
@@ -68,4 +83,9 @@ export function createNotFoundProblem(resourceName, id) {
 export function createReferenceProblem(field, id) {
   const message = `${field} must refer to an existing row, received ${id}`;
   return createFieldProblem('unknown_reference', field, message);
+}
+
+export function createWrongKindProblem(field, expectedKind, actualKind) {
+  const message = `${field} must refer to a row of kind ${expectedKind}, received kind ${actualKind}`;
+  return createFieldProblem('wrong_kind', field, message);
 }

@@ -1,7 +1,13 @@
+import { findConcertsByIds } from '../concerts/queries.js';
+import { concertSchema } from '../concerts/schemas.js';
+import { findListsByIds } from '../lists/queries.js';
+import { listSchema } from '../lists/schemas.js';
 import { findLogsByIds } from '../logs/queries.js';
 import { logSchema } from '../logs/schemas.js';
 
-/** The entities that GET /sync returns. `findRows(db, ids)` omits deleted rows. */
+/** The entities that GET /sync returns. `findRows(db, ids, userId)` omits deleted rows. */
 export const syncEntities = {
   logs: { schema: logSchema, findRows: findLogsByIds },
+  concerts: { schema: concertSchema, findRows: findConcertsByIds },
+  lists: { schema: listSchema, findRows: findListsByIds },
 };

@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 /**
  * Assigns the user's next version to the record of `write.rowId`, and stores the
  * timestamp and deletion flag of `write` unless the record has a later timestamp.
+ * With `write.keepsStoredState`, an existing record changes only its version.
  * Returns undefined when the record belongs to another user or entity.
  *
  * The row lock on `users` lasts until the commit, so the versions of one user
@@ -22,11 +23,11 @@ export function upsertSyncRecord(db, write) {
     ON CONFLICT (row_id) DO UPDATE
     SET version = excluded.version,
         updated_at = CASE
-          WHEN ${write.isCreation} THEN stored.updated_at
+          WHEN ${write.keepsStoredState} THEN stored.updated_at
           ELSE greatest(stored.updated_at, excluded.updated_at)
         END,
         is_deleted = CASE
-          WHEN ${write.isCreation} OR stored.updated_at > excluded.updated_at THEN stored.is_deleted
+          WHEN ${write.keepsStoredState} OR stored.updated_at > excluded.updated_at THEN stored.is_deleted
           ELSE excluded.is_deleted
         END
     WHERE stored.user_id = excluded.user_id

@@ -4,12 +4,13 @@ import { findSyncRecords } from './queries.js';
 
 const SYNC_PAGE_SIZE = 500;
 
-async function loadRowsById(db, records) {
+async function loadRowsById(db, records, userId) {
   const rowsByEntity = await Promise.all(
     Object.entries(groupBy(records, 'entity')).map(([entity, group]) =>
       syncEntities[entity].findRows(
         db,
         group.map(record => record.rowId),
+        userId,
       ),
     ),
   );
@@ -26,7 +27,7 @@ export async function listChanges(db, user, cursor) {
     afterVersion: cursor,
     limit: SYNC_PAGE_SIZE,
   });
-  const rowsById = await loadRowsById(db, records);
+  const rowsById = await loadRowsById(db, records, user.id);
   return {
     items: records.map(({ entity, rowId }) => ({
       entity,

@@ -18,7 +18,7 @@ export function clampTimestamp(timestamp) {
 async function recordWrite(db, write) {
   const updatedAt = clampTimestamp(write.updatedAt);
   const record = await upsertSyncRecord(db, {
-    isCreation: false,
+    keepsStoredState: false,
     isDeletion: false,
     ...write,
     updatedAt,
@@ -30,10 +30,13 @@ async function recordWrite(db, write) {
   return { ...record, updatedAt };
 }
 
-function assertNotDeleted(record, { entity, rowId }) {
+export function createDeletedProblem({ entity, rowId }) {
+  return new Problem('row_deleted', `${entity} row ${rowId} was deleted`);
+}
+
+function assertNotDeleted(record, write) {
   if (record.isDeleted) {
-    const detail = `${entity} row ${rowId} was deleted by a later write`;
-    throw new Problem('row_deleted', detail);
+    throw createDeletedProblem(write);
   }
 }
 
@@ -42,7 +45,7 @@ function assertNotDeleted(record, { entity, rowId }) {
  * @param {Write} write
  */
 export async function recordCreation(db, write) {
-  const record = await recordWrite(db, { ...write, isCreation: true });
+  const record = await recordWrite(db, { ...write, keepsStoredState: true });
   assertNotDeleted(record, write);
   return record;
 }
@@ -66,4 +69,13 @@ export async function recordUpdate(db, write) {
  */
 export function recordDeletion(db, write) {
   return recordWrite(db, { ...write, isDeletion: true });
+}
+
+/**
+ * Makes the next pull send an existing row again because a row that it embeds changed.
+ * Its timestamp stays, so that the change wins no conflict.
+ * @param {Write} write
+ */
+export function recordEmbeddedChange(db, write) {
+  return recordWrite(db, { ...write, keepsStoredState: true });
 }

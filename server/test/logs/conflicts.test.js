@@ -1,14 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createUser } from '../support/api.js';
-import { createLog } from '../support/factories.js';
+import { createLog, getTimestamp } from '../support/factories.js';
 
 let user;
 let log;
-
-function getTimestamp(time) {
-  return `2025-01-01T${time}:00.000Z`;
-}
 
 function updateLogAt(time, fields, client = user) {
   const { itemId, listenedOn } = log;

@@ -459,6 +459,200 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/concerts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the user's concerts, newest first */
+        get: {
+            parameters: {
+                query?: {
+                    cursor?: string;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ConcertPage"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        /** Create a concert */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: {
+                content: {
+                    "application/json": components["schemas"]["ConcertCreate"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Concert"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/concerts/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a concert with its author */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ConcertDetail"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        /** Update a concert and return the winning version */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: {
+                content: {
+                    "application/json": components["schemas"]["ConcertUpdate"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Concert"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        /** Delete a concert unless it has a later update */
+        delete: {
+            parameters: {
+                query?: {
+                    /** @description When the user made the change. The latest write wins. Defaults to, and is clamped to, the server time. */
+                    updatedAt?: string;
+                };
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -500,6 +694,387 @@ export interface paths {
             };
         };
         put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/lists": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the user's lists, newest first */
+        get: {
+            parameters: {
+                query?: {
+                    cursor?: string;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ListPage"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        /** Create a list */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: {
+                content: {
+                    "application/json": components["schemas"]["ListCreate"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["List"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/lists/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a list with its author */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ListDetail"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        /** Update a list and return the winning version */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: {
+                content: {
+                    "application/json": components["schemas"]["ListUpdate"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["List"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        /** Delete a list unless it has a later update */
+        delete: {
+            parameters: {
+                query?: {
+                    /** @description When the user made the change. The latest write wins. Defaults to, and is clamped to, the server time. */
+                    updatedAt?: string;
+                };
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/lists/{id}/entries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Add an entry to a list */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: {
+                content: {
+                    "application/json": components["schemas"]["ListEntryCreate"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ListEntry"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/lists/{id}/entries/{entryId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Update the note of an entry and return the winning version */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                    entryId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: {
+                content: {
+                    "application/json": components["schemas"]["ListEntryUpdate"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ListEntry"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        /** Delete an entry unless it has a later update */
+        delete: {
+            parameters: {
+                query?: {
+                    /** @description When the user made the change. The latest write wins. Defaults to, and is clamped to, the server time. */
+                    updatedAt?: string;
+                };
+                header?: never;
+                path: {
+                    id: string;
+                    entryId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/lists/{id}/order": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Reorder the entries and return the list in the winning order */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: {
+                content: {
+                    "application/json": components["schemas"]["ListOrder"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["List"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
         post?: never;
         delete?: never;
         options?: never;
@@ -748,6 +1323,134 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/venues": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search venues by name and city */
+        get: {
+            parameters: {
+                query: {
+                    q: string;
+                    cursor?: string;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["VenuePage"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        /** Create a venue, or return the venue that it matches */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: {
+                content: {
+                    "application/json": components["schemas"]["VenueCreate"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Venue"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/venues/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a venue with the user's rating of it and concerts at it */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["VenueDetail"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -770,12 +1473,17 @@ export interface components {
             title: string;
             status: number;
             /** @enum {string} */
-            code: "malformed_request" | "authentication_required" | "invalid_code" | "invalid_credentials" | "followers_only" | "handle_required" | "not_owner" | "private_content" | "reauthentication_failed" | "not_found" | "handle_taken" | "row_deleted" | "payload_too_large" | "common_password" | "future_date" | "unknown_reference" | "validation_failed" | "rate_limited" | "internal_error" | "database_unavailable" | "mail_unavailable";
+            code: "malformed_request" | "authentication_required" | "invalid_code" | "invalid_credentials" | "followers_only" | "handle_required" | "not_owner" | "private_content" | "reauthentication_failed" | "not_found" | "duplicate_entry" | "handle_taken" | "entry_deleted" | "row_deleted" | "payload_too_large" | "common_password" | "foreign_entry" | "future_date" | "list_full" | "unknown_reference" | "validation_failed" | "wrong_kind" | "rate_limited" | "internal_error" | "database_unavailable" | "mail_unavailable";
             detail: string;
             errors: {
                 field: string;
                 message: string;
             }[];
+            /**
+             * Format: uuid
+             * @description With `duplicate_entry`, the id of the entry that has the ref.
+             */
+            existingId?: string;
         };
         AccountUpdate: {
             handle?: string;
@@ -888,6 +1596,281 @@ export interface components {
             /** @description As printed on the release, such as A1. Null when unknown. */
             position: string | null;
         };
+        ConcertPage: {
+            items: components["schemas"]["Concert"][];
+            nextCursor: string | null;
+        };
+        Concert: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            userId: string;
+            /** Format: uuid */
+            headlinerItemId: string | null;
+            headliner: components["schemas"]["CatalogItem"] | null;
+            headlinerText: string | null;
+            performers: string[];
+            eventName: string | null;
+            type: components["schemas"]["ConcertType"];
+            /** Format: date */
+            attendedOn: string;
+            /** Format: uuid */
+            venueId: string;
+            venue: components["schemas"]["Venue"];
+            experienceRating: number | null;
+            venueRating: number | null;
+            notes: string | null;
+            visibility: components["schemas"]["Visibility"];
+            isImported: boolean;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            updatedAt: string;
+        };
+        /** @enum {string} */
+        ConcertType: "concert" | "festival" | "other";
+        Venue: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            city: string;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        /** @description Requires `headlinerItemId` (an artist) or `headlinerText`. A festival may have only `eventName`. */
+        ConcertCreate: {
+            /**
+             * Format: uuid
+             * @description A client-generated id, which makes the request idempotent.
+             */
+            id?: string;
+            /**
+             * Format: date-time
+             * @description When the user made the change. The latest write wins. Defaults to, and is clamped to, the server time.
+             */
+            updatedAt?: string;
+            /** Format: uuid */
+            headlinerItemId?: string | null;
+            headlinerText?: string | null;
+            performers?: string[];
+            eventName?: string | null;
+            type: components["schemas"]["ConcertType"];
+            /** Format: date */
+            attendedOn: string;
+            /** Format: uuid */
+            venueId: string;
+            experienceRating: number;
+            venueRating: number;
+            notes?: string | null;
+            visibility?: components["schemas"]["Visibility"];
+            /**
+             * @description Minutes east of UTC when the write was made.
+             * @default 0
+             */
+            utcOffsetMinutes: number;
+        };
+        ConcertDetail: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            userId: string;
+            /** Format: uuid */
+            headlinerItemId: string | null;
+            headliner: components["schemas"]["CatalogItem"] | null;
+            headlinerText: string | null;
+            performers: string[];
+            eventName: string | null;
+            type: components["schemas"]["ConcertType"];
+            /** Format: date */
+            attendedOn: string;
+            /** Format: uuid */
+            venueId: string;
+            venue: components["schemas"]["Venue"];
+            experienceRating: number | null;
+            venueRating: number | null;
+            notes: string | null;
+            visibility: components["schemas"]["Visibility"];
+            isImported: boolean;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            updatedAt: string;
+            user: components["schemas"]["UserSummary"];
+        };
+        UserSummary: {
+            /** Format: uuid */
+            id: string;
+            handle: string;
+            displayName: string;
+            avatarUrl: string | null;
+        };
+        /** @description Omitted fields keep their value. A rating may be null only in an imported concert. */
+        ConcertUpdate: {
+            /**
+             * Format: date-time
+             * @description When the user made the change. The latest write wins. Defaults to, and is clamped to, the server time.
+             */
+            updatedAt?: string;
+            /** Format: uuid */
+            headlinerItemId?: string | null;
+            headlinerText?: string | null;
+            performers?: string[];
+            eventName?: string | null;
+            type?: components["schemas"]["ConcertType"];
+            /** Format: date */
+            attendedOn?: string;
+            /** Format: uuid */
+            venueId?: string;
+            experienceRating?: number | null;
+            venueRating?: number | null;
+            notes?: string | null;
+            visibility?: components["schemas"]["Visibility"];
+            /**
+             * @description Minutes east of UTC when the write was made.
+             * @default 0
+             */
+            utcOffsetMinutes: number;
+        };
+        ListPage: {
+            items: components["schemas"]["ListSummary"][];
+            nextCursor: string | null;
+        };
+        ListSummary: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            userId: string;
+            title: string;
+            kind: components["schemas"]["ListKind"];
+            visibility: components["schemas"]["Visibility"];
+            shareSlug: string;
+            /** Format: date-time */
+            createdAt: string;
+            /**
+             * Format: date-time
+             * @description The latest write to the details, the order or an entry.
+             */
+            updatedAt: string;
+            entryCount: number;
+            coverEntries: components["schemas"]["ListEntry"][];
+        };
+        /** @enum {string} */
+        ListKind: "album" | "song" | "artist" | "concert" | "venue";
+        ListEntry: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            listId: string;
+            /**
+             * Format: uuid
+             * @description Null, as are `note` and `concert`, for a concert that the viewer may not see.
+             */
+            refId: string | null;
+            position: number;
+            note: string | null;
+            /** Format: date-time */
+            updatedAt: string;
+            item: components["schemas"]["CatalogItem"] | null;
+            venue: components["schemas"]["Venue"] | null;
+            concert: components["schemas"]["Concert"] | null;
+        };
+        List: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            userId: string;
+            title: string;
+            kind: components["schemas"]["ListKind"];
+            visibility: components["schemas"]["Visibility"];
+            shareSlug: string;
+            /** Format: date-time */
+            createdAt: string;
+            /**
+             * Format: date-time
+             * @description The latest write to the details, the order or an entry.
+             */
+            updatedAt: string;
+            entries: components["schemas"]["ListEntry"][];
+        };
+        ListCreate: {
+            /**
+             * Format: uuid
+             * @description A client-generated id, which makes the request idempotent.
+             */
+            id?: string;
+            /**
+             * Format: date-time
+             * @description When the user made the change. The latest write wins. Defaults to, and is clamped to, the server time.
+             */
+            updatedAt?: string;
+            title: string;
+            kind: components["schemas"]["ListKind"];
+            visibility?: components["schemas"]["Visibility"];
+        };
+        ListDetail: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            userId: string;
+            title: string;
+            kind: components["schemas"]["ListKind"];
+            visibility: components["schemas"]["Visibility"];
+            shareSlug: string;
+            /** Format: date-time */
+            createdAt: string;
+            /**
+             * Format: date-time
+             * @description The latest write to the details, the order or an entry.
+             */
+            updatedAt: string;
+            entries: components["schemas"]["ListEntry"][];
+            user: components["schemas"]["UserSummary"];
+        };
+        /** @description Omitted fields keep their value. */
+        ListUpdate: {
+            /**
+             * Format: date-time
+             * @description When the user made the change. The latest write wins. Defaults to, and is clamped to, the server time.
+             */
+            updatedAt?: string;
+            title?: string;
+            visibility?: components["schemas"]["Visibility"];
+        };
+        /** @description The id of a deleted entry is refused. To restore one, send a new `id` with its `note` and `position`. */
+        ListEntryCreate: {
+            /**
+             * Format: uuid
+             * @description A client-generated id, which makes the request idempotent.
+             */
+            id?: string;
+            /**
+             * Format: date-time
+             * @description When the user made the change. The latest write wins. Defaults to, and is clamped to, the server time.
+             */
+            updatedAt?: string;
+            /** Format: uuid */
+            refId: string;
+            note?: string | null;
+            /** @description Defaults to, and is clamped to, the end of the list. */
+            position?: number;
+        };
+        ListEntryUpdate: {
+            /**
+             * Format: date-time
+             * @description When the user made the change. The latest write wins. Defaults to, and is clamped to, the server time.
+             */
+            updatedAt?: string;
+            note: string | null;
+        };
+        /** @description Ids that identify no entry are ignored. Omitted entries follow in their current order. */
+        ListOrder: {
+            /**
+             * Format: date-time
+             * @description When the user made the change. The latest write wins. Defaults to, and is clamped to, the server time.
+             */
+            updatedAt?: string;
+            entryIds: string[];
+        };
         LogPage: {
             items: components["schemas"]["Log"][];
             nextCursor: string | null;
@@ -958,13 +1941,6 @@ export interface components {
             updatedAt: string;
             user: components["schemas"]["UserSummary"];
         };
-        UserSummary: {
-            /** Format: uuid */
-            id: string;
-            handle: string;
-            displayName: string;
-            avatarUrl: string | null;
-        };
         /** @description Omitted fields keep their value. `itemId` is used only to recreate a deleted log. */
         LogUpdate: {
             /**
@@ -1000,6 +1976,43 @@ export interface components {
             /** Format: uuid */
             id: string;
             row: components["schemas"]["Log"] | null;
+        } | {
+            /** @enum {string} */
+            entity: "concerts";
+            /** Format: uuid */
+            id: string;
+            row: components["schemas"]["Concert"] | null;
+        } | {
+            /** @enum {string} */
+            entity: "lists";
+            /** Format: uuid */
+            id: string;
+            row: components["schemas"]["List"] | null;
+        };
+        VenuePage: {
+            items: components["schemas"]["Venue"][];
+            nextCursor: string | null;
+        };
+        VenueCreate: {
+            /**
+             * Format: uuid
+             * @description A client-generated id, which makes the request idempotent.
+             */
+            id?: string;
+            name: string;
+            city: string;
+        };
+        VenueDetail: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            city: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** @description The unrounded mean of the viewer's ratings of the venue. */
+            averageRating: number | null;
+            /** @description The viewer's concerts at the venue, latest date first. */
+            concerts: components["schemas"]["Concert"][];
         };
     };
     responses: never;

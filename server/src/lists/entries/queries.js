@@ -1,0 +1,161 @@
+import sql from 'sql-template-tag';
+import { catalogItemJson } from '../../catalog/queries.js';
+import { concertColumns } from '../../concerts/queries.js';
+import { buildVisibilityCondition } from '../../users/visibility.js';
+import { venueJson } from '../../venues/queries.js';
+
+const REF_COLUMN_BY_KIND = {
+  album: sql`item_id`,
+  song: sql`item_id`,
+  artist: sql`item_id`,
+  concert: sql`concert_id`,
+  venue: sql`venue_id`,
+};
+
+/** Returns the statement that reads the ListEntries that satisfy `condition`, as `viewerId` may see them. */
+function buildEntryQuery(condition, viewerId) {
+  const isVisible = sql`list_entries.concert_id IS NULL OR visible_concert.id IS NOT NULL`;
+  return sql`
+    SELECT list_entries.id,
+           list_entries.list_id,
+           CASE WHEN ${isVisible} THEN list_entries.ref_id END AS ref_id,
+           list_entries.position,
+           CASE WHEN ${isVisible} THEN list_entries.note END AS note,
+           list_entries.updated_at,
+           (SELECT ${catalogItemJson} FROM catalog_items WHERE catalog_items.id = list_entries.item_id) AS item,
+           (SELECT ${venueJson} FROM venues WHERE venues.id = list_entries.venue_id) AS venue,
+           to_json(visible_concert) AS concert
+    FROM list_entries
+    LEFT JOIN LATERAL (
+      SELECT ${concertColumns}
+      FROM concerts
+      WHERE concerts.id = list_entries.concert_id
+        AND ${buildVisibilityCondition('concerts', viewerId)}
+      -- Prevents a hash join, which would build the columns of every concert.
+      LIMIT 1
+    ) AS visible_concert ON true
+    WHERE ${condition}
+    ORDER BY list_entries.list_id, list_entries.position
+  `;
+}
+
+export function findEntries(db, { listIds, viewerId, maxPosition }) {
+  const condition = sql`
+    list_entries.list_id = ANY(${listIds})
+    AND list_entries.position <= ${maxPosition}
+  `;
+  return db.getRows(buildEntryQuery(condition, viewerId));
+}
+
+export function findEntry(db, entryId, viewerId) {
+  return db.getRow(
+    buildEntryQuery(sql`list_entries.id = ${entryId}`, viewerId),
+  );
+}
+
+/** Returns `{ id, refId }` for each entry of the list, in order of position. */
+export function findEntryKeys(db, listId) {
+  return db.getRows(sql`
+    SELECT id, ref_id
+    FROM list_entries
+    WHERE list_id = ${listId}
+    ORDER BY position
+  `);
+}
+
+/** Returns one of `entryIds` that belongs to a list other than `listId`, or undefined. */
+export async function findForeignEntryId(db, listId, entryIds) {
+  const row = await db.getRow(sql`
+    SELECT id
+    FROM list_entries
+    WHERE id = ANY(${entryIds})
+      AND list_id <> ${listId}
+  `);
+  return row?.id;
+}
+
+/** Returns the kinds of list to which `userId` may add `refId`. Ids are unique only within a table. */
+export async function findRefKinds(db, refId, userId) {
+  const rows = await db.getRows(sql`
+    SELECT kind::text FROM catalog_items WHERE id = ${refId}
+    UNION ALL
+    SELECT 'venue' FROM venues WHERE id = ${refId}
+    UNION ALL
+    SELECT 'concert' FROM concerts WHERE id = ${refId} AND user_id = ${userId}
+  `);
+  return rows.map(row => row.kind);
+}
+
+export function findConcertEntries(db, concertId) {
+  return db.getRows(sql`
+    SELECT id, list_id
+    FROM list_entries
+    WHERE concert_id = ${concertId}
+  `);
+}
+
+export async function hasTombstone(db, listId, entryId) {
+  const row = await db.getRow(sql`
+    SELECT entry_id
+    FROM list_entry_tombstones
+    WHERE list_id = ${listId}
+      AND entry_id = ${entryId}
+  `);
+  return row !== undefined;
+}
+
+/** Inserts `entry` and increments the positions from `entry.position` on. */
+export function insertEntry(db, list, entry) {
+  return db.execute(sql`
+    WITH shifted AS (
+      UPDATE list_entries
+      SET position = position + 1
+      WHERE list_id = ${list.id}
+        AND position >= ${entry.position}
+    )
+    INSERT INTO list_entries (id, list_id, ${REF_COLUMN_BY_KIND[list.kind]}, position, note, updated_at)
+    VALUES (${entry.id}, ${list.id}, ${entry.refId}, ${entry.position}, nullif(${entry.note}, ''), ${entry.updatedAt})
+  `);
+}
+
+/** Sets the note unless the entry has a later write. */
+export function updateEntryNote(db, entryId, { note, updatedAt }) {
+  return db.execute(sql`
+    UPDATE list_entries
+    SET note = nullif(${note}, ''),
+        updated_at = ${updatedAt}
+    WHERE id = ${entryId}
+      AND updated_at <= ${updatedAt}
+  `);
+}
+
+/** Numbers the entries from 1. `entryIds` must have every entry of one list. */
+export function updateEntryPositions(db, entryIds) {
+  return db.execute(sql`
+    UPDATE list_entries
+    SET position = ordered.position
+    FROM unnest(${entryIds}::uuid[]) WITH ORDINALITY AS ordered (id, position)
+    WHERE list_entries.id = ordered.id
+      AND list_entries.position <> ordered.position
+  `);
+}
+
+/** Replaces the entry with a tombstone and decrements the positions after it. */
+export function deleteEntryRow(db, listId, entryId) {
+  return db.execute(sql`
+    WITH deleted AS (
+      DELETE FROM list_entries
+      WHERE id = ${entryId}
+        AND list_id = ${listId}
+      RETURNING position
+    ), shifted AS (
+      UPDATE list_entries
+      SET position = position - 1
+      WHERE list_id = ${listId}
+        AND position > (SELECT position FROM deleted)
+    )
+    INSERT INTO list_entry_tombstones (list_id, entry_id)
+    VALUES (${listId}, ${entryId})
+    ON CONFLICT DO NOTHING
+  `);
+}

@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { itemKindSchema } from '../catalog/schemas.js';
+import {
+  createPageSchema,
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+  visibilitySchema,
+} from '../http/schemas.js';
+import { createFields, updateFields } from '../sync/writeSchemas.js';
+import { userSummarySchema } from '../users/schemas.js';
+import { entrySchema, MAX_ENTRY_COUNT } from './entries/schemas.js';
+
+export const COVER_ENTRY_COUNT = 3;
+const MAX_TITLE_LENGTH = 80;
+
+const listKindSchema = z
+  .enum([...itemKindSchema.options, 'concert', 'venue'])
+  .meta({ id: 'ListKind' });
+
+function hasNoDuplicates(values) {
+  return new Set(values).size === values.length;
+}
+
+export const listCreateSchema = z
+  .object({
+    ...createFields,
+    title: createTextSchema(MAX_TITLE_LENGTH).min(1),
+    kind: listKindSchema,
+    visibility: visibilitySchema.optional(),
+  })
+  .meta({ id: 'ListCreate' });
+
+export const listUpdateSchema = listCreateSchema
+  .omit({ id: true, kind: true })
+  .partial()
+  .meta({ id: 'ListUpdate', description: 'Omitted fields keep their value.' });
+
+export const listOrderSchema = z
+  .object({
+    ...updateFields,
+    entryIds: z
+      .array(idSchema)
+      .max(MAX_ENTRY_COUNT)
+      .refine(hasNoDuplicates, 'must not contain an id twice'),
+  })
+  .meta({
+    id: 'ListOrder',
+    description:
+      'Ids that identify no entry are ignored. Omitted entries follow in their current order.',
+  });
+
+const listFields = {
+  id: idSchema,
+  userId: idSchema,
+  title: z.string(),
+  kind: listKindSchema,
+  visibility: visibilitySchema,
+  shareSlug: z.string(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema.meta({
+    description: 'The latest write to the details, the order or an entry.',
+  }),
+};
+
+export const listSchema = z
+  .object({ ...listFields, entries: z.array(entrySchema) })
+  .meta({ id: 'List' });
+
+export const listDetailSchema = z
+  .object({ ...listSchema.shape, user: userSummarySchema })
+  .meta({ id: 'ListDetail' });
+
+const listSummarySchema = z
+  .object({
+    ...listFields,
+    entryCount: z.int(),
+    coverEntries: z.array(entrySchema).max(COVER_ENTRY_COUNT),
+  })
+  .meta({ id: 'ListSummary' });
+
+export const listPageSchema = createPageSchema(listSummarySchema).meta({
+  id: 'ListPage',
+});

@@ -1,0 +1,60 @@
+import { randomBytes } from 'node:crypto';
+import { buildPage } from '../http/pagination.js';
+import { resolveUpdate } from '../sync/resolveUpdate.js';
+import { createRow, deleteRow } from '../sync/rows.js';
+import { requireVisibleRow } from '../users/visibility.js';
+import { beginListWrite } from './beginListWrite.js';
+import {
+  deleteListRow,
+  embedEntries,
+  findList,
+  findListPage,
+  findListWithUser,
+  insertList,
+  updateListDetails,
+} from './queries.js';
+
+const SHARE_SLUG_BYTE_COUNT = 10;
+
+async function storeNewList(db, values) {
+  const shareSlug = randomBytes(SHARE_SLUG_BYTE_COUNT).toString('hex');
+  const list = await insertList(db, { ...values, shareSlug });
+  return { ...list, entries: [] };
+}
+
+const listRepository = {
+  entity: 'lists',
+  findRow: findList,
+  storeRow: storeNewList,
+  deleteRow: deleteListRow,
+};
+
+export function createList(db, user, input) {
+  return createRow(db, listRepository, { user, input });
+}
+
+export async function updateList(db, user, listId, input) {
+  const { list, updatedAt } = await beginListWrite(db, user, listId, input);
+  const storedDetails = { ...list, updatedAt: list.detailsUpdatedAt };
+  const isLatest = updatedAt >= storedDetails.updatedAt;
+  const details = resolveUpdate(storedDetails, input, { isLatest, updatedAt });
+  await updateListDetails(db, listId, details);
+  return findList(db, listId, user.id);
+}
+
+export function deleteList(db, user, listId, input) {
+  return deleteRow(db, listRepository, { user, rowId: listId, input });
+}
+
+export async function getList(db, viewer, listId) {
+  const row = await findListWithUser(db, listId, viewer.id);
+  const list = requireVisibleRow(row, 'list', listId);
+  const [listDetail] = await embedEntries(db, [list], viewer.id);
+  return listDetail;
+}
+
+export async function listSummaries(db, viewer, ownerId, cursor) {
+  return buildPage(
+    await findListPage(db, { ownerId, viewerId: viewer.id, cursor }),
+  );
+}

@@ -1,0 +1,38 @@
+import { idParamsSchema } from '../http/schemas.js';
+import { venueDetailSchema } from './detailSchema.js';
+import {
+  venueCreateSchema,
+  venuePageSchema,
+  venueSchema,
+  venueSearchQuerySchema,
+} from './schemas.js';
+import { createVenue, getVenueDetail, searchVenues } from './service.js';
+
+export const venueRoutes = [
+  {
+    method: 'get',
+    path: '/venues',
+    summary: 'Search venues by name and city',
+    query: venueSearchQuerySchema,
+    response: venuePageSchema,
+    isTransactional: true,
+    handler: ({ db, query }) => searchVenues(db, query),
+  },
+  {
+    method: 'post',
+    path: '/venues',
+    summary: 'Create a venue, or return the venue that it matches',
+    body: venueCreateSchema,
+    response: venueSchema,
+    status: 201,
+    handler: ({ db, user, body }) => createVenue(db, user, body),
+  },
+  {
+    method: 'get',
+    path: '/venues/:id',
+    summary: "Get a venue with the user's rating of it and concerts at it",
+    params: idParamsSchema,
+    response: venueDetailSchema,
+    handler: ({ db, user, params }) => getVenueDetail(db, user, params.id),
+  },
+];
