@@ -26,10 +26,10 @@ function mergeOrder(requestedIds, storedIds) {
 
 export async function reorderList(db, user, listId, input) {
   const { list, updatedAt } = await beginListWrite(db, user, listId, input);
-  await assertNoForeignEntry(db, listId, input.entryIds);
+  const storedIds = (await findEntryKeys(db, listId)).map(entry => entry.id);
+  await assertNoForeignEntry(db, listId, difference(input.entryIds, storedIds));
   // An equal timestamp is a repeated request, which must not move entries that were inserted since.
   if (list.orderUpdatedAt === null || updatedAt > list.orderUpdatedAt) {
-    const storedIds = (await findEntryKeys(db, listId)).map(entry => entry.id);
     await updateEntryPositions(db, mergeOrder(input.entryIds, storedIds));
     await updateOrderTimestamp(db, listId, updatedAt);
   }

@@ -12,8 +12,8 @@ const REF_COLUMN_BY_KIND = {
   venue: sql`venue_id`,
 };
 
-/** Returns the statement that reads the ListEntries that satisfy `condition`, as `viewerId` may see them. */
-function buildEntryQuery(condition, viewerId) {
+/** Returns the statement that converts the rows of `rowQuery` to ListEntries as `viewerId` may see them. */
+function buildEntryQuery(rowQuery, viewerId) {
   const isVisible = sql`list_entries.concert_id IS NULL OR visible_concert.id IS NOT NULL`;
   return sql`
     SELECT list_entries.id,
@@ -25,7 +25,7 @@ function buildEntryQuery(condition, viewerId) {
            (SELECT ${catalogItemJson} FROM catalog_items WHERE catalog_items.id = list_entries.item_id) AS item,
            (SELECT ${venueJson} FROM venues WHERE venues.id = list_entries.venue_id) AS venue,
            to_json(visible_concert) AS concert
-    FROM list_entries
+    FROM (${rowQuery}) AS list_entries
     LEFT JOIN LATERAL (
       SELECT ${concertColumns}
       FROM concerts
@@ -34,23 +34,30 @@ function buildEntryQuery(condition, viewerId) {
       -- Prevents a hash join, which would build the columns of every concert.
       LIMIT 1
     ) AS visible_concert ON true
-    WHERE ${condition}
-    ORDER BY list_entries.list_id, list_entries.position
+    ORDER BY list_entries.position
   `;
 }
 
 export function findEntries(db, { listIds, viewerId, maxPosition }) {
-  const condition = sql`
-    list_entries.list_id = ANY(${listIds})
-    AND list_entries.position <= ${maxPosition}
+  // LIMIT bounds the planner's row estimate. An overestimate triggers JIT
+  // compilation, which takes longer than the query.
+  const rowQuery = sql`
+    SELECT leading_entries.*
+    FROM unnest(${listIds}::uuid[]) AS requested (list_id)
+    CROSS JOIN LATERAL (
+      SELECT *
+      FROM list_entries
+      WHERE list_entries.list_id = requested.list_id
+      ORDER BY position
+      LIMIT ${maxPosition}
+    ) AS leading_entries
   `;
-  return db.getRows(buildEntryQuery(condition, viewerId));
+  return db.getRows(buildEntryQuery(rowQuery, viewerId));
 }
 
 export function findEntry(db, entryId, viewerId) {
-  return db.getRow(
-    buildEntryQuery(sql`list_entries.id = ${entryId}`, viewerId),
-  );
+  const rowQuery = sql`SELECT * FROM list_entries WHERE id = ${entryId}`;
+  return db.getRow(buildEntryQuery(rowQuery, viewerId));
 }
 
 /** Returns `{ id, refId }` for each entry of the list, in order of position. */
