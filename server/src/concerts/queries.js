@@ -1,8 +1,6 @@
 import sql from 'sql-template-tag';
 import { catalogItemJson } from '../catalog/queries.js';
-import { buildCursorColumn, PAGE_SIZE } from '../http/pagination.js';
-import { userSummaryJson } from '../users/queries.js';
-import { buildVisibilityCondition } from '../users/visibility.js';
+import { findRowsByIds } from '../sync/rowQueries.js';
 import { venueJson } from '../venues/queries.js';
 
 /** Returns `column` in the format of `Date.prototype.toISOString`. */
@@ -35,41 +33,15 @@ export const concertColumns = sql`
   ${formatTimestamp(sql`concerts.updated_at`)} AS "updatedAt"
 `;
 
+export const concertTable = { name: 'concerts', columns: concertColumns };
+
 export function findConcertsByIds(db, concertIds) {
-  return db.getRows(sql`
-    SELECT ${concertColumns}
-    FROM concerts
-    WHERE concerts.id = ANY(${concertIds})
-  `);
+  return findRowsByIds(db, concertTable, concertIds);
 }
 
 export async function findConcert(db, concertId) {
   const [concert] = await findConcertsByIds(db, [concertId]);
   return concert;
-}
-
-export function findConcertDetail(db, concertId, viewerId) {
-  return db.getRow(sql`
-    SELECT ${concertColumns},
-           ${userSummaryJson} AS user,
-           ${buildVisibilityCondition('concerts', viewerId)} AS is_visible
-    FROM concerts
-    JOIN users ON users.id = concerts.user_id
-    WHERE concerts.id = ${concertId}
-  `);
-}
-
-export function findConcertPage(db, { ownerId, viewerId, cursor }) {
-  return db.getRows(sql`
-    SELECT ${concertColumns},
-           ${buildCursorColumn(sql`concerts.created_at`, sql`concerts.id`)}
-    FROM concerts
-    WHERE concerts.user_id = ${ownerId}
-      AND ${buildVisibilityCondition('concerts', viewerId)}
-      AND (concerts.created_at, concerts.id) < (${cursor.timestamp}, ${cursor.id})
-    ORDER BY concerts.created_at DESC, concerts.id DESC
-    LIMIT ${PAGE_SIZE + 1}
-  `);
 }
 
 export function findConcertsAtVenue(db, venueId, userId) {

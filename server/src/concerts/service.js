@@ -1,8 +1,9 @@
 import { buildPage } from '../http/pagination.js';
 import { assertNotFuture } from '../lib/dates.js';
+import { findRowDetail, findRowPage } from '../sync/rowQueries.js';
 import { createRow, deleteRow, updateRow } from '../sync/rows.js';
 import { requireVisibleRow } from '../users/visibility.js';
-import { findConcertDetail, findConcertPage } from './queries.js';
+import { concertTable } from './queries.js';
 import { concertRepository } from './repository.js';
 
 export function createConcert(db, user, input) {
@@ -20,12 +21,16 @@ export function deleteConcert(db, user, concertId, input) {
 }
 
 export async function getConcert(db, viewer, concertId) {
-  const concert = await findConcertDetail(db, concertId, viewer.id);
+  const concert = await findRowDetail(db, concertTable, concertId, viewer.id);
   return requireVisibleRow(concert, 'concert', concertId);
 }
 
 export async function listConcerts(db, viewer, ownerId, cursor) {
   return buildPage(
-    await findConcertPage(db, { ownerId, viewerId: viewer.id, cursor }),
+    await findRowPage(db, concertTable, {
+      ownerId,
+      viewerId: viewer.id,
+      cursor,
+    }),
   );
 }

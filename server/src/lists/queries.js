@@ -1,8 +1,6 @@
 import { groupBy } from 'lodash-es';
 import sql from 'sql-template-tag';
-import { buildCursorColumn, PAGE_SIZE } from '../http/pagination.js';
-import { userSummaryJson } from '../users/queries.js';
-import { buildVisibilityCondition } from '../users/visibility.js';
+import { findRowPage, findRowsByIds } from '../sync/rowQueries.js';
 import { findEntries } from './entries/queries.js';
 import { MAX_ENTRY_COUNT } from './entries/schemas.js';
 import { COVER_ENTRY_COUNT } from './schemas.js';
@@ -21,6 +19,17 @@ const listColumns = sql`
   lists.updated_at
 `;
 
+export const listTable = { name: 'lists', columns: listColumns };
+
+const listSummaryTable = {
+  name: 'lists',
+  // Positions are contiguous, so the last one is the count.
+  columns: sql`
+    ${listColumns},
+    (SELECT coalesce(max(position), 0) FROM list_entries WHERE list_id = lists.id) AS entry_count
+  `,
+};
+
 /** Returns `lists`, each with its entries up to `maxPosition` in `field`. */
 export async function embedEntries(
   db,
@@ -38,11 +47,7 @@ export async function embedEntries(
 }
 
 export async function findListsByIds(db, listIds, ownerId) {
-  const lists = await db.getRows(sql`
-    SELECT ${listColumns}
-    FROM lists
-    WHERE lists.id = ANY(${listIds})
-  `);
+  const lists = await findRowsByIds(db, listTable, listIds);
   return embedEntries(db, lists, ownerId);
 }
 
@@ -51,32 +56,9 @@ export async function findList(db, listId, ownerId) {
   return list;
 }
 
-/** Returns the list without its entries. */
-export function findListWithUser(db, listId, viewerId) {
-  return db.getRow(sql`
-    SELECT ${listColumns},
-           ${userSummaryJson} AS user,
-           ${buildVisibilityCondition('lists', viewerId)} AS is_visible
-    FROM lists
-    JOIN users ON users.id = lists.user_id
-    WHERE lists.id = ${listId}
-  `);
-}
-
-export async function findListPage(db, { ownerId, viewerId, cursor }) {
-  const lists = await db.getRows(sql`
-    SELECT ${listColumns},
-           -- Positions are contiguous, so the last one is the count.
-           (SELECT coalesce(max(position), 0) FROM list_entries WHERE list_id = lists.id) AS entry_count,
-           ${buildCursorColumn(sql`lists.created_at`, sql`lists.id`)}
-    FROM lists
-    WHERE lists.user_id = ${ownerId}
-      AND ${buildVisibilityCondition('lists', viewerId)}
-      AND (lists.created_at, lists.id) < (${cursor.timestamp}, ${cursor.id})
-    ORDER BY lists.created_at DESC, lists.id DESC
-    LIMIT ${PAGE_SIZE + 1}
-  `);
-  return embedEntries(db, lists, viewerId, COVER_ENTRIES);
+export async function findListPage(db, page) {
+  const lists = await findRowPage(db, listSummaryTable, page);
+  return embedEntries(db, lists, page.viewerId, COVER_ENTRIES);
 }
 
 export function insertList(db, list) {

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { buildPage } from '../http/pagination.js';
 import { resolveUpdate } from '../sync/resolveUpdate.js';
+import { findRowDetail } from '../sync/rowQueries.js';
 import { createRow, deleteRow } from '../sync/rows.js';
 import { requireVisibleRow } from '../users/visibility.js';
 import { beginListWrite } from './beginListWrite.js';
@@ -9,8 +10,8 @@ import {
   embedEntries,
   findList,
   findListPage,
-  findListWithUser,
   insertList,
+  listTable,
   updateListDetails,
 } from './queries.js';
 
@@ -47,7 +48,7 @@ export function deleteList(db, user, listId, input) {
 }
 
 export async function getList(db, viewer, listId) {
-  const row = await findListWithUser(db, listId, viewer.id);
+  const row = await findRowDetail(db, listTable, listId, viewer.id);
   const list = requireVisibleRow(row, 'list', listId);
   const [listDetail] = await embedEntries(db, [list], viewer.id);
   return listDetail;

@@ -1,15 +1,13 @@
 import sql from 'sql-template-tag';
 import { catalogItemJson } from '../catalog/queries.js';
-import { buildCursorColumn, PAGE_SIZE } from '../http/pagination.js';
-import { userSummaryJson } from '../users/queries.js';
-import { buildVisibilityCondition } from '../users/visibility.js';
+import { findRowsByIds } from '../sync/rowQueries.js';
 
-/** The columns of a Log, for a statement that joins `logs` and `catalog_items`. */
+/** The columns of a Log, for a statement that reads `logs`. */
 const logColumns = sql`
   logs.id,
   logs.user_id,
   logs.item_id,
-  ${catalogItemJson} AS item,
+  (SELECT ${catalogItemJson} FROM catalog_items WHERE catalog_items.id = logs.item_id) AS item,
   logs.listened_on,
   logs.rating,
   logs.review,
@@ -20,44 +18,15 @@ const logColumns = sql`
   logs.updated_at
 `;
 
+export const logTable = { name: 'logs', columns: logColumns };
+
 export function findLogsByIds(db, logIds) {
-  return db.getRows(sql`
-    SELECT ${logColumns}
-    FROM logs
-    JOIN catalog_items ON catalog_items.id = logs.item_id
-    WHERE logs.id = ANY(${logIds})
-  `);
+  return findRowsByIds(db, logTable, logIds);
 }
 
 export async function findLog(db, logId) {
   const [log] = await findLogsByIds(db, [logId]);
   return log;
-}
-
-export function findLogDetail(db, logId, viewerId) {
-  return db.getRow(sql`
-    SELECT ${logColumns},
-           ${userSummaryJson} AS user,
-           ${buildVisibilityCondition('logs', viewerId)} AS is_visible
-    FROM logs
-    JOIN catalog_items ON catalog_items.id = logs.item_id
-    JOIN users ON users.id = logs.user_id
-    WHERE logs.id = ${logId}
-  `);
-}
-
-export function findLogPage(db, { ownerId, viewerId, cursor }) {
-  return db.getRows(sql`
-    SELECT ${logColumns},
-           ${buildCursorColumn(sql`logs.created_at`, sql`logs.id`)}
-    FROM logs
-    JOIN catalog_items ON catalog_items.id = logs.item_id
-    WHERE logs.user_id = ${ownerId}
-      AND ${buildVisibilityCondition('logs', viewerId)}
-      AND (logs.created_at, logs.id) < (${cursor.timestamp}, ${cursor.id})
-    ORDER BY logs.created_at DESC, logs.id DESC
-    LIMIT ${PAGE_SIZE + 1}
-  `);
 }
 
 /** Inserts `log`, or updates its editable columns, and returns the stored Log. */
@@ -83,7 +52,6 @@ export function upsertLog(db, log) {
     )
     SELECT ${logColumns}
     FROM written AS logs
-    JOIN catalog_items ON catalog_items.id = logs.item_id
   `);
 }
 

@@ -5,15 +5,10 @@ import {
   createReferenceProblem,
 } from '../http/problems.js';
 import { assertNotFuture } from '../lib/dates.js';
+import { findRowDetail, findRowPage } from '../sync/rowQueries.js';
 import { createRow, deleteRow, updateRow } from '../sync/rows.js';
 import { requireVisibleRow } from '../users/visibility.js';
-import {
-  deleteLogRow,
-  findLog,
-  findLogDetail,
-  findLogPage,
-  upsertLog,
-} from './queries.js';
+import { deleteLogRow, findLog, logTable, upsertLog } from './queries.js';
 import { logRecreateSchema } from './schemas.js';
 
 function storeLog(db, log) {
@@ -51,12 +46,12 @@ export function deleteLog(db, user, logId, input) {
 }
 
 export async function getLog(db, viewer, logId) {
-  const log = await findLogDetail(db, logId, viewer.id);
+  const log = await findRowDetail(db, logTable, logId, viewer.id);
   return requireVisibleRow(log, 'log', logId);
 }
 
 export async function listLogs(db, viewer, ownerId, cursor) {
   return buildPage(
-    await findLogPage(db, { ownerId, viewerId: viewer.id, cursor }),
+    await findRowPage(db, logTable, { ownerId, viewerId: viewer.id, cursor }),
   );
 }
