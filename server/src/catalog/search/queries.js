@@ -7,10 +7,8 @@ const MIN_WORD_LENGTH = 4;
 const MAX_EDIT_DISTANCE = 2;
 
 /** The predicates of the partial indexes. A generic plan can use them only as literals. */
-const TIER_CONDITIONS = {
-  popular: sql`popularity >= 5`,
-  other: sql`popularity < 5`,
-};
+const IS_POPULAR = sql`popularity >= 5`;
+const IS_NOT_POPULAR = sql`popularity < 5`;
 
 /** Returns the `limit` most popular rows of the subquery `candidates` as CatalogItems. */
 function findMostPopular(db, candidates, limit) {
@@ -45,9 +43,18 @@ export function findExactTitles(db, titleKeys, limit) {
   return findMostPopular(db, candidates, limit);
 }
 
-/** Scans the top items of each kind in order, which ranks a prefix that has too many candidates. */
-export function findTopMatches(db, { searchQuery, kinds, limit }) {
-  const candidates = sql`
+function buildCandidateQuery(searchQuery, popularityCondition) {
+  return sql`
+    SELECT id, popularity
+    FROM catalog_items
+    WHERE search_vector @@ ${searchQuery}::tsquery
+      AND ${popularityCondition}
+    LIMIT ${MAX_CANDIDATE_COUNT}
+  `;
+}
+
+function buildTopMatchQuery({ searchQuery, kinds, limit }) {
+  return sql`
     SELECT matches.*
     FROM unnest(${kinds}::item_kind[]) AS requested (kind)
     CROSS JOIN LATERAL (
@@ -56,7 +63,7 @@ export function findTopMatches(db, { searchQuery, kinds, limit }) {
         SELECT id, popularity, search_vector
         FROM catalog_items
         WHERE kind = requested.kind
-          AND ${TIER_CONDITIONS.popular}
+          AND ${IS_POPULAR}
         ORDER BY popularity DESC, id
         LIMIT ${TOP_ITEM_COUNT}
       ) AS top_items
@@ -65,18 +72,27 @@ export function findTopMatches(db, { searchQuery, kinds, limit }) {
       LIMIT ${limit}
     ) AS matches
   `;
+}
+
+/**
+ * The GIN index returns candidates in no order. When they reach MAX_CANDIDATE_COUNT,
+ * a scan of the top items of each kind adds the best matches that were cut off.
+ */
+export function findPopularMatches(db, { searchQuery, kinds, limit }) {
+  const candidates = sql`
+    WITH indexed AS (${buildCandidateQuery(searchQuery, IS_POPULAR)})
+    SELECT id, popularity
+    FROM indexed
+    UNION
+    SELECT id, popularity
+    FROM (${buildTopMatchQuery({ searchQuery, kinds, limit })}) AS top_matches
+    WHERE (SELECT count(*) FROM indexed) = ${MAX_CANDIDATE_COUNT}
+  `;
   return findMostPopular(db, candidates, limit);
 }
 
-/** @param {'popular' | 'other'} tier */
-export function findTierMatches(db, tier, { searchQuery, limit }) {
-  const candidates = sql`
-    SELECT id, popularity
-    FROM catalog_items
-    WHERE search_vector @@ ${searchQuery}::tsquery
-      AND ${TIER_CONDITIONS[tier]}
-    LIMIT ${MAX_CANDIDATE_COUNT}
-  `;
+export function findOtherMatches(db, { searchQuery, limit }) {
+  const candidates = buildCandidateQuery(searchQuery, IS_NOT_POPULAR);
   return findMostPopular(db, candidates, limit);
 }
 

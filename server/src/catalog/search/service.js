@@ -5,8 +5,8 @@ import { itemKindSchema } from '../schemas.js';
 import {
   correctSpelling,
   findExactTitles,
-  findTierMatches,
-  findTopMatches,
+  findOtherMatches,
+  findPopularMatches,
 } from './queries.js';
 import { buildSearchQuery, computeTitleKey, tokenizeQuery } from './tokens.js';
 
@@ -20,9 +20,8 @@ async function runStages(db, text, { kind, limit }) {
   const searchQuery = buildSearchQuery(tokenizeQuery(text), kind);
   const stages = [
     () => findExactTitles(db, titleKeys, MAX_PINNED_TITLE_COUNT),
-    () => findTopMatches(db, { searchQuery, kinds, limit }),
-    () => findTierMatches(db, 'popular', { searchQuery, limit }),
-    () => findTierMatches(db, 'other', { searchQuery, limit }),
+    () => findPopularMatches(db, { searchQuery, kinds, limit }),
+    () => findOtherMatches(db, { searchQuery, limit }),
   ];
 
   let items = [];

@@ -77,7 +77,8 @@ function getKindLexeme(kind) {
 }
 
 function quoteLexeme(lexeme) {
-  return `'${lexeme.replaceAll(/['\\]/g, '\\$&')}'`;
+  const isPlain = !lexeme.includes("'") && !lexeme.includes('\\');
+  return `'${isPlain ? lexeme : lexeme.replaceAll(/['\\]/g, '\\$&')}'`;
 }
 
 /** Returns the text of the tsvector for an item. */
