@@ -8,11 +8,11 @@ const LINE_BREAK = /\r\n|\n|\r/;
 const MAX_HEADER_LINE_NUMBER = 20;
 const MAX_RECORD_LENGTH = 100_000;
 const PARSER_OPTIONS = {
-  ltrim: true,
   max_record_size: MAX_RECORD_LENGTH,
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
+  trim: true,
 };
 
 /** Reads enough text to contain the header and leaves the rest in `textChunks`. */
@@ -72,7 +72,7 @@ async function* parseRecords(leadingText, textChunks, header) {
     yield* records.splice(0);
     if (parser.errored) {
       throw new Error(
-        `line ${lineNumber} has an unclosed quote or more than ${MAX_RECORD_LENGTH} characters`,
+        `line ${lineNumber} has an unclosed or misplaced quote, or more than ${MAX_RECORD_LENGTH} characters`,
         { cause: parser.errored },
       );
     }
