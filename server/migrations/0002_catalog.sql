@@ -27,8 +27,8 @@ CREATE TABLE catalog_items (
   -- The credited artists after the first.
   other_artist_ids uuid[],
   album_id uuid REFERENCES catalog_items ON DELETE SET NULL,
-  -- Not indexed, so an increment writes no index. An import raises popularity to it at the end.
   release_count integer NOT NULL DEFAULT 0,
+  -- The greatest of release_count and the values that CSV rows give.
   popularity integer NOT NULL DEFAULT 0,
   -- Computed in JavaScript, so that they do not depend on the locale of the database.
   match_key uuid NOT NULL,
@@ -37,7 +37,7 @@ CREATE TABLE catalog_items (
   created_by uuid REFERENCES users ON DELETE SET NULL,
   cached_at timestamptz NOT NULL DEFAULT now(),
   UNIQUE (source_id, source)
-) WITH (fillfactor = 90);
+);
 CREATE INDEX catalog_items_match_index ON catalog_items (match_key);
 CREATE INDEX catalog_items_title_index ON catalog_items (title_key, popularity DESC, id);
 CREATE INDEX catalog_items_artist_index ON catalog_items (artist_id) WHERE artist_id IS NOT NULL;
@@ -76,7 +76,14 @@ CREATE TABLE catalog_words (
 );
 CREATE INDEX catalog_words_trigram_index ON catalog_words USING gin (word gin_trgm_ops);
 
--- The releases that release_count includes.
+-- The releases that have been imported and counted.
 CREATE TABLE discogs_releases (
   id bigint PRIMARY KEY
+);
+
+-- Increments of release_count. They are applied at the end of a file, so that an item
+-- and its index entries are rewritten once rather than once for each batch.
+CREATE TABLE discogs_pending_counts (
+  source_id text COLLATE "C" NOT NULL,
+  increment integer NOT NULL
 );

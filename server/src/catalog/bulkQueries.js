@@ -10,7 +10,7 @@ const entryColumns = sql`
 `;
 
 /**
- * Serializes the transactions that write items, until the current one ends.
+ * Serializes the transactions that create items, until the current one ends.
  * A unique index cannot express the matching rule.
  */
 export function lockCatalog(db) {

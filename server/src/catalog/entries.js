@@ -13,26 +13,28 @@
  *   one item, even when the matching rule is ambiguous or does not apply.
  */
 
-const DEFAULT_FIELDS = {
-  source: 'manual',
-  sourceId: null,
-  sourceRank: null,
-  artUrl: null,
-  artistId: null,
-  otherArtistIds: null,
-  albumId: null,
-  releaseCount: 0,
-  popularity: 0,
-  createdBy: null,
-};
-
-/** Returns `entry` with defaults, and with null in the fields that its kind does not have. */
+/**
+ * Returns `entry` with defaults, and with null in the fields that its kind does not
+ * have. The fields are listed because spreading defaults dominates an import's CPU time.
+ */
 export function completeEntry(entry) {
   return {
-    ...DEFAULT_FIELDS,
-    ...entry,
+    id: entry.id ?? null,
+    idempotencyKey: entry.idempotencyKey ?? null,
+    kind: entry.kind,
+    source: entry.source ?? 'manual',
+    sourceId: entry.sourceId ?? null,
+    sourceRank: entry.sourceRank ?? null,
+    title: entry.title,
     artistName: entry.kind === 'artist' ? null : entry.artistName || null,
     albumTitle: entry.kind === 'song' ? entry.albumTitle || null : null,
     year: entry.year ?? null,
+    artUrl: entry.artUrl ?? null,
+    artistId: entry.artistId ?? null,
+    otherArtistIds: entry.otherArtistIds ?? null,
+    albumId: entry.albumId ?? null,
+    releaseCount: entry.releaseCount ?? 0,
+    popularity: entry.popularity ?? 0,
+    createdBy: entry.createdBy ?? null,
   };
 }

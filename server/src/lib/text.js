@@ -1,7 +1,9 @@
 import { deburr } from 'lodash-es';
 
+const ASCII_TEXT = /^[ -~]*$/;
+
 export function collapseWhitespace(text) {
-  return text.replaceAll(/\s+/g, ' ').trim();
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 /**
@@ -9,6 +11,9 @@ export function collapseWhitespace(text) {
  * and typographic punctuation. PostgreSQL cannot do this in locale C.
  */
 export function normalizeText(text) {
+  if (ASCII_TEXT.test(text)) {
+    return collapseWhitespace(text.toLowerCase());
+  }
   const foldedText = deburr(text.normalize('NFKD').toLowerCase())
     .replaceAll('ς', 'σ')
     .replaceAll(/[‘’ʼ]/g, "'")

@@ -47,17 +47,21 @@ function buildEntry(record, fields) {
   });
 }
 
-function buildArtistEntries(record) {
-  const artists = [record, ...record.tracks].flatMap(
-    ({ credit }) => credit.artists,
-  );
-  return uniqBy(artists, 'id').map(artist =>
-    buildEntry(record, {
-      kind: 'artist',
-      sourceId: getArtistSourceId(artist),
-      title: artist.name,
-      namesakeNumber: artist.namesakeNumber,
-    }),
+/** Orders "Nirvana" before "Nirvana (2)", so that it is the one to take over a manual item. */
+function buildArtistEntries(records) {
+  const credits = records.flatMap(record => {
+    const artists = [record, ...record.tracks].flatMap(
+      ({ credit }) => credit.artists,
+    );
+    return uniqBy(artists, 'id').map(artist => ({ artist, record }));
+  });
+  return sortBy(credits, ({ artist }) => artist.namesakeNumber).map(
+    ({ artist, record }) =>
+      buildEntry(record, {
+        kind: 'artist',
+        sourceId: getArtistSourceId(artist),
+        title: artist.name,
+      }),
   );
 }
 
@@ -135,9 +139,7 @@ export async function saveDiscogsRecords(db, batch) {
     }
   }
 
-  const artists = mergeRepeatedEntries(records.flatMap(buildArtistEntries));
-  // "Nirvana" takes over a manual item before "Nirvana (2)" can.
-  await saveAndIndexEntries(sortBy(artists, 'namesakeNumber'));
+  await saveAndIndexEntries(mergeRepeatedEntries(buildArtistEntries(records)));
 
   const albums = mergeRepeatedEntries(
     albumRecords.map(record => buildAlbumEntry(record, matchesBySourceId)),

@@ -9,6 +9,7 @@ import { readCsvEntries } from './csvReader.js';
 import { saveCsvEntries } from './csvWriter.js';
 import { readDiscogsRecords } from './discogsReader.js';
 import { saveDiscogsRecords } from './discogsWriter.js';
+import { lockImports } from './queries.js';
 import { refreshCatalog } from './refreshCatalog.js';
 
 /** The number of records and tracks in one transaction. */
@@ -111,6 +112,7 @@ async function importRecords(database, filePath, summary, onProgress) {
 
   async function saveBatch(batch) {
     const matches = await database.runTransaction(async db => {
+      await lockImports(db);
       await lockCatalog(db);
       await forceIndexScans(db);
       return saveRecords(db, batch);

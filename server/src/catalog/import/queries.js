@@ -5,6 +5,13 @@ import { buildVocabularyUpsert } from '../search/queries.js';
 const FOREIGN_KEY_VIOLATION = '23503';
 const MAX_DISAMBIGUATION_TITLE_LENGTH = 60;
 
+/** Serializes the transactions of concurrent imports, without blocking manual items. */
+export function lockImports(db) {
+  return db.execute(
+    sql`SELECT pg_advisory_xact_lock('discogs_releases'::regclass::bigint)`,
+  );
+}
+
 /** Records `releaseIds` as imported and returns those that were not yet. */
 export async function insertReleaseIds(db, releaseIds) {
   const rows = await db.getRows(sql`
@@ -16,14 +23,14 @@ export async function insertReleaseIds(db, releaseIds) {
   return rows.map(row => row.id);
 }
 
-export function updateReleaseCounts(db, items) {
-  const ids = items.map(item => item.id);
-  const counts = items.map(item => item.releaseCount);
+/** @param {{ sourceId: string, increment: number }[]} counts */
+export function insertPendingCounts(db, counts) {
+  const sourceIds = counts.map(count => count.sourceId);
+  const increments = counts.map(count => count.increment);
   return db.execute(sql`
-    UPDATE catalog_items
-    SET release_count = counts.release_count
-    FROM unnest(${ids}::uuid[], ${counts}::integer[]) AS counts (id, release_count)
-    WHERE catalog_items.id = counts.id
+    INSERT INTO discogs_pending_counts (source_id, increment)
+    SELECT *
+    FROM unnest(${sourceIds}::text[], ${increments}::integer[])
   `);
 }
 
@@ -99,12 +106,22 @@ export function updateLinks(db, items) {
   `);
 }
 
-export function updatePopularity(db) {
+export function applyPendingCounts(db) {
   return db.execute(sql`
-    WITH updated AS (
+    WITH pending AS (
+      DELETE FROM discogs_pending_counts
+      RETURNING source_id, increment
+    ), totals AS (
+      SELECT source_id, sum(increment) AS increment
+      FROM pending
+      GROUP BY source_id
+    ), updated AS (
       UPDATE catalog_items
-      SET popularity = release_count
-      WHERE release_count > popularity
+      SET release_count = release_count + totals.increment,
+          popularity = greatest(popularity, release_count + totals.increment)
+      FROM totals
+      WHERE catalog_items.source_id = totals.source_id
+        AND catalog_items.source = 'discogs'
       RETURNING search_vector, popularity
     )
     ${buildVocabularyUpsert(sql`updated`)}
@@ -145,5 +162,7 @@ export function updateDisambiguations(db) {
 
 /** Updates the planner statistics and merges the pending lists of the GIN indexes, which slow searches. */
 export function vacuumCatalog(db) {
-  return db.execute(sql`VACUUM (ANALYZE) catalog_items, catalog_words`);
+  return db.execute(
+    sql`VACUUM (ANALYZE) catalog_items, catalog_words, discogs_pending_counts`,
+  );
 }

@@ -1,11 +1,11 @@
 import { isEqual } from 'lodash-es';
-import { lockCatalog } from '../bulkQueries.js';
 import { resolveLinks } from '../links.js';
 import {
+  applyPendingCounts,
+  lockImports,
   readUnlinkedItems,
   updateDisambiguations,
   updateLinks,
-  updatePopularity,
   vacuumCatalog,
 } from './queries.js';
 
@@ -25,9 +25,13 @@ async function linkItems(db) {
  * data, so the next import completes the work of an interrupted one.
  */
 export async function refreshCatalog(database) {
-  for (const runStep of [linkItems, updatePopularity, updateDisambiguations]) {
+  for (const runStep of [
+    linkItems,
+    applyPendingCounts,
+    updateDisambiguations,
+  ]) {
     await database.runTransaction(async db => {
-      await lockCatalog(db);
+      await lockImports(db);
       await runStep(db);
     });
   }

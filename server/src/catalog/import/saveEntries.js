@@ -3,7 +3,7 @@ import { upsertItems } from '../bulkQueries.js';
 import { matchEntries } from '../matching.js';
 import { saveIdempotencyKeys } from '../storage.js';
 import { mergeEntry } from './mergeEntry.js';
-import { updateReleaseCounts } from './queries.js';
+import { insertPendingCounts } from './queries.js';
 
 function requiresUpsert({ item, storedItem }) {
   return (
@@ -13,6 +13,15 @@ function requiresUpsert({ item, storedItem }) {
         field !== 'releaseCount' && !isEqual(item[field], storedItem[field]),
     )
   );
+}
+
+function buildPendingCounts(matches) {
+  return matches
+    .map(({ item, storedItem }) => ({
+      sourceId: item.sourceId,
+      increment: item.releaseCount - storedItem.releaseCount,
+    }))
+    .filter(count => count.increment > 0);
 }
 
 /** Creates or updates the item of each entry, and returns one Match for each entry. */
@@ -26,14 +35,7 @@ export async function saveEntries(db, entries) {
     db,
     changedMatches.map(match => match.item),
   );
-  await updateReleaseCounts(
-    db,
-    otherMatches
-      .filter(
-        ({ item, storedItem }) => item.releaseCount !== storedItem.releaseCount,
-      )
-      .map(match => match.item),
-  );
+  await insertPendingCounts(db, buildPendingCounts(otherMatches));
   await saveIdempotencyKeys(db, entries, matches);
   return matches;
 }
