@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { times } from 'lodash-es';
+import { beforeEach, expect, test } from 'vitest';
+import { createUser } from '../support/api.js';
+import { createItem } from '../support/factories.js';
+import {
+  clearCatalog,
+  importCsv,
+  listItems,
+  listTitles,
+  searchTitles,
+  user,
+} from './support.js';
+
+const POST = { kind: 'album', title: 'Post', artistName: 'Björk', year: 1995 };
+
+beforeEach(clearCatalog);
+
+test.each([
+  ['case, accents and spaces', {}, { title: 'POST ', artistName: 'bjork' }],
+  ['Cyrillic case', { title: 'Кино' }, { title: 'КИНО' }],
+  ['the style of an apostrophe', { title: "It's" }, { title: 'It’s' }],
+  ['a missing year', {}, { year: null }],
+  ['the year of a song', { kind: 'song' }, { kind: 'song', year: 2002 }],
+])('returns the existing item despite %s', async (name, first, second) => {
+  const existingItem = await createItem(user, { ...POST, ...first });
+
+  const item = await createItem(user, { ...POST, ...second, id: randomUUID() });
+
+  expect(item).toEqual(existingItem);
+});
+
+test.each([
+  ['another kind', {}, { kind: 'song' }],
+  ['another artist', {}, { artistName: 'Paul Kelly' }],
+  ['another album year', {}, { year: 1996 }],
+  ['albums without an artist', { artistName: null }, { artistName: '' }],
+])('creates a second item for %s', async (name, first, second) => {
+  await createItem(user, { ...POST, ...first });
+
+  await createItem(user, { ...POST, ...second });
+
+  expect(await listItems()).toHaveLength(2);
+});
+
+test('creates an item when two candidates match', async () => {
+  await importCsv('album,Weezer,Weezer,,1994', 'album,Weezer,Weezer,,2001');
+
+  await createItem(user, { title: 'Weezer', artistName: 'Weezer' });
+
+  expect(await listItems()).toHaveLength(3);
+});
+
+test('creates one item when requests race', async () => {
+  await Promise.all(
+    times(8, () => createItem(user, { ...POST, id: randomUUID() })),
+  );
+
+  expect(await listItems()).toHaveLength(1);
+});
+
+test('returns the same item for a repeated id', async () => {
+  const body = { ...POST, id: randomUUID(), artistName: null };
+  const item = await createItem(user, body);
+
+  expect(await createItem(user, body)).toEqual({ ...item, id: body.id });
+});
+
+test('repeats a match after a second candidate appears', async () => {
+  const existingItem = await createItem(user, POST);
+  const body = { ...POST, id: randomUUID(), year: null };
+  await createItem(user, body);
+  await createItem(user, { ...POST, year: 2005 });
+
+  expect(await createItem(user, body)).toEqual(existingItem);
+});
+
+test("refuses the id of another user's item", async () => {
+  const { id } = await createItem(await createUser(), POST);
+
+  const response = await user.post('/catalog', { ...POST, id, title: 'Debut' });
+
+  expect(response.body.code).toBe('not_owner');
+  expect(await listTitles()).toEqual(['Post']);
+});
+
+test('links an item to its artist', async () => {
+  const artist = await createItem(user, { kind: 'artist', title: 'bjork' });
+
+  expect((await createItem(user, POST)).artistId).toBe(artist.id);
+});
+
+test('omits the creator from the response', async () => {
+  const item = await createItem(user, POST);
+
+  expect(JSON.stringify(item)).not.toContain(user.id);
+});
+
+test('makes a new item searchable at once', async () => {
+  await createItem(user, { ...POST, title: 'Vespertine' });
+
+  expect(await searchTitles('vesp')).toEqual(['Vespertine']);
+});
