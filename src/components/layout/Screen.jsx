@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PAGE_GUTTER } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Fade } from '../ui/Fade';
+import { ContentInsetsContext } from './ContentInsetsContext';
+import { ScreenFooter } from './ScreenFooter';
+import { ScreenHeader } from './ScreenHeader';
+
+/**
+ * The frame of a stack screen. `headerProps` are `title`, `actions`, `onDismiss`
+ * and `dismissal` (`back`, `close` or `none`).
+ */
+export function Screen({ tintColor, footer, children, ...headerProps }) {
+  const { colors } = useTheme();
+  const safeArea = useSafeAreaInsets();
+  const contentInsets = {
+    top: 4,
+    bottom: PAGE_GUTTER + (footer ? 0 : safeArea.bottom),
+  };
+  return (
+    <View
+      style={[
+        styles.screen,
+        { backgroundColor: colors.background, paddingTop: safeArea.top },
+      ]}
+    >
+      {tintColor && (
+        <Fade
+          color={tintColor}
+          opacities={[0.38, 0.14, 0]}
+          style={styles.tint}
+        />
+      )}
+      <ScreenHeader {...headerProps} />
+      <ContentInsetsContext value={contentInsets}>
+        <View style={styles.screen}>{children}</View>
+      </ContentInsetsContext>
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  tint: { height: 380 },
+});

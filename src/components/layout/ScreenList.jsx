@@ -1,0 +1,37 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { useContentPadding } from './ContentInsetsContext';
+import { useRefreshControl } from './useRefreshControl';
+
+// By default FlashList scrolls past rows that are inserted at the top.
+const CONTENT_POSITION = { disabled: true };
+
+function getRowId(row) {
+  return row.id;
+}
+
+/** The virtualized content of a Screen or TabScreen. `header`, `empty` and `footer` are elements. */
+export function ScreenList({ header, empty, footer, onRefresh, ...listProps }) {
+  const padding = useContentPadding();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <FlashList
+      keyExtractor={getRowId}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      refreshControl={refreshControl}
+      contentContainerStyle={padding}
+      ListHeaderComponent={
+        header && <View style={styles.header}>{header}</View>
+      }
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 10, paddingBottom: 8 },
+});

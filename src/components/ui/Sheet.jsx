@@ -1,0 +1,102 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../../hooks/useBackButton';
+import { PAGE_GUTTER, radii } from '../../theme/metrics';
+import { SHEET_SPRING } from '../../theme/motion';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Text } from './Text';
+
+const EDGE_GAP = 12;
+
+export const IsInSheetContext = createContext(false);
+
+function Backdrop(backdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Dismiss"
+    />
+  );
+}
+
+function PresentedSheet({ title, message, onClose, children }) {
+  const { colors } = useTheme();
+  const safeArea = useSafeAreaInsets();
+  const modalRef = useRef(null);
+  useBackButton(onClose);
+
+  // BottomSheetModal plays its closing animation by itself when it unmounts.
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current.present();
+  }, []);
+
+  function handleDismiss() {
+    const isMounted = modalRef.current !== null;
+    if (isMounted) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The default makes the whole sheet one element for a screen reader.
+      accessible={false}
+      animationConfigs={SHEET_SPRING}
+      backdropComponent={Backdrop}
+      keyboardBlurBehavior="restore"
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      topInset={safeArea.top + EDGE_GAP}
+      backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
+      handleIndicatorStyle={[
+        styles.handle,
+        { backgroundColor: colors.outline },
+      ]}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.content,
+            { paddingBottom: safeArea.bottom + EDGE_GAP },
+          ]}
+        >
+          <View style={styles.heading}>
+            <Text role="heading" variant="sectionTitle" numberOfLines={3}>
+              {title}
+            </Text>
+            {!!message && <Text color="textSecondary">{message}</Text>}
+          </View>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+/**
+ * A bottom sheet that is as high as its content. `children` are mounted only while
+ * `isOpen`, in a portal outside the screen, so they cannot use the screen's route.
+ */
+export function Sheet({ isOpen, ...sheetProps }) {
+  return isOpen ? <PresentedSheet {...sheetProps} /> : null;
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: radii.sheet },
+  handle: { width: 36 },
+  content: { gap: 14, paddingHorizontal: PAGE_GUTTER },
+  heading: { gap: 6 },
+});

@@ -1,0 +1,15 @@
+const numberFormat = new Intl.NumberFormat('en');
+
+export function formatNumber(value) {
+  return numberFormat.format(value);
+}
+
+/** Returns "1 log" or "1,200 logs". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the non-empty `parts` with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,38 @@
+import { compareDescending } from './ordering';
+
+/** Orders logs from the most recent listen to the oldest, with undated logs last. */
+export function compareLogs(first, second) {
+  return (
+    compareDescending(first.listenedOn, second.listenedOn) ||
+    compareDescending(first.createdAt, second.createdAt) ||
+    compareDescending(first.id, second.id)
+  );
+}
+
+/**
+ * Returns a Map from item id to `{ item, latestLog, playCount, rating }`, where
+ * `rating` is the most recent one, or null. `logs` must be ordered by compareLogs.
+ */
+export function summarizeLogsByItem(logs) {
+  const summaries = new Map();
+  for (const log of logs) {
+    const summary = summaries.get(log.itemId);
+    if (summary) {
+      summary.playCount += 1;
+      summary.rating ??= log.rating;
+    } else {
+      summaries.set(log.itemId, {
+        item: log.item,
+        latestLog: log,
+        playCount: 1,
+        rating: log.rating,
+      });
+    }
+  }
+  return summaries;
+}
+
+/** Returns "logged an album". */
+export function describeLogging({ item }) {
+  return `logged ${item.kind === 'song' ? 'a' : 'an'} ${item.kind}`;
+}

@@ -1,0 +1,22 @@
+import deburr from 'lodash/deburr';
+
+/** Returns the length of `text` as the API counts it. */
+export function countCodePoints(text) {
+  return [...text].length;
+}
+
+/** Returns `text` without case, accents and outer whitespace, for comparison. */
+export function normalizeText(text) {
+  return deburr(text.normalize('NFKD')).toLowerCase().normalize('NFC').trim();
+}
+
+/** Returns a predicate that is true for normalized text that contains every word of `query`. */
+export function createTextMatcher(query) {
+  const words = normalizeText(query).split(/\s+/);
+  return normalizedText => words.every(word => normalizedText.includes(word));
+}
+
+/** Returns the trimmed text of an optional field, or null when it is blank. */
+export function trimToNull(text) {
+  return text.trim() || null;
+}
