@@ -44,7 +44,16 @@ function restrictAppImports(files, upperLayers) {
 }
 
 module.exports = [
-  { ignores: ['android', 'ios', 'build', 'src/api/generated'] },
+  {
+    ignores: [
+      'android',
+      'ios',
+      'build',
+      'screenshots',
+      'test-results',
+      'src/api/generated',
+    ],
+  },
   javascript.configs.recommended,
   ...reactNativeConfig.map(config => ({ ...config, ignores: ['server/**'] })),
   {

@@ -6,6 +6,7 @@ import { startServer, waitForTerminationSignal } from '../src/startServer.js';
 import { loadDevelopmentConfig } from './config.js';
 import { createDatabaseIfMissing } from './databases.js';
 import { createFakeMailer } from './fakeMailer.js';
+import { seedDatabase } from './seed/seedDatabase.js';
 
 function printMessage({ to, subject }) {
   console.log(`Mail to ${to}: ${subject}`);
@@ -16,6 +17,7 @@ await runCommand(async () => {
   await createDatabaseIfMissing(config.databaseUrl);
   await applyMigrations(config.databaseUrl);
   const pool = createPool(config.databaseUrl);
+  await seedDatabase(pool);
 
   const { url, stopServer } = await startServer({
     config,

@@ -1,0 +1,36 @@
+import { readFile } from 'node:fs/promises';
+import sql from 'sql-template-tag';
+import { updateUser, upsertUser } from '../../src/account/queries.js';
+import { hashPassword } from '../../src/auth/passwords.js';
+import { updatePasswordHash } from '../../src/auth/queries.js';
+import { createDatabase } from '../../src/db/database.js';
+import { importStarterCatalog } from './catalog.js';
+import { seedLogs } from './seedLogs.js';
+
+const PASSWORD = 'needle in the groove';
+
+async function readAccounts() {
+  return JSON.parse(
+    await readFile(new URL('accounts.json', import.meta.url), 'utf8'),
+  );
+}
+
+async function seedUser(db, { email, handle, displayName }) {
+  const userId = await upsertUser(db, email);
+  await updatePasswordHash(db, userId, await hashPassword(PASSWORD));
+  return updateUser(db, userId, { handle, displayName });
+}
+
+/** Loads the starter data and the test accounts, unless the database already has a user. */
+export async function seedDatabase(pool) {
+  const database = createDatabase(pool);
+  if (await database.getRow(sql`SELECT id FROM users LIMIT 1`)) {
+    return;
+  }
+  await importStarterCatalog(pool);
+  await database.runTransaction(async db => {
+    for (const account of await readAccounts()) {
+      await seedLogs(db, await seedUser(db, account), account);
+    }
+  });
+}

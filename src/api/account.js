@@ -1,0 +1,36 @@
+import { baseApi } from './baseApi';
+
+/** @typedef {import('./generated/api').components['schemas']} Schemas */
+
+/** The `onQueryStarted` of an endpoint that returns an Account: copies it to the session. */
+async function storeAccount(argument, { extra, queryFulfilled }) {
+  const result = await queryFulfilled.catch(() => null);
+  if (result) {
+    extra.onAccountChange(result.data);
+  }
+}
+
+const accountApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getAccount: build.query({
+      query: () => ({ url: '/me' }),
+      onQueryStarted: storeAccount,
+    }),
+    updateAccount: build.mutation({
+      /** @param {Schemas['AccountUpdate']} data */
+      query: data => ({ method: 'patch', url: '/me', data }),
+      onQueryStarted: storeAccount,
+    }),
+    changePassword: build.mutation({
+      /** @param {Schemas['PasswordChange']} data */
+      query: data => ({ method: 'put', url: '/me/password', data }),
+      onQueryStarted: storeAccount,
+    }),
+  }),
+});
+
+export const {
+  useChangePasswordMutation,
+  useGetAccountQuery,
+  useUpdateAccountMutation,
+} = accountApi;

@@ -1,0 +1,23 @@
+import { baseApi } from './baseApi';
+
+/** @typedef {import('./generated/api').components['schemas']} Schemas */
+
+const SEARCH_CACHE_SECONDS = 60;
+
+const catalogApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    searchCatalog: build.query({
+      /** @param {{ query: string, kind: Schemas['ItemKind'] }} search */
+      query: ({ query, kind }) => ({
+        url: '/catalog/search',
+        params: { q: query, kind },
+      }),
+      keepUnusedDataFor: SEARCH_CACHE_SECONDS,
+    }),
+    getItem: build.query({
+      query: itemId => ({ url: `/catalog/${itemId}` }),
+    }),
+  }),
+});
+
+export const { useGetItemQuery, useSearchCatalogQuery } = catalogApi;

@@ -1,0 +1,19 @@
+/** Returns the JSON value at `key`, or undefined when it is missing, corrupt or fails the zod `schema`. */
+export function readJson(storage, key, schema) {
+  try {
+    const value = JSON.parse(storage.getItem(key));
+    return schema.safeParse(value).success ? value : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Stores a value that the app can do without, and returns whether it was stored. */
+export function tryWriteJson(storage, key, value) {
+  try {
+    storage.setItem(key, JSON.stringify(value));
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,0 +1,51 @@
+import { createSelector } from '@reduxjs/toolkit';
+import uniqBy from 'lodash/uniqBy';
+import { v4 as generateUuid } from 'uuid';
+import { createTimestamp, enqueueMutation } from '../sync/enqueueMutation';
+import { createRowsSelector } from '../sync/selectors';
+import { selectItemSummaries } from './logs';
+
+const selectManualItems = createRowsSelector('items');
+
+/** Returns the catalog items that are available offline, most recently used first. */
+export const selectLocalItems = createSelector(
+  [selectManualItems, selectItemSummaries],
+  (manualItems, summaries) => {
+    const loggedItems = [...summaries.values()].map(summary => summary.item);
+    return uniqBy([...loggedItems, ...manualItems], 'id');
+  },
+);
+
+export const selectLocalItem = createSelector(
+  [selectLocalItems, (state, itemId) => itemId],
+  (items, itemId) => items.find(item => item.id === itemId),
+);
+
+/** Resolves with the new item. `values` are `kind`, `title`, `artistName` and `year`. */
+export function createManualItem(values) {
+  return async dispatch => {
+    const id = generateUuid();
+    const updatedAt = dispatch(createTimestamp());
+    const row = {
+      ...values,
+      id,
+      source: 'manual',
+      sourceId: id,
+      disambiguation: null,
+      artUrl: null,
+      artistId: null,
+      albumId: null,
+      cachedAt: updatedAt,
+    };
+    await dispatch(
+      enqueueMutation({
+        type: 'items/create',
+        rowId: id,
+        row,
+        values,
+        updatedAt,
+      }),
+    );
+    return row;
+  };
+}

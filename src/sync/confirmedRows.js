@@ -1,0 +1,62 @@
+import { createAction } from '@reduxjs/toolkit';
+import mapValues from 'lodash/mapValues';
+import { entities } from './entities';
+import { mutationAcknowledged } from './queueSlice';
+
+/** @typedef {{ entity: string, id: string, row: object | null }} Change A null `row` is a deletion. */
+
+export const changesPulled = createAction('confirmed/changesPulled');
+
+export const initialConfirmedState = {
+  /** The position in GET /sync that `tables` reflects; null before the first pull. */
+  cursor: null,
+  lastAcknowledgedId: null,
+  tables: mapValues(entities, () => []),
+};
+
+/** Returns the sorted `rows` of `entity` after those of `changes` that belong to it. */
+export function applyChanges(rows, entity, changes) {
+  const changedRows = new Map(
+    changes
+      .filter(change => change.entity === entity)
+      .map(({ id, row }) => [id, row]),
+  );
+  if (changedRows.size === 0) {
+    return rows;
+  }
+  return [...changedRows.values()]
+    .filter(Boolean)
+    .concat(rows.filter(row => !changedRows.has(row.id)))
+    .sort(entities[entity].compareRows);
+}
+
+function applyToTables(tables, changes) {
+  return mapValues(tables, (rows, entity) =>
+    applyChanges(rows, entity, changes),
+  );
+}
+
+/** Holds the rows that the server confirmed. It avoids Immer, which would visit every row. */
+export function confirmedReducer(state = initialConfirmedState, action) {
+  if (changesPulled.match(action)) {
+    const { changes, cursor } = action.payload;
+    return { ...state, cursor, tables: applyToTables(state.tables, changes) };
+  }
+  if (mutationAcknowledged.match(action)) {
+    const { changes, mutationId } = action.payload;
+    return {
+      ...state,
+      lastAcknowledgedId: mutationId,
+      tables: applyToTables(state.tables, changes),
+    };
+  }
+  return state;
+}
+
+export function selectSyncCursor(state) {
+  return state.confirmed.cursor;
+}
+
+export function selectConfirmedRows(state, entity) {
+  return state.confirmed.tables[entity];
+}

@@ -1,0 +1,11 @@
+import { compareLogs } from '../lib/logs';
+import { compareDescending } from '../lib/ordering';
+
+/** The tables of the user's own rows. Each is kept in the order of its `compareRows`. */
+export const entities = {
+  items: {
+    compareRows: (first, second) =>
+      compareDescending(first.cachedAt, second.cachedAt),
+  },
+  logs: { compareRows: compareLogs },
+};

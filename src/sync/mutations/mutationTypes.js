@@ -1,0 +1,48 @@
+import { defineRowMutations } from './defineRowMutations';
+
+/**
+ * One change that the user made. Mutations are stored, so these fields and the
+ * keys of MUTATION_TYPES are part of the storage format.
+ *
+ * @typedef {object} Mutation
+ * @property {string} id
+ * @property {string} type A key of MUTATION_TYPES.
+ * @property {string} rowId The row that changes.
+ * @property {string} subjectId What is created, updated or deleted: `rowId`, or the id of a part of that row.
+ * @property {string[]} dependencyIds Subjects that must exist on the server first.
+ * @property {object} [values] The fields to send.
+ * @property {object} [row] The row as the user saved it.
+ * @property {string} updatedAt
+ * @property {{ code: string } | null} failure Set when the server refused the mutation.
+ */
+
+/**
+ * @typedef {object} MutationType
+ * @property {string} entity A key of `entities`.
+ * @property {'create' | 'update' | 'delete'} operation What happens to the subject.
+ * @property {(row: object | undefined, mutation: Mutation) => object | null} applyToRow Returns the row to show.
+ * @property {(mutation: Mutation) => import('axios').AxiosRequestConfig} buildRequest
+ */
+
+const itemMutations = defineRowMutations('items', '/catalog');
+const logMutations = defineRowMutations('logs', '/logs');
+
+const MUTATION_TYPES = {
+  'items/create': itemMutations.create,
+  'logs/create': logMutations.create,
+  'logs/update': logMutations.update,
+  'logs/delete': logMutations.delete,
+};
+
+/** @returns {MutationType} */
+export function getMutationType(mutation) {
+  return MUTATION_TYPES[mutation.type];
+}
+
+export function isCreation(mutation) {
+  return getMutationType(mutation).operation === 'create';
+}
+
+export function isDeletion(mutation) {
+  return getMutationType(mutation).operation === 'delete';
+}

@@ -1,0 +1,44 @@
+import { createDevice, saveLog } from '../../tests/support/createDevice';
+import {
+  buildProblemResponse,
+  createFakeApi,
+} from '../../tests/support/createFakeApi';
+import { createTestServices } from '../../tests/support/createTestServices';
+import { buildAccount } from '../../tests/support/fixtures';
+import { selectSyncState } from './selectors';
+
+test.each([
+  ['no response', 'pending', () => Promise.reject(new Error('timeout'))],
+  [
+    'an HTML page with status 200',
+    'pending',
+    () => ({ status: 200, data: '<html>' }),
+  ],
+  [
+    'an HTML page with status 401',
+    'pending',
+    () => ({ status: 401, data: '<html>' }),
+  ],
+  [
+    '401',
+    'pending',
+    () => buildProblemResponse(401, 'authentication_required'),
+  ],
+  ['429', 'pending', () => buildProblemResponse(429, 'rate_limited')],
+  ['503', 'pending', () => buildProblemResponse(503, 'database_unavailable')],
+  ['422', 'failed', () => buildProblemResponse(422, 'validation_failed')],
+  ['500', 'failed', () => buildProblemResponse(500, 'internal_error')],
+])('after %s a log is %s', async (description, expectedState, handler) => {
+  const services = createTestServices(
+    createFakeApi({ handlers: { 'POST /logs': handler } }),
+  );
+  const device = await createDevice(
+    { token: 'token', user: buildAccount() },
+    { services },
+  );
+  const log = await saveLog(device);
+
+  await device.syncOnce();
+
+  expect(device.select(selectSyncState, log.id)).toBe(expectedState);
+});

@@ -1,0 +1,91 @@
+import { createSlice, original } from '@reduxjs/toolkit';
+import unionBy from 'lodash/unionBy';
+import {
+  appendMutation,
+  discardFailedMutations,
+  replaceIds,
+} from './queueRules';
+
+export const queueSlice = createSlice({
+  name: 'queue',
+  initialState: {
+    mutations: [],
+    /** Acknowledged changes stay here until the cache of confirmed rows contains them. */
+    uncachedChanges: [],
+    lastAcknowledgedId: null,
+    /** The server's clock minus the phone's clock. */
+    clockOffsetMs: 0,
+    /** Maps an id that the phone generated to the id of the existing row that the server returned. */
+    idAliases: {},
+  },
+  reducers: {
+    mutationQueued(state, { payload: mutation }) {
+      const { mutations, idAliases } = original(state);
+      state.mutations = appendMutation(
+        mutations,
+        replaceIds(mutation, idAliases),
+      );
+    },
+    mutationsRolledBack(state, { payload: previousMutations }) {
+      state.mutations = previousMutations;
+    },
+    mutationAcknowledged(state, { payload }) {
+      const { mutationId, changes, idAliases } = payload;
+      const remaining = original(state).mutations.filter(
+        ({ id }) => id !== mutationId,
+      );
+      state.mutations = idAliases
+        ? replaceIds(remaining, idAliases)
+        : remaining;
+      state.uncachedChanges = unionBy(
+        changes,
+        original(state).uncachedChanges,
+        'id',
+      );
+      state.lastAcknowledgedId = mutationId;
+      Object.assign(state.idAliases, idAliases);
+    },
+    mutationFailed(state, { payload: { mutationId, code } }) {
+      const mutation = state.mutations.find(({ id }) => id === mutationId);
+      if (mutation) {
+        mutation.failure = { code };
+      }
+    },
+    failuresCleared(state) {
+      for (const mutation of state.mutations) {
+        mutation.failure = null;
+      }
+    },
+    failedMutationsDiscarded(state, { payload: rowId }) {
+      state.mutations = discardFailedMutations(
+        original(state).mutations,
+        rowId,
+      );
+    },
+    confirmedRowsCached(state) {
+      state.uncachedChanges = [];
+    },
+    clockOffsetMeasured(state, { payload: clockOffsetMs }) {
+      state.clockOffsetMs = clockOffsetMs;
+    },
+  },
+  selectors: {
+    selectMutations: state => state.mutations,
+    selectClockOffsetMs: state => state.clockOffsetMs,
+    selectResolvedId: (state, id) => state.idAliases[id] ?? id,
+  },
+});
+
+export const {
+  clockOffsetMeasured,
+  confirmedRowsCached,
+  failedMutationsDiscarded,
+  failuresCleared,
+  mutationAcknowledged,
+  mutationFailed,
+  mutationQueued,
+  mutationsRolledBack,
+} = queueSlice.actions;
+
+export const { selectClockOffsetMs, selectMutations, selectResolvedId } =
+  queueSlice.selectors;

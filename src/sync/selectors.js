@@ -1,0 +1,79 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import {
+  applyChanges,
+  selectConfirmedRows,
+  selectSyncCursor,
+} from './confirmedRows';
+import { getMutationType, isDeletion } from './mutations/mutationTypes';
+import { mapFailures } from './queueRules';
+import { selectMutations } from './queueSlice';
+
+/** A refused deletion is not applied, so that its row shows with the retry badge. */
+function isApplied(mutation) {
+  return !(mutation.failure && isDeletion(mutation));
+}
+
+function applyMutations(confirmedRows, entity, mutations) {
+  const changedRows = new Map();
+  for (const mutation of mutations) {
+    const { rowId } = mutation;
+    const row = changedRows.has(rowId)
+      ? changedRows.get(rowId)
+      : confirmedRows.find(({ id }) => id === rowId);
+    changedRows.set(rowId, getMutationType(mutation).applyToRow(row, mutation));
+  }
+  const changes = [...changedRows].map(([id, row]) => ({ entity, id, row }));
+  return applyChanges(confirmedRows, entity, changes);
+}
+
+/** Returns a selector of the sorted rows of `entity`, with its queued mutations applied. */
+export function createRowsSelector(entity) {
+  const selectEntityMutations = createSelector(
+    [selectMutations],
+    mutations =>
+      mutations.filter(
+        mutation =>
+          getMutationType(mutation).entity === entity && isApplied(mutation),
+      ),
+    {
+      memoize: lruMemoize,
+      memoizeOptions: { resultEqualityCheck: shallowEqual },
+    },
+  );
+  return createSelector(
+    [state => selectConfirmedRows(state, entity), selectEntityMutations],
+    (confirmedRows, mutations) =>
+      applyMutations(confirmedRows, entity, mutations),
+  );
+}
+
+/** Returns a Map from the id of each row with queued mutations to its failure, or to null. */
+export const selectUnsyncedRows = createSelector(
+  [selectMutations],
+  mutations => {
+    const failures = mapFailures(mutations);
+    const unsyncedRows = new Map();
+    for (const { id, rowId } of mutations) {
+      unsyncedRows.set(rowId, unsyncedRows.get(rowId) ?? failures.get(id));
+    }
+    return unsyncedRows;
+  },
+);
+
+export function selectSyncFailure(state, rowId) {
+  return selectUnsyncedRows(state).get(rowId) ?? null;
+}
+
+/** @returns {'synced' | 'pending' | 'failed'} */
+export function selectSyncState(state, rowId) {
+  if (!selectUnsyncedRows(state).has(rowId)) {
+    return 'synced';
+  }
+  return selectSyncFailure(state, rowId) ? 'failed' : 'pending';
+}
+
+/** Until the first pull on this phone, an empty table does not mean that the user has no rows. */
+export function selectHasPulled(state) {
+  return selectSyncCursor(state) !== null;
+}

@@ -1,0 +1,56 @@
+import noop from 'lodash/noop';
+import { v4 as generateUuid } from 'uuid';
+import { createFakeStorage } from '../../dev/fakes/storage';
+import { createSessionStore } from '../../src/store/createStore';
+import { createLog, selectLog } from '../../src/store/logs';
+import { runSync } from '../../src/sync/runSync';
+import { createTestServices } from './createTestServices';
+import { buildItem, buildLogValues } from './fixtures';
+
+const openStores = [];
+
+afterEach(() => openStores.splice(0).forEach(store => store.closeStore()));
+
+function copyStorage(storage) {
+  const copy = createFakeStorage();
+  storage.getKeys().forEach(key => copy.setItem(key, storage.getItem(key)));
+  return copy;
+}
+
+/** Returns a phone without a UI: the app's store, which syncs only when `syncOnce` is called. */
+export async function createDevice(
+  session,
+  { services = createTestServices(), getCurrentTime } = {},
+) {
+  const store = await createSessionStore({
+    services,
+    token: session.token,
+    userId: session.user.id,
+    getCurrentTime,
+  });
+  openStores.push(store);
+
+  return {
+    services,
+    dispatch: store.dispatch,
+    flushState: store.flushState,
+    select: (selector, ...parameters) =>
+      selector(store.getState(), ...parameters),
+    syncOnce: () => store.dispatch(runSync()).catch(noop),
+    /** Returns a new device with what is in storage now, as after the process was killed. */
+    restartProcess: () =>
+      createDevice(session, {
+        services: { ...services, storage: copyStorage(services.storage) },
+        getCurrentTime,
+      }),
+  };
+}
+
+/** Saves a new log on `device`, as the Log Editor does, and returns its row. */
+export async function saveLog(device, { item = buildItem(), ...fields } = {}) {
+  const id = generateUuid();
+  await device.dispatch(
+    createLog({ id, item, values: buildLogValues(fields) }),
+  );
+  return device.select(selectLog, id);
+}

@@ -1,0 +1,5 @@
+const { startApiProcess } = require('./startApiProcess');
+
+module.exports = async () => {
+  globalThis.stopApiProcess = await startApiProcess();
+};
