@@ -1,0 +1,17 @@
+import { describeItem } from '../../lib/items';
+import { MediaRow } from '../ui/MediaRow';
+import { CoverArt } from './CoverArt';
+
+const ROW_COVER_SIZE = 54;
+
+/** A MediaRow for a catalog item. */
+export function ItemRow({ item, ...rowProps }) {
+  return (
+    <MediaRow
+      leading={<CoverArt item={item} size={ROW_COVER_SIZE} />}
+      title={item.title}
+      subtitle={describeItem(item)}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { selectSyncError } from '../../store/connectivitySlice';
+import { requestSync } from '../../sync/requestSync';
+import { selectHasPulled } from '../../sync/selectors';
+import { LoadError } from './LoadError';
+import { RowsSkeleton } from './Skeleton';
+
+/** Wraps the empty state of the user's own rows, which is true only after the first pull. */
+export function OwnRowsFallback({ skeleton = <RowsSkeleton />, children }) {
+  const dispatch = useDispatch();
+  const hasPulled = useSelector(selectHasPulled);
+  const syncError = useSelector(selectSyncError);
+  if (hasPulled) {
+    return children;
+  }
+  return syncError ? (
+    <LoadError error={syncError} onRetry={() => dispatch(requestSync())} />
+  ) : (
+    skeleton
+  );
+}

@@ -1,0 +1,43 @@
+import Clock from 'lucide-react-native/icons/clock';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { Pressable } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { selectIsOnline } from '../../store/connectivitySlice';
+import { retryFailedMutations } from '../../sync/requestSync';
+import { selectSyncState } from '../../sync/selectors';
+import { Tag } from '../ui/Tag';
+
+const PENDING_DELAY_MS = 1000;
+const RETRY_HIT_SLOP = 12;
+
+/** Online, it waits before showing, so that a normal save does not flicker. */
+function PendingBadge() {
+  const isOnline = useSelector(selectIsOnline);
+  const hasDelayElapsed = useDebouncedValue(true, PENDING_DELAY_MS, false);
+  return isOnline && !hasDelayElapsed ? null : (
+    <Tag icon={Clock} label="Pending" color="warning" />
+  );
+}
+
+/** It has no role because it is nested in a row's button. SyncFailureCard has the accessible Retry. */
+function RetryBadge() {
+  const dispatch = useDispatch();
+  return (
+    <Pressable
+      hitSlop={RETRY_HIT_SLOP}
+      onPress={() => dispatch(retryFailedMutations())}
+    >
+      <Tag icon={RotateCw} label="Not saved · Retry" color="danger" />
+    </Pressable>
+  );
+}
+
+/** Renders nothing when the row is synced. */
+export function SyncBadge({ rowId }) {
+  const syncState = useSelector(state => selectSyncState(state, rowId));
+  if (syncState === 'synced') {
+    return null;
+  }
+  return syncState === 'failed' ? <RetryBadge /> : <PendingBadge />;
+}

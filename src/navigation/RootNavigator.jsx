@@ -1,0 +1,48 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'react-native';
+import { PasswordSetupScreen } from '../screens/Password/PasswordSetupScreen';
+import { ProfileSetupScreen } from '../screens/ProfileSetup/ProfileSetupScreen';
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import { useSession } from '../session/SessionContext';
+import { useTheme } from '../theme/ThemeProvider';
+import { MainStack } from './MainStack';
+import { navigationRef } from './navigationRef';
+
+function buildNavigationTheme({ colors, isDark }) {
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: {
+      ...DefaultTheme.colors,
+      background: colors.background,
+      primary: colors.accent,
+    },
+  };
+}
+
+function SessionContent() {
+  const { session, isPasswordStepDue } = useSession();
+  if (!session) {
+    return <SignInScreen />;
+  }
+  if (session.user.handle === null) {
+    return <ProfileSetupScreen />;
+  }
+  return isPasswordStepDue ? <PasswordSetupScreen /> : <MainStack />;
+}
+
+export function RootNavigator() {
+  const theme = useTheme();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={buildNavigationTheme(theme)}
+    >
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      <BottomSheetModalProvider>
+        <SessionContent />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,70 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { FloatingBar } from '../components/layout/FloatingBar';
+import { useTabBarLayout } from '../components/layout/useTabBarLayout';
+import { Icon } from '../components/ui/Icon';
+import { Text } from '../components/ui/Text';
+import { TextLink } from '../components/ui/TextLink';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { BAR_MARGIN, radii } from '../theme/metrics';
+
+function ToastMessage({ toast, icon, color }) {
+  const { text1: message, isVisible, hide } = toast;
+  const { action } = toast.props;
+  useAnnouncement(isVisible && message);
+
+  function runAction() {
+    hide();
+    action.onPress();
+  }
+
+  return (
+    <FloatingBar aria-hidden={!isVisible} style={styles.toast}>
+      <Icon icon={icon} color={color} />
+      <Text variant="rowTitle" numberOfLines={3} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <TextLink
+          variant="button"
+          label={action.label}
+          disabled={!isVisible}
+          onPress={runAction}
+        />
+      )}
+    </FloatingBar>
+  );
+}
+
+const TOAST_CONFIG = {
+  success: toast => (
+    <ToastMessage toast={toast} icon={CircleCheck} color="success" />
+  ),
+  error: toast => (
+    <ToastMessage toast={toast} icon={CircleAlert} color="danger" />
+  ),
+};
+
+export function ToastHost() {
+  const { topOffset } = useTabBarLayout();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={topOffset + BAR_MARGIN}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    borderRadius: radii.sheet,
+    gap: 10,
+    maxWidth: '88%',
+    paddingHorizontal: 18,
+    paddingVertical: 12,
+  },
+  message: { flexShrink: 1, marginRight: 4 },
+});

@@ -1,0 +1,43 @@
+import { Screen } from '../../components/layout/Screen';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { OfflineNotice } from '../../components/states/OfflineNotice';
+import {
+  QueryFallbackScreen,
+  SectionFallback,
+} from '../../components/states/QueryFallback';
+import { SyncFailureCard } from '../../components/sync/SyncFailureCard';
+import { getItemPalette } from '../../lib/coverDesign';
+import { ItemActions } from './ItemActions';
+import { ItemHero, ItemHeroSkeleton } from './ItemHero';
+import { ItemStats } from './ItemStats';
+import { OwnLogs } from './OwnLogs';
+import { RelatedItems } from './RelatedItems';
+import { useItemDetail } from './useItemDetail';
+
+/** Params: `itemId`, and `item` when the caller has it. */
+export function ItemDetailScreen({ navigation, route }) {
+  const { item, detail, query } = useItemDetail(route.params);
+
+  if (!item) {
+    return (
+      <QueryFallbackScreen query={query} skeleton={<ItemHeroSkeleton />} />
+    );
+  }
+  return (
+    <Screen tintColor={getItemPalette(item).background}>
+      <ScreenScrollView>
+        <ItemHero item={item} />
+        <ItemActions item={item} />
+        <SyncFailureCard rowId={item.id} onDiscarded={navigation.goBack} />
+        <ItemStats itemId={item.id} />
+        <OfflineNotice />
+        <OwnLogs itemId={item.id} />
+        {detail ? (
+          <RelatedItems detail={detail} />
+        ) : (
+          <SectionFallback query={query} />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

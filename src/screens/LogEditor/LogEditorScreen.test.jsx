@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildAccount,
+  buildItem,
+  buildLog,
+} from '../../../tests/support/fixtures';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderScreen,
+} from '../../../tests/support/renderApp';
+
+const item = buildItem();
+
+function renderEditor(options) {
+  return renderScreen('LogEditor', { params: { item }, ...options });
+}
+
+test('offers ten ratings', async () => {
+  await renderEditor();
+
+  expect(screen.getAllByRole('radio', { name: /^Rating/ })).toHaveLength(10);
+});
+
+test('plays a haptic when the rating changes', async () => {
+  const { haptics } = await renderEditor();
+
+  await pressControl('radio', 'Rating 8 of 10');
+
+  expect(haptics.playedEffects).toEqual(['selection']);
+});
+
+test('presets the date to today', async () => {
+  await renderEditor();
+
+  expect(screen.getByRole('button', { name: 'Today' })).toBeSelected();
+});
+
+test('presets the visibility from the account', async () => {
+  await renderEditor({
+    account: buildAccount({ defaultVisibility: 'private' }),
+  });
+
+  expect(screen.getByRole('radio', { name: 'Private' })).toBeChecked();
+});
+
+test('presets "On repeat" from the latest log of the item', async () => {
+  await renderEditor({ rows: { logs: [buildLog({ item, onRepeat: true })] } });
+
+  expect(screen.getByRole('switch', { name: 'On repeat' })).toBeChecked();
+});
+
+test('refuses a review of 2,001 characters', async () => {
+  await renderEditor();
+  await fillField('Review', 'a'.repeat(2001));
+
+  await pressButton('Save log');
+
+  expect(
+    await screen.findByText('Shorten this to 2,000 characters'),
+  ).toBeOnTheScreen();
+});
+
+test('keeps unsaved text when closing is cancelled', async () => {
+  await renderEditor();
+  await fillField('Review', 'Unsaved');
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Review')).toHaveDisplayValue('Unsaved');
+});
+
+test('stays open with a message when the log cannot be stored', async () => {
+  const { storage } = await renderEditor();
+  // redux-persist logs the write error.
+  jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(storage, 'setItem').mockImplementation(() => {
+    throw new Error('disk is full');
+  });
+  await fillField('Review', 'Unsaved');
+
+  await pressButton('Save log');
+
+  expect(
+    await screen.findByText(/^Couldn't save on this phone/),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Review')).toHaveDisplayValue('Unsaved');
+});

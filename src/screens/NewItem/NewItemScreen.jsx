@@ -1,0 +1,61 @@
+import Globe from 'lucide-react-native/icons/globe';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { TextField } from '../../components/form/TextField';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { Notice } from '../../components/states/Notice';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { ITEM_KIND_OPTIONS } from '../../lib/items';
+import { LikelyMatches } from './LikelyMatches';
+import { useNewItemForm } from './useNewItemForm';
+
+/** Params: `kind` and `title`, the initial values. */
+export function NewItemScreen({ navigation, route }) {
+  function startLogging(item) {
+    navigation.replace('ItemDetail', { itemId: item.id, item });
+    navigation.push('LogEditor', { item });
+  }
+
+  const form = useNewItemForm({ ...route.params, onCreated: startLogging });
+  const isArtist = form.values.kind === 'artist';
+
+  return (
+    <Screen
+      title="Add it yourself"
+      dismissal="close"
+      footer={<SubmitButton form={form} label={`Add ${form.values.kind}`} />}
+    >
+      <ScreenScrollView>
+        <SegmentedControl
+          label="Kind"
+          options={ITEM_KIND_OPTIONS}
+          {...form.getFieldProps('kind')}
+        />
+        <TextField
+          label={isArtist ? 'Name' : 'Title'}
+          autoCapitalize="words"
+          {...form.getFieldProps('title')}
+        />
+        <LikelyMatches values={form.values} onSelect={startLogging} />
+        {!isArtist && (
+          <>
+            <TextField
+              label="Artist (optional)"
+              autoCapitalize="words"
+              {...form.getFieldProps('artistName')}
+            />
+            <TextField
+              label="Year (optional)"
+              inputMode="numeric"
+              {...form.getFieldProps('year')}
+            />
+          </>
+        )}
+        <Notice
+          icon={Globe}
+          message="Everyone on Earmark can find what you add. Nobody sees who added it."
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

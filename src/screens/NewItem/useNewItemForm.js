@@ -1,0 +1,33 @@
+import { useDispatch } from 'react-redux';
+import { zCatalogItemCreate } from '../../api/generated/schemas';
+import { useForm } from '../../hooks/useForm';
+import { trimToNull } from '../../lib/text';
+import { createManualItem } from '../../store/items';
+
+const { maxLength } = zCatalogItemCreate.shape.title;
+
+function getPayload({ kind, title, artistName, year }) {
+  const isArtist = kind === 'artist';
+  return {
+    kind,
+    title: title.trim(),
+    artistName: isArtist ? null : trimToNull(artistName),
+    year: isArtist || year.trim() === '' ? null : Number(year),
+  };
+}
+
+export function useNewItemForm({ kind, title, onCreated }) {
+  const dispatch = useDispatch();
+  return useForm({
+    initialValues: { kind, title, artistName: '', year: '' },
+    schema: zCatalogItemCreate,
+    messages: {
+      title: `Enter a name of up to ${maxLength} characters`,
+      artistName: `Use at most ${maxLength} characters`,
+      year: 'Enter a four-digit year, like 1971',
+    },
+    getPayload,
+    onSubmit: async payload =>
+      onCreated(await dispatch(createManualItem(payload))),
+  });
+}

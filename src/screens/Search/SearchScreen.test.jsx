@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildProblemResponse,
+  buildResponse,
+} from '../../../tests/support/createFakeApi';
+import { buildItem, buildLog } from '../../../tests/support/fixtures';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderScreen,
+  restartApp,
+  setConnected,
+} from '../../../tests/support/renderApp';
+
+function renderSearch(response) {
+  return renderScreen('Search', {
+    handlers: { 'GET /catalog/search': () => response },
+  });
+}
+
+test('shows a skeleton until the first results arrive', async () => {
+  await renderScreen('Search');
+
+  await fillField('Search albums', 'blue');
+
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+});
+
+test('prefills a manual item with a query that has no results', async () => {
+  await renderSearch(buildResponse({ items: [] }));
+  await fillField('Search albums', 'Demo Tape');
+  await screen.findByText('No “Demo Tape” here yet');
+
+  await pressButton('Add it yourself');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Demo Tape');
+});
+
+test("searches the user's own items offline", async () => {
+  const services = await renderScreen('Search', {
+    rows: { logs: [buildLog()] },
+  });
+  await setConnected(services, false);
+
+  await fillField('Search albums', 'joni');
+
+  expect(
+    await screen.findByText("You're offline. Searching music on this phone."),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Blue')).toBeOnTheScreen();
+});
+
+test('says when the catalog fails', async () => {
+  await renderSearch(buildProblemResponse(500, 'internal_error'));
+
+  await fillField('Search albums', 'blue');
+
+  expect(
+    await screen.findByText(/^The catalog didn't answer/),
+  ).toBeOnTheScreen();
+});
+
+test('repeats a recent search after a restart', async () => {
+  const services = await renderSearch(buildResponse({ items: [buildItem()] }));
+  await fillField('Search albums', 'joni');
+  await pressButton('Blue');
+  await restartApp(services);
+  await pressControl('tab', 'Search');
+
+  await pressButton('joni');
+
+  expect(screen.getByLabelText('Search albums')).toHaveDisplayValue('joni');
+});
