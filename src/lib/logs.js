@@ -1,11 +1,10 @@
-import { compareDescending } from './ordering';
+import { compareByCreation, compareDescending } from './ordering';
 
 /** Orders logs from the most recent listen to the oldest, with undated logs last. */
 export function compareLogs(first, second) {
   return (
     compareDescending(first.listenedOn, second.listenedOn) ||
-    compareDescending(first.createdAt, second.createdAt) ||
-    compareDescending(first.id, second.id)
+    compareByCreation(first, second)
   );
 }
 

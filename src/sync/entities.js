@@ -1,5 +1,6 @@
+import { compareConcerts } from '../lib/concerts';
 import { compareLogs } from '../lib/logs';
-import { compareDescending } from '../lib/ordering';
+import { compareByCreation, compareDescending } from '../lib/ordering';
 
 /** The tables of the user's own rows. Each is kept in the order of its `compareRows`. */
 export const entities = {
@@ -8,4 +9,6 @@ export const entities = {
       compareDescending(first.cachedAt, second.cachedAt),
   },
   logs: { compareRows: compareLogs },
+  venues: { compareRows: compareByCreation },
+  concerts: { compareRows: compareConcerts },
 };

@@ -26,12 +26,18 @@ import { defineRowMutations } from './defineRowMutations';
 
 const itemMutations = defineRowMutations('items', '/catalog');
 const logMutations = defineRowMutations('logs', '/logs');
+const venueMutations = defineRowMutations('venues', '/venues');
+const concertMutations = defineRowMutations('concerts', '/concerts');
 
 const MUTATION_TYPES = {
   'items/create': itemMutations.create,
   'logs/create': logMutations.create,
   'logs/update': logMutations.update,
   'logs/delete': logMutations.delete,
+  'venues/create': venueMutations.create,
+  'concerts/create': concertMutations.create,
+  'concerts/update': concertMutations.update,
+  'concerts/delete': concertMutations.delete,
 };
 
 /** @returns {MutationType} */
