@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { authenticateRequest } from '../auth/sessions.js';
+import { readUpload } from './uploads.js';
 import { parseInput } from './validation.js';
 
 /**
@@ -11,14 +12,16 @@ import { parseInput } from './validation.js';
  * @property {import('zod').ZodObject} [params]
  * @property {import('zod').ZodObject} [query]
  * @property {import('zod').ZodType} [body]
- * @property {import('zod').ZodType} [response] A route without it replies 204.
+ * @property {{ maxBytes: number }} [upload] Reads a multipart body: the handler receives `file`, and `body` parses the text fields.
+ * @property {import('zod').ZodType} [response] A route without it or `contentType` replies 204.
+ * @property {string} [contentType] The type of a response that is not JSON. The handler returns `{ body, headers?, status? }`.
  * @property {number} [status] The success status, when it is not 200 or 204.
  * @property {boolean} [isTransactional] Defaults to true for every method except GET.
  * @property {(context: object) => Promise<unknown>} handler Receives the dependencies, `user`, `request` and the parsed inputs.
  */
 
 export function getSuccessStatus(route) {
-  return route.status ?? (route.response ? 200 : 204);
+  return route.status ?? (route.response || route.contentType ? 200 : 204);
 }
 
 function parseInputs(route, request) {
@@ -32,18 +35,29 @@ function parseInputs(route, request) {
   return inputs;
 }
 
+function sendResult(route, response, result) {
+  if (!route.contentType) {
+    response.status(getSuccessStatus(route)).json(result);
+    return;
+  }
+  const { body, headers = {}, status = getSuccessStatus(route) } = result;
+  response.status(status).type(route.contentType).set(headers).send(body);
+}
+
 function createRequestHandler(route, dependencies) {
   const { access = 'member', isTransactional = route.method !== 'get' } = route;
 
   return async (request, response) => {
     const user = await authenticateRequest(dependencies.db, request, access);
+    const file =
+      route.upload && (await readUpload(request, response, route.upload));
     const inputs = parseInputs(route, request);
     const runHandler = db =>
-      route.handler({ ...dependencies, ...inputs, db, request, user });
+      route.handler({ ...dependencies, ...inputs, db, file, request, user });
     const result = isTransactional
       ? await dependencies.db.runTransaction(runHandler)
       : await runHandler(dependencies.db);
-    response.status(getSuccessStatus(route)).json(result);
+    sendResult(route, response, result);
   };
 }
 

@@ -2,11 +2,32 @@ import {
   OpenApiGeneratorV31,
   OpenAPIRegistry,
 } from '@asteasolutions/zod-to-openapi';
+import { z } from 'zod';
 import { getSuccessStatus } from './createRouter.js';
 import { problemSchema } from './problems.js';
+import { FILE_FIELD } from './uploads.js';
 
-function describeJsonContent(schema) {
-  return schema && { content: { 'application/json': { schema } } };
+const binarySchema = z.string().meta({ format: 'binary' });
+
+function describeContent(contentType, schema) {
+  return schema && { content: { [contentType]: { schema } } };
+}
+
+function describeRequestBody({ body, upload }) {
+  if (!upload) {
+    return describeContent('application/json', body);
+  }
+  const fileSchema = binarySchema.describe(`At most ${upload.maxBytes} bytes.`);
+  return describeContent(
+    'multipart/form-data',
+    z.object({ [FILE_FIELD]: fileSchema, ...body?.shape }),
+  );
+}
+
+function describeResponseBody({ contentType, response }) {
+  return contentType
+    ? describeContent(contentType, binarySchema)
+    : describeContent('application/json', response);
 }
 
 function describeRoute(route) {
@@ -18,16 +39,16 @@ function describeRoute(route) {
     request: {
       params: route.params,
       query: route.query,
-      body: describeJsonContent(route.body),
+      body: describeRequestBody(route),
     },
     responses: {
       [getSuccessStatus(route)]: {
         description: 'Success',
-        ...describeJsonContent(route.response),
+        ...describeResponseBody(route),
       },
       default: {
         description: 'Error',
-        content: { 'application/problem+json': { schema: problemSchema } },
+        ...describeContent('application/problem+json', problemSchema),
       },
     },
   };
