@@ -1,4 +1,21 @@
+import groupBy from 'lodash/groupBy';
+import { getItemPalette } from './coverDesign';
+import { joinDetails } from './format';
 import { compareByCreation, compareDescending } from './ordering';
+import { normalizeText } from './text';
+import { formatVenue } from './venues';
+
+export const CONCERT_TYPE_OPTIONS = [
+  { value: 'concert', label: 'Concert' },
+  { value: 'festival', label: 'Festival' },
+  { value: 'other', label: 'Other' },
+];
+
+export const CONCERT_TYPE_LABELS = {
+  concert: 'Concert',
+  festival: 'Festival',
+  other: 'Live',
+};
 
 /** Orders concerts from the most recent to the oldest. */
 export function compareConcerts(first, second) {
@@ -6,4 +23,67 @@ export function compareConcerts(first, second) {
     compareDescending(first.attendedOn, second.attendedOn) ||
     compareByCreation(first, second)
   );
+}
+
+/** Returns null for a festival that has only an event name. */
+export function getHeadlinerName({ headliner, headlinerText }) {
+  return headliner?.title ?? headlinerText;
+}
+
+/** Returns the event name of a festival that has one, and otherwise the headliner. */
+export function getConcertTitle(concert) {
+  return (
+    (concert.type === 'festival' && concert.eventName) ||
+    getHeadlinerName(concert)
+  );
+}
+
+/** Returns the headliner or the event name, whichever is not the title, or undefined. */
+export function getConcertSubtitle(concert) {
+  const title = getConcertTitle(concert);
+  return [getHeadlinerName(concert), concert.eventName].find(
+    name => name && name !== title,
+  );
+}
+
+/** Returns the line that is shown beneath the title of `concert`. */
+export function describeConcert(concert) {
+  return joinDetails(getConcertSubtitle(concert), formatVenue(concert.venue));
+}
+
+/** Returns the `item` with which CoverArt draws `concert`. */
+export function getConcertCover(concert) {
+  return { kind: 'concert', title: getConcertTitle(concert) };
+}
+
+/** Returns the `item` with which CoverArt draws `venue`. */
+export function getVenueCover(venue) {
+  return { kind: 'venue', title: venue.name, artistName: venue.city };
+}
+
+/** Returns the palette of the headliner's generated cover. */
+export function getConcertPalette(concert) {
+  return getItemPalette({
+    kind: 'artist',
+    title: getHeadlinerName(concert) ?? concert.eventName,
+  });
+}
+
+/** A catalog headliner matches by id, because two artists can have one name. Free text matches by name. */
+export function hasPerformer(concert, artist) {
+  const artistName = normalizeText(artist.title);
+  return (
+    concert.headlinerItemId === artist.id ||
+    [concert.headlinerText, ...concert.performers].some(
+      name => name !== null && normalizeText(name) === artistName,
+    )
+  );
+}
+
+/** Returns `{ year, concerts }` for each year of `concerts`, latest year first. */
+export function groupConcertsByYear(concerts) {
+  const groups = groupBy(concerts, concert => concert.attendedOn.split('-')[0]);
+  return Object.keys(groups)
+    .sort(compareDescending)
+    .map(year => ({ year, concerts: groups[year] }));
 }

@@ -5,14 +5,22 @@ export function countCodePoints(text) {
   return [...text].length;
 }
 
-/** Returns `text` without case, accents and outer whitespace, for comparison. */
+/** Returns `text` without case, accents and extra whitespace, for comparison. */
 export function normalizeText(text) {
-  return deburr(text.normalize('NFKD')).toLowerCase().normalize('NFC').trim();
+  return deburr(text.normalize('NFKD'))
+    .toLowerCase()
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export function isSameText(first, second) {
+  return normalizeText(first) === normalizeText(second);
 }
 
 /** Returns a predicate that is true for normalized text that contains every word of `query`. */
 export function createTextMatcher(query) {
-  const words = normalizeText(query).split(/\s+/);
+  const words = normalizeText(query).split(' ');
   return normalizedText => words.every(word => normalizedText.includes(word));
 }
 

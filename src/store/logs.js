@@ -2,8 +2,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import { getUtcOffsetMinutes } from '../lib/dates';
 import { summarizeLogsByItem } from '../lib/logs';
 import { createTimestamp, enqueueMutation } from '../sync/enqueueMutation';
-import { omitUnchangedVisibility } from '../sync/omitUnchangedVisibility';
 import { createRowsSelector } from '../sync/selectors';
+import { buildPostUpdate, enqueuePostDeletion } from './posts';
 
 /** Returns the user's logs, from the most recent listen to the oldest. */
 export const selectLogs = createRowsSelector('logs');
@@ -36,7 +36,7 @@ export const selectOnRepeatItems = createSelector(
       .map(summary => summary.item),
 );
 
-function enqueueLogWrite(type, row, values) {
+function enqueueLogWrite(type, { row, values }) {
   return enqueueMutation({
     type,
     row,
@@ -69,29 +69,17 @@ export function createLog({ id, item, values }) {
       createdAt: updatedAt,
       updatedAt,
     };
-    return dispatch(enqueueLogWrite('logs/create', row, values));
+    return dispatch(enqueueLogWrite('logs/create', { row, values }));
   };
 }
 
-/** `log` is the version that the user edited. */
 export function updateLog(log, values) {
   return dispatch => {
-    const row = {
-      ...log,
-      ...values,
-      updatedAt: dispatch(createTimestamp(log.updatedAt)),
-    };
-    return dispatch(
-      enqueueLogWrite('logs/update', row, omitUnchangedVisibility(values, log)),
-    );
+    const update = dispatch(buildPostUpdate(log, values));
+    return dispatch(enqueueLogWrite('logs/update', update));
   };
 }
 
 export function deleteLog(log) {
-  return dispatch => {
-    const updatedAt = dispatch(createTimestamp(log.updatedAt));
-    return dispatch(
-      enqueueMutation({ type: 'logs/delete', rowId: log.id, updatedAt }),
-    );
-  };
+  return enqueuePostDeletion('logs/delete', log);
 }

@@ -1,108 +1,18 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Disc3 from 'lucide-react-native/icons/disc-3';
-import truncate from 'lodash/truncate';
-import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { useCatalogSearch } from '../../hooks/useCatalogSearch';
-import { selectIsOnline } from '../../store/connectivitySlice';
-import { ScreenList } from '../layout/ScreenList';
-import { EmptyState } from '../states/EmptyState';
-import { Notice } from '../states/Notice';
-import { RowsSkeleton } from '../states/Skeleton';
-import { Button } from '../ui/Button';
-import { Divider } from '../ui/Divider';
-import { Text } from '../ui/Text';
+import { SearchResults } from '../search/SearchResults';
 
-function LocalSearchNotice() {
-  const cause = useSelector(selectIsOnline)
-    ? "The catalog didn't answer."
-    : "You're offline.";
+/** SearchResults for the catalog items of one `kind`. */
+export function CatalogResults({ query, kind, ...resultsProps }) {
+  const search = useCatalogSearch({ query, kind });
   return (
-    <Notice
-      icon={CloudOff}
-      message={`${cause} Searching music on this phone.`}
-    />
-  );
-}
-
-function NoResults({ query, isLocal, onAddItem }) {
-  return (
-    <EmptyState
+    <SearchResults
+      search={search}
+      query={query}
+      subject="music"
       icon={Disc3}
-      title={`No “${truncate(query.trim())}” here yet`}
-      message={
-        isLocal
-          ? "Add it yourself now. It syncs when you're back online."
-          : 'Check the spelling, or add it yourself.'
-      }
-    >
-      <Button label="Add it yourself" onPress={onAddItem} />
-    </EmptyState>
-  );
-}
-
-function AddItemFooter({ onAddItem }) {
-  return (
-    <View style={styles.footer}>
-      <Divider />
-      <View style={styles.prompt}>
-        <Text variant="caption" color="textSecondary" style={styles.question}>
-          Not the one you mean?
-        </Text>
-        <Button
-          isCompact
-          variant="outline"
-          label="Add it yourself"
-          onPress={onAddItem}
-        />
-      </View>
-    </View>
-  );
-}
-
-/** The results of a catalog search with their states. `idleContent` shows while `query` is blank. */
-export function CatalogResults({
-  query,
-  kind,
-  header,
-  idleContent,
-  renderItem,
-  onAddItem,
-}) {
-  const { items, isLoading, isLocal } = useCatalogSearch({ query, kind });
-
-  function renderEmptyContent() {
-    if (query.trim() === '') {
-      return idleContent;
-    }
-    if (isLoading) {
-      return <RowsSkeleton isRound={kind === 'artist'} />;
-    }
-    return <NoResults query={query} isLocal={isLocal} onAddItem={onAddItem} />;
-  }
-
-  return (
-    <ScreenList
-      data={items}
-      renderItem={renderItem}
-      header={
-        <>
-          {header}
-          {isLocal && <LocalSearchNotice />}
-        </>
-      }
-      empty={renderEmptyContent()}
-      footer={
-        (isLoading || items.length > 0) && (
-          <AddItemFooter onAddItem={onAddItem} />
-        )
-      }
+      hasRoundCovers={kind === 'artist'}
+      {...resultsProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: 12, marginTop: 12 },
-  prompt: { alignItems: 'center', flexDirection: 'row', gap: 8 },
-  question: { flex: 1 },
-});

@@ -1,0 +1,17 @@
+import { baseApi } from './baseApi';
+
+const SEARCH_CACHE_SECONDS = 60;
+
+const venuesApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    searchVenues: build.query({
+      query: ({ query }) => ({ url: '/venues', params: { q: query } }),
+      keepUnusedDataFor: SEARCH_CACHE_SECONDS,
+    }),
+    getVenue: build.query({
+      query: venueId => ({ url: `/venues/${encodeURIComponent(venueId)}` }),
+    }),
+  }),
+});
+
+export const { useGetVenueQuery, useSearchVenuesQuery } = venuesApi;
