@@ -7,10 +7,13 @@ const MESSAGES_BY_CODE = {
     'That password is too easy to guess. Try a few unrelated words.',
   database_unavailable:
     'Earmark is briefly unavailable. Try again in a moment.',
+  duplicate_entry: "That's already in this list.",
+  foreign_entry: "The new order wasn't accepted. Discard it and try again.",
   future_date: FUTURE_DATE_MESSAGE,
   handle_taken: 'That handle is taken. Try another.',
   invalid_code: 'That code is wrong or has expired.',
   invalid_credentials: "That email and password don't match.",
+  list_full: 'This list is full. Remove something to make room.',
   mail_unavailable: "We couldn't send the email. Try again in a moment.",
   network_unavailable:
     "Can't reach Earmark. Check your connection and try again.",
@@ -23,6 +26,7 @@ const MESSAGES_BY_CODE = {
     "Couldn't save on this phone. Free up some space and try again.",
   unknown_reference: "It refers to something that isn't on Earmark any more.",
   validation_failed: "Something in it wasn't accepted. Check it and try again.",
+  wrong_kind: "That's a different kind of thing from what belongs here.",
 };
 
 /** Returns the text that users see for an error with a `code`. */

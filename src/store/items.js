@@ -3,16 +3,23 @@ import uniqBy from 'lodash/uniqBy';
 import { v4 as generateUuid } from 'uuid';
 import { createTimestamp, enqueueMutation } from '../sync/enqueueMutation';
 import { createRowsSelector } from '../sync/selectors';
+import { selectLists } from './lists';
 import { selectItemSummaries } from './logs';
 
 const selectManualItems = createRowsSelector('items');
 
 /** Returns the catalog items that are available offline, most recently used first. */
 export const selectLocalItems = createSelector(
-  [selectManualItems, selectItemSummaries],
-  (manualItems, summaries) => {
+  [selectManualItems, selectItemSummaries, selectLists],
+  (manualItems, summaries, lists) => {
     const loggedItems = [...summaries.values()].map(summary => summary.item);
-    return uniqBy([...loggedItems, ...manualItems], 'id');
+    const listedItems = lists.flatMap(list =>
+      list.entries.map(entry => entry.item),
+    );
+    return uniqBy(
+      [...loggedItems, ...manualItems, ...listedItems].filter(Boolean),
+      'id',
+    );
   },
 );
 

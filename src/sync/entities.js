@@ -11,4 +11,9 @@ export const entities = {
   logs: { compareRows: compareLogs },
   venues: { compareRows: compareByCreation },
   concerts: { compareRows: compareConcerts },
+  lists: {
+    compareRows: (first, second) =>
+      compareDescending(first.updatedAt, second.updatedAt) ||
+      compareByCreation(first, second),
+  },
 };

@@ -1,7 +1,10 @@
 import { isRetryableError, isSessionError } from '../api/errors';
+import { selectConfirmedRows } from './confirmedRows';
+import { createTimestamp } from './enqueueMutation';
 import { getMutationType } from './mutations/mutationTypes';
 import { findNextMutation } from './queueRules';
 import {
+  existingSubjectFound,
   mutationAcknowledged,
   mutationFailed,
   selectMutations,
@@ -18,19 +21,51 @@ function acknowledgeRow(mutation, row) {
   });
 }
 
+/** `subject` is the server's version of the mutation's subject, or null when it is deleted. */
+function acknowledgeSubject(mutation, subject) {
+  const { entity, applyResponse } = getMutationType(mutation);
+  if (!applyResponse) {
+    return acknowledgeRow(mutation, subject);
+  }
+  return (dispatch, getState) => {
+    const row = selectConfirmedRows(getState(), entity).find(
+      ({ id }) => id === mutation.rowId,
+    );
+    dispatch(acknowledgeRow(mutation, applyResponse(row, mutation, subject)));
+  };
+}
+
+/** The creation stays queued. Sent again with `existingId`, it returns the existing subject. */
+function recordExistingId({ subjectId }, existingId) {
+  return dispatch => {
+    const updatedAt = dispatch(createTimestamp());
+    dispatch(existingSubjectFound({ subjectId, existingId, updatedAt }));
+  };
+}
+
+function recordRefusal(mutation, { code, existingId }) {
+  if (code === 'row_deleted') {
+    return acknowledgeRow(mutation, null);
+  }
+  if (code === 'entry_deleted') {
+    return acknowledgeSubject(mutation, null);
+  }
+  if (existingId && existingId !== mutation.subjectId) {
+    return recordExistingId(mutation, existingId);
+  }
+  return mutationFailed({ mutationId: mutation.id, code });
+}
+
 /** Returns the action that records the server's answer. Throws when `mutation` must stay pending. */
 async function sendMutation(sendRequest, mutation) {
   try {
     const request = getMutationType(mutation).buildRequest(mutation);
-    return acknowledgeRow(mutation, await sendRequest(request));
+    return acknowledgeSubject(mutation, await sendRequest(request));
   } catch (error) {
     if (isRetryableError(error) || isSessionError(error)) {
       throw error;
     }
-    if (error.code === 'row_deleted') {
-      return acknowledgeRow(mutation, null);
-    }
-    return mutationFailed({ mutationId: mutation.id, code: error.code });
+    return recordRefusal(mutation, error);
   }
 }
 

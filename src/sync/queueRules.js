@@ -1,5 +1,9 @@
 import cloneDeepWith from 'lodash/cloneDeepWith';
-import { isCreation, isDeletion } from './mutations/mutationTypes';
+import {
+  isCreation,
+  isDeletion,
+  isReplacement,
+} from './mutations/mutationTypes';
 
 /**
  * Returns a Map from each mutation to those that must be acknowledged before it:
@@ -50,27 +54,31 @@ export function mapFailures(mutations) {
   return failures;
 }
 
-/**
- * Returns the queue with `mutation` at its end. When earlier mutations of its subject
- * cannot be sent, `mutation` takes over their values and replaces them. A creation
- * stays, with the corrected values, unless `mutation` deletes its subject.
- */
-export function appendMutation(mutations, mutation) {
+/** Appends `deletion` and drops the unsendable mutations that change or need its subject. */
+function appendDeletion(mutations, deletion) {
   const failures = mapFailures(mutations);
-  const replaced = mutations.filter(
+  const isObsolete = ({ id, subjectId, dependencyIds }) =>
+    failures.get(id) &&
+    [subjectId, ...dependencyIds].includes(deletion.subjectId);
+  return [...mutations.filter(queued => !isObsolete(queued)), deletion];
+}
+
+/**
+ * Appends `mutation`. When earlier mutations of its subject cannot be sent, it takes over
+ * their values and replaces them. A creation stays at its index, with the corrected values.
+ */
+function appendWrite(mutations, mutation) {
+  const failures = mapFailures(mutations);
+  const unsendable = mutations.filter(
     queued =>
       queued.subjectId === mutation.subjectId && failures.get(queued.id),
   );
-  if (replaced.length === 0) {
+  if (unsendable.length === 0) {
     return [...mutations, mutation];
-  }
-  const remaining = mutations.filter(queued => !replaced.includes(queued));
-  if (isDeletion(mutation)) {
-    return [...remaining, mutation];
   }
   const values = Object.assign(
     {},
-    ...replaced.map(queued => queued.values),
+    ...unsendable.map(queued => queued.values),
     mutation.values,
   );
   const correction = {
@@ -78,11 +86,25 @@ export function appendMutation(mutations, mutation) {
     dependencyIds: mutation.dependencyIds,
     failure: null,
   };
-  const corrected = [...replaced.filter(isCreation), mutation].map(queued => ({
-    ...queued,
-    ...correction,
-  }));
-  return [...remaining, ...corrected];
+  const remaining = mutations
+    .filter(queued => isCreation(queued) || !unsendable.includes(queued))
+    .map(queued =>
+      unsendable.includes(queued) ? { ...queued, ...correction } : queued,
+    );
+  return [...remaining, { ...mutation, ...correction }];
+}
+
+/** Returns the queue with `mutation` at its end, without the mutations that it supersedes. */
+export function appendMutation(mutations, mutation) {
+  if (isReplacement(mutation)) {
+    return [
+      ...mutations.filter(queued => queued.subjectId !== mutation.subjectId),
+      mutation,
+    ];
+  }
+  return isDeletion(mutation)
+    ? appendDeletion(mutations, mutation)
+    : appendWrite(mutations, mutation);
 }
 
 /** Returns the queue without the failed mutations of `rowId` and those that need what they create. */
@@ -103,4 +125,26 @@ export function discardFailedMutations(mutations, rowId) {
 export function replaceIds(value, idAliases) {
   const aliases = new Map(Object.entries(idAliases));
   return cloneDeepWith(value, part => aliases.get(part));
+}
+
+/**
+ * Returns the queue with `existingId` instead of `subjectId`. Unless the user deleted the
+ * subject again, its mutations get `updatedAt`, so that the server does not ignore them as
+ * older than the existing subject. An earlier deletion of `existingId` no longer applies.
+ */
+export function moveToExistingSubject(
+  mutations,
+  { subjectId, existingId, updatedAt },
+) {
+  const isDeletionOf = (mutation, id) =>
+    mutation.subjectId === id && isDeletion(mutation);
+  const isKept = !mutations.some(queued => isDeletionOf(queued, subjectId));
+  const remaining = mutations
+    .filter(queued => !isDeletionOf(queued, existingId))
+    .map(queued =>
+      isKept && queued.subjectId === subjectId
+        ? { ...queued, updatedAt }
+        : queued,
+    );
+  return replaceIds(remaining, { [subjectId]: existingId });
 }

@@ -3,6 +3,7 @@ import unionBy from 'lodash/unionBy';
 import {
   appendMutation,
   discardFailedMutations,
+  moveToExistingSubject,
   replaceIds,
 } from './queueRules';
 
@@ -45,6 +46,13 @@ export const queueSlice = createSlice({
       state.lastAcknowledgedId = mutationId;
       Object.assign(state.idAliases, idAliases);
     },
+    existingSubjectFound(state, { payload }) {
+      state.mutations = moveToExistingSubject(
+        original(state).mutations,
+        payload,
+      );
+      state.idAliases[payload.subjectId] = payload.existingId;
+    },
     mutationFailed(state, { payload: { mutationId, code } }) {
       const mutation = state.mutations.find(({ id }) => id === mutationId);
       if (mutation) {
@@ -79,6 +87,7 @@ export const queueSlice = createSlice({
 export const {
   clockOffsetMeasured,
   confirmedRowsCached,
+  existingSubjectFound,
   failedMutationsDiscarded,
   failuresCleared,
   mutationAcknowledged,

@@ -48,29 +48,39 @@ export function createRowsSelector(entity) {
   );
 }
 
-/** Returns a Map from the id of each row with queued mutations to its failure, or to null. */
-export const selectUnsyncedRows = createSelector(
-  [selectMutations],
-  mutations => {
+/** Returns a selector of a Map from each `idField` value in the queue to its failure, or to null. */
+function createUnsyncedSelector(idField) {
+  return createSelector([selectMutations], mutations => {
     const failures = mapFailures(mutations);
-    const unsyncedRows = new Map();
-    for (const { id, rowId } of mutations) {
-      unsyncedRows.set(rowId, unsyncedRows.get(rowId) ?? failures.get(id));
+    const failuresById = new Map();
+    for (const mutation of mutations) {
+      const id = mutation[idField];
+      failuresById.set(id, failuresById.get(id) ?? failures.get(mutation.id));
     }
-    return unsyncedRows;
-  },
-);
+    return failuresById;
+  });
+}
 
-export function selectSyncFailure(state, rowId) {
-  return selectUnsyncedRows(state).get(rowId) ?? null;
+export const selectUnsyncedRows = createUnsyncedSelector('rowId');
+const selectUnsyncedSubjects = createUnsyncedSelector('subjectId');
+
+/** `id` identifies a row or a list entry. */
+export function selectSyncFailure(state, id) {
+  return (
+    selectUnsyncedRows(state).get(id) ??
+    selectUnsyncedSubjects(state).get(id) ??
+    null
+  );
 }
 
 /** @returns {'synced' | 'pending' | 'failed'} */
-export function selectSyncState(state, rowId) {
-  if (!selectUnsyncedRows(state).has(rowId)) {
-    return 'synced';
+export function selectSyncState(state, id) {
+  if (selectSyncFailure(state, id)) {
+    return 'failed';
   }
-  return selectSyncFailure(state, rowId) ? 'failed' : 'pending';
+  const isQueued =
+    selectUnsyncedRows(state).has(id) || selectUnsyncedSubjects(state).has(id);
+  return isQueued ? 'pending' : 'synced';
 }
 
 /** Until the first pull on this phone, an empty table does not mean that the user has no rows. */

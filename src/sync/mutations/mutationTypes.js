@@ -1,4 +1,5 @@
 import { defineRowMutations } from './defineRowMutations';
+import { entryMutations, listMutations } from './listMutations';
 
 /**
  * One change that the user made. Mutations are stored, so these fields and the
@@ -11,7 +12,7 @@ import { defineRowMutations } from './defineRowMutations';
  * @property {string} subjectId What is created, updated or deleted: `rowId`, or the id of a part of that row.
  * @property {string[]} dependencyIds Subjects that must exist on the server first.
  * @property {object} [values] The fields to send.
- * @property {object} [row] The row as the user saved it.
+ * @property {object} [row] The subject as the user saved it.
  * @property {string} updatedAt
  * @property {{ code: string } | null} failure Set when the server refused the mutation.
  */
@@ -19,9 +20,12 @@ import { defineRowMutations } from './defineRowMutations';
 /**
  * @typedef {object} MutationType
  * @property {string} entity A key of `entities`.
- * @property {'create' | 'update' | 'delete'} operation What happens to the subject.
+ * @property {'create' | 'update' | 'replace' | 'delete'} operation What happens to the subject.
+ *   A `replace` sets all of it, which makes its earlier mutations redundant.
  * @property {(row: object | undefined, mutation: Mutation) => object | null} applyToRow Returns the row to show.
  * @property {(mutation: Mutation) => import('axios').AxiosRequestConfig} buildRequest
+ * @property {(row: object | undefined, mutation: Mutation, subject: object | null) => object | null} [applyResponse]
+ *   Returns the confirmed row when the response is only a part of it.
  */
 
 const itemMutations = defineRowMutations('items', '/catalog');
@@ -38,6 +42,13 @@ const MUTATION_TYPES = {
   'concerts/create': concertMutations.create,
   'concerts/update': concertMutations.update,
   'concerts/delete': concertMutations.delete,
+  'lists/create': listMutations.create,
+  'lists/update': listMutations.update,
+  'lists/reorder': listMutations.reorder,
+  'lists/delete': listMutations.delete,
+  'listEntries/create': entryMutations.create,
+  'listEntries/update': entryMutations.update,
+  'listEntries/delete': entryMutations.delete,
 };
 
 /** @returns {MutationType} */
@@ -47,6 +58,10 @@ export function getMutationType(mutation) {
 
 export function isCreation(mutation) {
   return getMutationType(mutation).operation === 'create';
+}
+
+export function isReplacement(mutation) {
+  return getMutationType(mutation).operation === 'replace';
 }
 
 export function isDeletion(mutation) {

@@ -1,0 +1,25 @@
+import { formatNumber, joinDetails } from './format';
+
+export const COVER_ENTRY_COUNT = 3;
+
+export const LIST_KIND_LABELS = {
+  album: 'Albums',
+  song: 'Songs',
+  artist: 'Artists',
+  concert: 'Concerts',
+  venue: 'Venues',
+};
+
+/** Converts a list with its entries to the API's ListSummary. */
+export function summarizeList({ entries, ...fields }) {
+  return {
+    ...fields,
+    entryCount: entries.length,
+    coverEntries: entries.slice(0, COVER_ENTRY_COUNT),
+  };
+}
+
+/** Returns "Albums · 25" for a ListSummary. */
+export function describeList({ kind, entryCount }) {
+  return joinDetails(LIST_KIND_LABELS[kind], formatNumber(entryCount));
+}

@@ -1,0 +1,111 @@
+import uniq from 'lodash/uniq';
+import {
+  assignPositions,
+  insertEntry,
+  omitEntry,
+  sortEntries,
+} from '../../lib/listEntries';
+import { defineRowMutations } from './defineRowMutations';
+
+const rowMutations = defineRowMutations('lists', '/lists');
+
+/** Returns `list` with the result of `getEntries(list.entries)`, or null when it is deleted. */
+function updateEntries(list, { updatedAt }, getEntries) {
+  if (!list) {
+    return null;
+  }
+  return {
+    ...list,
+    entries: assignPositions(getEntries(list.entries)),
+    updatedAt: updatedAt > list.updatedAt ? updatedAt : list.updatedAt,
+  };
+}
+
+/** Two ids become equal when the server answers a new entry with an existing one. */
+function getOrderedIds(mutation) {
+  return uniq(mutation.values.entryIds);
+}
+
+function getEntryUrl({ rowId, subjectId }) {
+  return `/lists/${rowId}/entries/${subjectId}`;
+}
+
+function applyEntryResponse(list, mutation, entry) {
+  return updateEntries(list, mutation, entries =>
+    entry
+      ? insertEntry(entries, entry, entry.position)
+      : omitEntry(entries, mutation.subjectId),
+  );
+}
+
+export const listMutations = {
+  ...rowMutations,
+  update: {
+    ...rowMutations.update,
+    applyToRow: (list, { values, updatedAt }) =>
+      list ? { ...list, ...values, updatedAt } : null,
+  },
+  reorder: {
+    entity: 'lists',
+    operation: 'replace',
+    applyToRow: (list, mutation) =>
+      updateEntries(list, mutation, entries =>
+        sortEntries(entries, getOrderedIds(mutation)),
+      ),
+    buildRequest: mutation => ({
+      method: 'put',
+      url: `/lists/${mutation.rowId}/order`,
+      data: {
+        entryIds: getOrderedIds(mutation),
+        updatedAt: mutation.updatedAt,
+      },
+    }),
+  },
+};
+
+/** The row of these mutations is the list, and their subject is the entry. */
+export const entryMutations = {
+  create: {
+    entity: 'lists',
+    operation: 'create',
+    applyToRow: (list, mutation) =>
+      updateEntries(list, mutation, entries =>
+        entries.some(entry => entry.refId === mutation.values.refId)
+          ? entries
+          : insertEntry(entries, mutation.row, mutation.values.position),
+      ),
+    applyResponse: applyEntryResponse,
+    buildRequest: ({ rowId, subjectId, values, updatedAt }) => ({
+      method: 'post',
+      url: `/lists/${rowId}/entries`,
+      data: { ...values, id: subjectId, updatedAt },
+    }),
+  },
+  update: {
+    entity: 'lists',
+    operation: 'update',
+    applyToRow: (list, mutation) =>
+      updateEntries(list, mutation, entries =>
+        entries.map(entry =>
+          entry.id === mutation.subjectId
+            ? { ...entry, note: mutation.values.note }
+            : entry,
+        ),
+      ),
+    applyResponse: applyEntryResponse,
+    buildRequest: mutation => ({
+      ...rowMutations.update.buildRequest(mutation),
+      url: getEntryUrl(mutation),
+    }),
+  },
+  delete: {
+    entity: 'lists',
+    operation: 'delete',
+    applyToRow: (list, mutation) => applyEntryResponse(list, mutation, null),
+    applyResponse: applyEntryResponse,
+    buildRequest: mutation => ({
+      ...rowMutations.delete.buildRequest(mutation),
+      url: getEntryUrl(mutation),
+    }),
+  },
+};
