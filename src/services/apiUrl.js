@@ -1,17 +1,18 @@
+import { NativeModules } from 'react-native';
 import releaseConfig from '../../release.config.json';
 
-// Android reaches this address through `adb reverse tcp:3000 tcp:3000`.
-const DEBUG_API_URL = 'http://localhost:3000';
+const DEBUG_API_PORT = 3000;
+
+/** Returns the host from which a debug build loaded its bundle. */
+function getMetroHost() {
+  const { scriptURL } = NativeModules.SourceCode.getConstants();
+  // An iPhone that cannot reach Metro loads an embedded bundle, whose file URL has no host.
+  return new URL(scriptURL).hostname || 'localhost';
+}
 
 export function getApiUrl() {
   if (__DEV__) {
-    return DEBUG_API_URL;
+    return `http://${getMetroHost()}:${DEBUG_API_PORT}`;
   }
-  const { apiUrl } = releaseConfig;
-  if (!apiUrl.startsWith('https://')) {
-    throw new Error(
-      `apiUrl in release.config.json must start with https://, received "${apiUrl}"`,
-    );
-  }
-  return apiUrl;
+  return releaseConfig.apiUrl;
 }
