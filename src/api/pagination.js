@@ -1,0 +1,27 @@
+const FIRST_PAGE_CURSOR = '';
+
+/**
+ * Returns the `build.infiniteQuery` definition of a `{ items, nextCursor }` collection.
+ * `buildRequest(queryArg)` returns an axios config, to which the cursor is added.
+ */
+export function definePagedQuery(buildRequest) {
+  return {
+    infiniteQueryOptions: {
+      initialPageParam: FIRST_PAGE_CURSOR,
+      getNextPageParam: lastPage => lastPage.nextCursor,
+      // A refetch requests the first page and drops the others.
+      refetchCachedPages: false,
+    },
+    query({ queryArg, pageParam }) {
+      const request = buildRequest(queryArg);
+      return pageParam === FIRST_PAGE_CURSOR
+        ? request
+        : { ...request, params: { ...request.params, cursor: pageParam } };
+    },
+  };
+}
+
+/** Returns the items of every page in `data`, which is undefined until the first page loads. */
+export function getPagedItems(data) {
+  return data?.pages.flatMap(page => page.items) ?? [];
+}
