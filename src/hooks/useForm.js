@@ -71,6 +71,7 @@ export function useForm({
       isDiscardedRef.current = true;
     },
     setFieldValue: formik.setFieldValue,
+    setValues: formik.setValues,
     submitForm: formik.submitForm,
     getFieldProps: field => ({
       value: formik.values[field],

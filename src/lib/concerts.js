@@ -1,9 +1,12 @@
 import groupBy from 'lodash/groupBy';
 import { getItemPalette } from './coverDesign';
-import { joinDetails } from './format';
+import { getDateYear } from './dates';
+import { joinDetails, joinWords } from './format';
 import { compareByCreation, compareDescending } from './ordering';
 import { normalizeText } from './text';
 import { formatVenue } from './venues';
+
+const MAX_NAMED_PERFORMERS = 2;
 
 export const CONCERT_TYPE_OPTIONS = [
   { value: 'concert', label: 'Concert' },
@@ -51,6 +54,29 @@ export function describeConcert(concert) {
   return joinDetails(getConcertSubtitle(concert), formatVenue(concert.venue));
 }
 
+function describePerformers(performers) {
+  const names =
+    performers.length > MAX_NAMED_PERFORMERS
+      ? [performers[0], `${performers.length - 1} more`]
+      : performers;
+  return `with ${joinWords(names)}`;
+}
+
+/** Returns the line beneath the title of `concert` on the screen of its venue. */
+export function describeVisit(concert) {
+  const { performers, venueRating } = concert;
+  return joinDetails(
+    getConcertSubtitle(concert),
+    performers.length > 0 && describePerformers(performers),
+    venueRating && `Venue ${venueRating}`,
+  );
+}
+
+/** Returns "went to a show". */
+export function describeAttendance({ type }) {
+  return `went to a ${type === 'festival' ? 'festival' : 'show'}`;
+}
+
 /** Returns the `item` with which CoverArt draws `concert`. */
 export function getConcertCover(concert) {
   return { kind: 'concert', title: getConcertTitle(concert) };
@@ -82,7 +108,7 @@ export function hasPerformer(concert, artist) {
 
 /** Returns `{ year, concerts }` for each year of `concerts`, latest year first. */
 export function groupConcertsByYear(concerts) {
-  const groups = groupBy(concerts, concert => concert.attendedOn.split('-')[0]);
+  const groups = groupBy(concerts, concert => getDateYear(concert.attendedOn));
   return Object.keys(groups)
     .sort(compareDescending)
     .map(year => ({ year, concerts: groups[year] }));

@@ -13,3 +13,10 @@ export function formatCount(count, singular, plural = `${singular}s`) {
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Returns "a, b and c". */
+export function joinWords(words) {
+  return [words.slice(0, -1).join(', '), words.at(-1)]
+    .filter(Boolean)
+    .join(' and ');
+}

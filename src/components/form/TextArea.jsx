@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { formatNumber } from '../../lib/format';
 import { countCodePoints } from '../../lib/text';
 import { textStyles } from '../../theme/typography';
-import { Text } from '../ui/Text';
+import { LimitCounter } from './LimitCounter';
 import { TextField } from './TextField';
 
 /** A multiline field with a counter. Text past `lengthLimit` is kept, so that a paste loses nothing. */
@@ -12,20 +11,13 @@ export function TextArea({
   minHeight = 130,
   ...fieldProps
 }) {
-  const length = countCodePoints(value);
-  const counter = (
-    <Text
-      variant="caption"
-      color={length > lengthLimit ? 'danger' : 'textSecondary'}
-    >
-      {formatNumber(length)} / {formatNumber(lengthLimit)}
-    </Text>
-  );
   return (
     <TextField
       multiline
       value={value}
-      accessory={counter}
+      accessory={
+        <LimitCounter count={countCodePoints(value)} limit={lengthLimit} />
+      }
       style={[styles.input, { minHeight }]}
       {...fieldProps}
     />

@@ -7,6 +7,7 @@ import {
 } from '../../components/states/QueryFallback';
 import { SyncFailureCard } from '../../components/sync/SyncFailureCard';
 import { getItemPalette } from '../../lib/coverDesign';
+import { ArtistShows } from './ArtistShows';
 import { ItemActions } from './ItemActions';
 import { ItemHero, ItemHeroSkeleton } from './ItemHero';
 import { ItemStats } from './ItemStats';
@@ -29,8 +30,9 @@ export function ItemDetailScreen({ navigation, route }) {
         <ItemHero item={item} />
         <ItemActions item={item} />
         <SyncFailureCard rowId={item.id} onDiscarded={navigation.goBack} />
-        <ItemStats itemId={item.id} />
+        <ItemStats item={item} />
         <OfflineNotice />
+        {item.kind === 'artist' && <ArtistShows artist={item} />}
         <OwnLogs itemId={item.id} />
         {detail ? (
           <RelatedItems detail={detail} />

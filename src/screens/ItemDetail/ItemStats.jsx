@@ -1,13 +1,20 @@
 import { useSelector } from 'react-redux';
 import { CountStat, RatingStat, StatCard } from '../../components/ui/StatCard';
+import { selectArtistConcerts } from '../../store/concerts';
 import { selectItemSummary } from '../../store/logs';
 
-export function ItemStats({ itemId }) {
-  const summary = useSelector(state => selectItemSummary(state, itemId));
+function ConcertCountStat({ artist }) {
+  const concerts = useSelector(state => selectArtistConcerts(state, artist));
+  return <CountStat label="Times seen" count={concerts.length} />;
+}
+
+export function ItemStats({ item }) {
+  const summary = useSelector(state => selectItemSummary(state, item.id));
   return (
     <StatCard>
       <RatingStat label="Your rating" rating={summary?.rating} />
       <CountStat label="Plays" count={summary?.playCount ?? 0} />
+      {item.kind === 'artist' && <ConcertCountStat artist={item} />}
     </StatCard>
   );
 }

@@ -13,9 +13,11 @@ import { OwnRowsFallback } from '../../components/states/OwnRowsFallback';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { useAccount } from '../../session/SessionContext';
+import { selectConcerts } from '../../store/concerts';
 import { selectLogs, selectOnRepeatItems } from '../../store/logs';
 import { requestSync } from '../../sync/requestSync';
 import { ProfileHeading } from './ProfileHeading';
+import { ShowsLink } from './ShowsLink';
 
 const MAX_RAIL_ITEM_COUNT = 12;
 
@@ -23,6 +25,7 @@ export function ProfileScreen({ navigation }) {
   const dispatch = useDispatch();
   const account = useAccount();
   const logs = useSelector(selectLogs);
+  const concerts = useSelector(selectConcerts);
   const onRepeatItems = useSelector(selectOnRepeatItems);
 
   return (
@@ -38,6 +41,7 @@ export function ProfileScreen({ navigation }) {
       <ScreenScrollView onRefresh={() => dispatch(requestSync())}>
         <ProfileHeading user={account} logCount={logs.length} />
         <OfflineNotice />
+        <ShowsLink concerts={concerts} />
         {onRepeatItems.length > 0 && (
           <Section title="On repeat">
             <CoverRail>

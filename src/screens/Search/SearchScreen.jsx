@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { CatalogResults } from '../../components/catalog/CatalogResults';
@@ -6,13 +6,29 @@ import { LoggableItemRow } from '../../components/catalog/LoggableItemRow';
 import { SearchInput } from '../../components/form/SearchField';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { ChipTabs } from '../../components/ui/ChipTabs';
+import { useOpenVenue } from '../../hooks/useOpenVenue';
 import { ITEM_KIND_OPTIONS } from '../../lib/items';
 import { searchRecorded } from '../../store/recentSearchesSlice';
 import { RecentSearches } from './RecentSearches';
+import { VenueOptions } from './VenueOptions';
 
-export function SearchScreen({ navigation }) {
+const INITIAL_SEARCH = { query: '', kind: 'album' };
+const KIND_OPTIONS = [...ITEM_KIND_OPTIONS, { value: 'venue', label: 'Venue' }];
+
+/** Params: `focusRequestedAt`, optional. Each new value starts a music search with the field focused. */
+export function SearchScreen({ navigation, route }) {
   const dispatch = useDispatch();
-  const [search, setSearch] = useState({ query: '', kind: 'album' });
+  const openVenue = useOpenVenue();
+  const inputRef = useRef(null);
+  const [search, setSearch] = useState(INITIAL_SEARCH);
+  const focusRequestedAt = route.params?.focusRequestedAt;
+
+  useEffect(() => {
+    if (focusRequestedAt) {
+      setSearch(INITIAL_SEARCH);
+      inputRef.current.focus();
+    }
+  }, [focusRequestedAt]);
 
   function recordSearch() {
     Keyboard.dismiss();
@@ -22,10 +38,24 @@ export function SearchScreen({ navigation }) {
     }
   }
 
+  function selectVenue(venue) {
+    recordSearch();
+    openVenue(venue);
+  }
+
+  const kindTabs = (
+    <ChipTabs
+      options={KIND_OPTIONS}
+      value={search.kind}
+      onChange={kind => setSearch({ ...search, kind })}
+    />
+  );
+
   return (
     <TabScreen
       barContent={
         <SearchInput
+          ref={inputRef}
           label={`Search ${search.kind}s`}
           value={search.query}
           onChange={query => setSearch({ ...search, query })}
@@ -33,26 +63,28 @@ export function SearchScreen({ navigation }) {
         />
       }
     >
-      <CatalogResults
-        {...search}
-        header={
-          <ChipTabs
-            options={ITEM_KIND_OPTIONS}
-            value={search.kind}
-            onChange={kind => setSearch({ ...search, kind })}
-          />
-        }
-        idleContent={<RecentSearches onSelect={setSearch} />}
-        renderItem={({ item }) => (
-          <LoggableItemRow item={item} onSelect={recordSearch} />
-        )}
-        onAddItem={() =>
-          navigation.push('NewItem', {
-            kind: search.kind,
-            title: search.query.trim(),
-          })
-        }
-      />
+      {search.kind === 'venue' ? (
+        <VenueOptions
+          query={search.query}
+          header={kindTabs}
+          onSelect={selectVenue}
+        />
+      ) : (
+        <CatalogResults
+          {...search}
+          header={kindTabs}
+          idleContent={<RecentSearches onSelect={setSearch} />}
+          renderItem={({ item }) => (
+            <LoggableItemRow item={item} onSelect={recordSearch} />
+          )}
+          onAddItem={() =>
+            navigation.push('NewItem', {
+              kind: search.kind,
+              title: search.query.trim(),
+            })
+          }
+        />
+      )}
     </TabScreen>
   );
 }

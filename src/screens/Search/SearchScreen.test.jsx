@@ -6,6 +6,7 @@ import {
 import { buildItem, buildLog } from '../../../tests/support/fixtures';
 import {
   fillField,
+  navigateTo,
   pressButton,
   pressControl,
   renderScreen,
@@ -71,4 +72,14 @@ test('repeats a recent search after a restart', async () => {
   await pressButton('joni');
 
   expect(screen.getByLabelText('Search albums')).toHaveDisplayValue('joni');
+});
+
+test('a focus request leaves the Venue tab for a music search', async () => {
+  await renderScreen('Search');
+  await pressControl('tab', 'Venue');
+  await fillField('Search venues', 'paradiso');
+
+  await navigateTo('Search', { focusRequestedAt: 1 });
+
+  expect(screen.getByLabelText('Search albums')).toHaveDisplayValue('');
 });

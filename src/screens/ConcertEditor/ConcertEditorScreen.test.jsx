@@ -1,0 +1,149 @@
+import { screen } from '@testing-library/react-native';
+import times from 'lodash/times';
+import {
+  buildConcert,
+  buildVenue,
+} from '../../../tests/support/concertFixtures';
+import { buildResponse } from '../../../tests/support/createFakeApi';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderScreen,
+  setConnected,
+} from '../../../tests/support/renderApp';
+
+function renderEditor(options) {
+  return renderScreen('ConcertEditor', options);
+}
+
+function editConcert(fields) {
+  return renderEditor({ params: { concert: buildConcert(fields) } });
+}
+
+async function pasteLineup(nameCount) {
+  await pressButton('Paste a lineup');
+  await fillField(
+    'Lineup',
+    times(nameCount, index => `Band ${index + 1}`).join('\n'),
+  );
+  await pressButton(`Add ${nameCount} names`);
+}
+
+test('names every missing field beside the Save button', async () => {
+  await renderEditor();
+
+  await pressButton('Save show');
+
+  expect(
+    await screen.findByText(
+      'Check the headliner, venue, show rating and venue rating',
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('asks for a headliner or an event name for a festival', async () => {
+  await renderEditor();
+  await pressControl('radio', 'Festival');
+
+  await pressButton('Save show');
+
+  expect(
+    await screen.findByText('Add a headliner or name the festival'),
+  ).toBeOnTheScreen();
+});
+
+test('refuses a future date', async () => {
+  await editConcert({ attendedOn: '2999-01-01' });
+
+  await pressButton('Save show');
+
+  expect(
+    await screen.findByText("Date can't be in the future"),
+  ).toBeOnTheScreen();
+});
+
+test('reaches a date in 1995 in four taps of the calendar', async () => {
+  await renderEditor();
+  await pressButton(/^Date/);
+
+  for (const name of [/^Year/, '1995', 'June', '24']) {
+    await pressButton(name);
+  }
+
+  expect(screen.getByText('Sat 24 June 1995')).toBeOnTheScreen();
+});
+
+test('keeps a lineup of 21 names and blocks the save', async () => {
+  await editConcert();
+  await pasteLineup(21);
+
+  await pressButton('Save show');
+
+  expect(await screen.findByText('Check the lineup')).toBeOnTheScreen();
+  expect(screen.getByText('Band 21')).toBeOnTheScreen();
+});
+
+test('moves the names past the limit to the notes', async () => {
+  await editConcert({ notes: 'Mud.' });
+  await pasteLineup(22);
+
+  await pressButton('Move 2 names to notes');
+
+  expect(screen.getByText('20 / 20')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue(
+    'Mud.\n\nAlso played: Band 21, Band 22',
+  );
+});
+
+test('adds several performers in one search', async () => {
+  await renderEditor();
+  await pressButton('Add performers');
+
+  for (const name of ['Low', 'OTG']) {
+    await fillField('Search artists', name);
+    await pressButton(`Use “${name}” as typed`);
+  }
+  await pressButton('Done');
+
+  expect(screen.getAllByRole('button', { name: /^Remove/ })).toHaveLength(2);
+});
+
+test('saves an imported concert without ratings', async () => {
+  await editConcert({
+    isImported: true,
+    experienceRating: null,
+    venueRating: null,
+  });
+
+  await pressButton('Save show');
+
+  expect(await screen.findByText('Show saved')).toBeOnTheScreen();
+});
+
+test("picks one of the user's own venues offline", async () => {
+  const services = await renderEditor({ rows: { concerts: [buildConcert()] } });
+  await setConnected(services, false);
+  await pressButton('Where was it?');
+  await fillField('Search venues', 'amsterdam para');
+
+  await pressButton('Paradiso');
+
+  expect(screen.getByText('Amsterdam')).toBeOnTheScreen();
+});
+
+test('offers an existing venue in the form for a new one', async () => {
+  const searchVenues = ({ params }) =>
+    buildResponse({ items: params.q === 'paradiso' ? [buildVenue()] : [] });
+  await renderEditor({ handlers: { 'GET /venues': searchVenues } });
+  await pressButton('Where was it?');
+  await fillField('Search venues', 'the old church');
+  await screen.findByText('No “the old church” here yet');
+  await pressButton('Add it yourself');
+
+  await fillField('Venue name', 'paradiso');
+
+  expect(
+    await screen.findByRole('button', { name: 'Paradiso' }),
+  ).toBeOnTheScreen();
+});

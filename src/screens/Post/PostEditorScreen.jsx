@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { ErrorSummary } from '../../components/form/ErrorSummary';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { VisibilityField } from '../../components/form/VisibilityField';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { IconButton } from '../../components/ui/IconButton';
+import { useSheets } from '../../hooks/useSheets';
+import { POST_NOUNS } from '../../lib/posts';
+import { DeletePostSheet } from '../../overlays/DeletePostSheet';
+import { UnsavedChangesGuard } from '../../overlays/UnsavedChangesGuard';
+
+// An existing post is edited from its detail screen, which closes together with the editor.
+const DELETED_POST_SCREEN_COUNT = 2;
+
+/** The frame of a log's or a concert's editor. `post` is undefined for a new one. */
+export function PostEditorScreen({
+  postType,
+  post,
+  title,
+  form,
+  fieldNames,
+  children,
+}) {
+  const navigation = useNavigation();
+  const { openSheet, getSheetProps } = useSheets();
+  const noun = POST_NOUNS[postType];
+
+  function closeDeletedPost() {
+    form.discardChanges();
+    navigation.pop(DELETED_POST_SCREEN_COUNT);
+  }
+
+  return (
+    <Screen
+      title={title}
+      dismissal="close"
+      actions={
+        post && (
+          <IconButton
+            icon={Trash}
+            label={`Delete ${noun}`}
+            onPress={() => openSheet('delete')}
+          />
+        )
+      }
+      footer={
+        <>
+          <ErrorSummary errors={form.errors} fieldNames={fieldNames} />
+          <SubmitButton form={form} label={`Save ${noun}`} />
+        </>
+      }
+    >
+      <ScreenScrollView>
+        {children}
+        <VisibilityField {...form.getFieldProps('visibility')} />
+      </ScreenScrollView>
+      <DeletePostSheet
+        {...getSheetProps('delete')}
+        postType={postType}
+        post={post}
+        onDeleted={closeDeletedPost}
+      />
+      <UnsavedChangesGuard form={form} />
+    </Screen>
+  );
+}

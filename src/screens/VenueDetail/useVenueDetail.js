@@ -1,0 +1,19 @@
+import { useSelector } from 'react-redux';
+import { zVenue } from '../../api/generated/schemas';
+import { useGetVenueQuery } from '../../api/venues';
+import { useResolvedId } from '../../hooks/useResolvedId';
+import { selectVenueConcerts } from '../../store/concerts';
+import { selectLocalVenue } from '../../store/venues';
+
+/** Returns the venue and the user's concerts there. It requests only a venue that the phone lacks. */
+export function useVenueDetail(params) {
+  const venueId = useResolvedId(params.venueId);
+  const concerts = useSelector(state => selectVenueConcerts(state, venueId));
+  const knownVenue =
+    useSelector(state => selectLocalVenue(state, venueId)) ?? params.venue;
+  const query = useGetVenueQuery(venueId, { skip: knownVenue !== undefined });
+  // Parsing removes the concerts, which a concert or a list entry must not embed.
+  const venue =
+    knownVenue ?? (query.currentData && zVenue.parse(query.currentData));
+  return { venue, concerts, query };
+}
