@@ -2,7 +2,9 @@ import { accountRoutes } from './account/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
 import { concertRoutes } from './concerts/routes.js';
+import { exportRoutes } from './exports/routes.js';
 import { healthRoutes } from './health/routes.js';
+import { importRoutes } from './imports/routes.js';
 import { listRoutes } from './lists/routes.js';
 import { logRoutes } from './logs/routes.js';
 import { syncRoutes } from './sync/routes.js';
@@ -14,7 +16,9 @@ export const routes = [
   ...authRoutes,
   ...catalogRoutes,
   ...concertRoutes,
+  ...exportRoutes,
   ...healthRoutes,
+  ...importRoutes,
   ...listRoutes,
   ...logRoutes,
   ...syncRoutes,

@@ -16,8 +16,21 @@ const STATUS_BY_CODE = {
   duplicate_entry: 409,
   handle_taken: 409,
   entry_deleted: 410,
+  link_expired: 410,
   row_deleted: 410,
   payload_too_large: 413,
+  too_many_columns: 413,
+  too_many_rows: 413,
+  empty_file: 422,
+  invalid_backup: 422,
+  malformed_csv: 422,
+  missing_header: 422,
+  not_utf8: 422,
+  options_required: 422,
+  spreadsheet_file: 422,
+  unsupported_file: 422,
+  unsupported_version: 422,
+  zip_file: 422,
   common_password: 422,
   foreign_entry: 422,
   future_date: 422,
@@ -41,6 +54,9 @@ export const problemSchema = z
     existingId: z.uuid().optional().meta({
       description:
         'With `duplicate_entry`, the id of the entry that has the ref.',
+    }),
+    rowNumber: z.int().optional().meta({
+      description: 'With `malformed_csv`, the row that cannot be read.',
     }),
   })
   .meta({ id: 'Problem' });

@@ -5,6 +5,7 @@ import { decodeUtf8 } from './text.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const LINE_BREAK = /\r\n|\n|\r/;
+const LINE_END = /(?<=\n|\r(?!\n))/;
 const MAX_HEADER_LINE_NUMBER = 20;
 const MAX_RECORD_LENGTH = 100_000;
 const PARSER_OPTIONS = {
@@ -14,6 +15,8 @@ const PARSER_OPTIONS = {
   relax_quotes: true,
   trim: true,
 };
+
+export class CsvSyntaxError extends Error {}
 
 /** Reads enough text to contain the header and leaves the rest in `textChunks`. */
 async function readLeadingText(textChunks) {
@@ -28,12 +31,12 @@ async function readLeadingText(textChunks) {
   return text;
 }
 
-/** Finds the first line that has every required column, with any of the delimiters. */
-function findHeader(text, requiredColumns) {
-  if (text.trim() === '') {
-    throw new Error('the file is empty');
-  }
-  const lines = text.split(LINE_BREAK, MAX_HEADER_LINE_NUMBER);
+/** Yields each line that can be the header, split by each of the delimiters. */
+export function* listHeaderCandidates(text) {
+  const lines = text
+    .slice(0, MAX_RECORD_LENGTH)
+    .split(LINE_END, MAX_HEADER_LINE_NUMBER);
+  let offset = 0;
   for (const [lineIndex, line] of lines.entries()) {
     for (const delimiter of DELIMITERS) {
       const [cells = []] = parseSync(line, {
@@ -42,9 +45,20 @@ function findHeader(text, requiredColumns) {
         skip_records_with_error: true,
       });
       const columns = cells.map(snakeCase);
-      if (requiredColumns.every(column => columns.includes(column))) {
-        return { columns, delimiter, lineIndex, offset: text.indexOf(line) };
-      }
+      yield { cells, columns, delimiter, lineIndex, offset };
+    }
+    offset += line.length;
+  }
+}
+
+/** Finds the first line that has every required column. */
+function findHeader(text, requiredColumns) {
+  if (text.trim() === '') {
+    throw new Error('the file is empty');
+  }
+  for (const header of listHeaderCandidates(text)) {
+    if (requiredColumns.every(column => header.columns.includes(column))) {
+      return header;
     }
   }
   throw new Error(
@@ -56,7 +70,7 @@ function findHeader(text, requiredColumns) {
  * Yields `{ cells, lineNumber, isUnterminated }` from the header on. The records are
  * collected by `on_record` because a stream discards its buffer after an error.
  */
-async function* parseRecords(leadingText, textChunks, header) {
+export async function* parseRecords(leadingText, textChunks, header) {
   const records = [];
   let lineNumber = header.lineIndex + 1;
   const parser = parse({
@@ -71,7 +85,7 @@ async function* parseRecords(leadingText, textChunks, header) {
   function* drainRecords() {
     yield* records.splice(0);
     if (parser.errored) {
-      throw new Error(
+      throw new CsvSyntaxError(
         `line ${lineNumber} has an unclosed or misplaced quote, or more than ${MAX_RECORD_LENGTH} characters`,
         { cause: parser.errored },
       );
@@ -89,6 +103,14 @@ async function* parseRecords(leadingText, textChunks, header) {
     records.at(-1).isUnterminated = !LINE_BREAK.test(text.at(-1));
   }
   yield* drainRecords();
+}
+
+/** Returns false for a blank row and for a repetition of the header. */
+export function isDataRow(cells, { columns }) {
+  const isHeader = columns.every(
+    (column, index) => snakeCase(cells[index]) === column,
+  );
+  return !isHeader && cells.some(Boolean);
 }
 
 function assertCellCount({ cells, lineNumber, isUnterminated }, columns) {
@@ -117,10 +139,7 @@ export async function* readCsvRows(byteChunks, requiredColumns) {
     const { columns } = header;
     for await (const record of parseRecords(leadingText, textChunks, header)) {
       const { cells, lineNumber } = record;
-      const isHeader = columns.every(
-        (column, index) => snakeCase(cells[index]) === column,
-      );
-      if (!isHeader && cells.some(Boolean)) {
+      if (isDataRow(cells, header)) {
         assertCellCount(record, columns);
         const paddedCells = columns.map((column, index) => cells[index] ?? '');
         yield { lineNumber, values: zipObject(columns, paddedCells) };

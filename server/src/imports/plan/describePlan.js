@@ -1,0 +1,90 @@
+import { defaults, mapValues, sortBy, uniq } from 'lodash-es';
+import { computeVenueKey } from '../../venues/keys.js';
+import { mapInBatches } from '../batches.js';
+import { getConcertTitle, listItems, listVenues } from '../history.js';
+import { findStoredVenueKeys } from './queries.js';
+
+const SAMPLE_ROW_COUNT = 5;
+const EMPTY_SAMPLE_ROW = {
+  subtitle: null,
+  date: null,
+  rating: null,
+  text: null,
+  performers: [],
+};
+
+async function countVenues(db, history) {
+  const venueKeys = uniq(
+    await mapInBatches(listVenues(history), computeVenueKey),
+  );
+  const storedKeys = new Set(await findStoredVenueKeys(db, venueKeys));
+  const concertVenueKeys = await mapInBatches(history.concerts, ({ venue }) =>
+    computeVenueKey(venue),
+  );
+  return {
+    matchedConcertCount: concertVenueKeys.filter(key => storedKeys.has(key))
+      .length,
+    newVenueCount: venueKeys.length - storedKeys.size,
+  };
+}
+
+/** Returns the `counts` and `notices` of a preview or an import. */
+export async function summarizePlan(db, plan, fileNotices) {
+  const { history, matchesByKey } = plan;
+  const notices = sortBy([...fileNotices, ...plan.notices], 'rowNumber');
+  const matches = uniq(
+    listItems(history).map(item => matchesByKey.get(item.key)),
+  );
+  const matchedRows = [...history.logs, ...history.bookmarks].filter(
+    row => matchesByKey.get(row.item.key).storedItem,
+  );
+  const { matchedConcertCount, newVenueCount } = await countVenues(db, history);
+  const counts = {
+    ...mapValues(history, 'length'),
+    matched: matchedRows.length + matchedConcertCount,
+    newItems: matches.filter(match => !match.storedItem).length,
+    newVenues: newVenueCount,
+    alreadyThere: plan.storedRowCount,
+    skipped: notices.filter(notice => notice.isSkipped).length,
+  };
+  return { counts, notices };
+}
+
+function sampleRows(type, rows, describeRow) {
+  return rows
+    .slice(0, SAMPLE_ROW_COUNT)
+    .map(row =>
+      defaults(
+        { rowNumber: row.rowNumber, type },
+        describeRow(row),
+        EMPTY_SAMPLE_ROW,
+      ),
+    );
+}
+
+/** Returns the first added rows of each type, with the names that the catalog has for their items. */
+export function listSampleRows({ history, matchesByKey }) {
+  function describeItem(row) {
+    const { item } = matchesByKey.get(row.item.key);
+    return { title: item.title, subtitle: item.artistName };
+  }
+
+  return [
+    ...sampleRows('log', history.logs, log => ({
+      ...describeItem(log),
+      date: log.listenedOn,
+      rating: log.rating,
+      text: log.review,
+    })),
+    ...sampleRows('concert', history.concerts, concert => ({
+      title: getConcertTitle(concert),
+      subtitle: `${concert.venue.name}, ${concert.venue.city}`,
+      date: concert.attendedOn,
+      rating: concert.experienceRating,
+      text: concert.notes,
+      performers: concert.performers,
+    })),
+    ...sampleRows('list', history.lists, ({ title }) => ({ title })),
+    ...sampleRows('bookmark', history.bookmarks, describeItem),
+  ];
+}

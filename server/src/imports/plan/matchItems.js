@@ -1,0 +1,54 @@
+import { uniqBy } from 'lodash-es';
+import { computeMatchKey } from '../../catalog/keys.js';
+import { flatMapBatches, groupInBatches } from '../batches.js';
+import { listItems } from '../history.js';
+import { findExportedItems } from './queries.js';
+
+/** Copies only the fields that a user may give a manual item. */
+function createEntry(
+  { key, kind, title, artistName, albumTitle, year },
+  userId,
+) {
+  const idempotencyKey = `import:${userId}:${key}`;
+  return {
+    kind,
+    title,
+    artistName,
+    albumTitle,
+    year,
+    idempotencyKey,
+    createdBy: userId,
+  };
+}
+
+/**
+ * Returns a Map from the key of each item of `history` to its catalog Match.
+ * `matchBatch` is `matchEntries`, or `findOrCreateItems` to create the new items.
+ */
+export async function matchItems(db, { userId, history, matchBatch }) {
+  const items = uniqBy(listItems(history), 'key');
+  const exportedItems = await flatMapBatches(
+    items.filter(item => item.id),
+    batch => findExportedItems(db, batch),
+  );
+  const matchesByKey = new Map(
+    exportedItems.map(item => [item.key, { item, storedItem: item }]),
+  );
+
+  // Items that can merge share a batch, because `matchEntries` cannot see the new items of other batches.
+  const groups = await groupInBatches(
+    items.filter(item => !matchesByKey.has(item.key)),
+    computeMatchKey,
+  );
+  await flatMapBatches([...groups.values()], async batch => {
+    const batchItems = batch.flat();
+    const matches = await matchBatch(
+      db,
+      batchItems.map(item => createEntry(item, userId)),
+    );
+    batchItems.forEach((item, index) =>
+      matchesByKey.set(item.key, matches[index]),
+    );
+  });
+  return matchesByKey;
+}

@@ -1,0 +1,85 @@
+import { mapValues, sumBy } from 'lodash-es';
+import { computeMatchKey } from '../../catalog/keys.js';
+import { findMatchingIds, matchEntries } from '../../catalog/matching.js';
+import { flatMapBatches } from '../batches.js';
+import { computeConcertKey } from '../history.js';
+import { identifyRows, selectNewRows } from './identifyRows.js';
+import { matchItems } from './matchItems.js';
+import { planLists } from './planLists.js';
+import { findStoredConcerts, findStoredLogs } from './queries.js';
+
+/**
+ * @typedef {object} Plan
+ * @property {import('../history.js').History} history The rows to add, each with its `id`.
+ * @property {Map<string, import('../../catalog/matching.js').Match>} matchesByKey
+ * @property {number} storedRowCount The rows that the account already has.
+ * @property {object[]} notices
+ */
+
+/**
+ * Items are compared by their names and year rather than their id, because
+ * the matching rule finds no id for an item that the catalog has twice.
+ */
+function computeItemKey(item, matchesByKey) {
+  const catalogItem = matchesByKey.get(item.key)?.item ?? item;
+  return `${computeMatchKey(catalogItem)} ${catalogItem.year}`;
+}
+
+/** Replaces each headliner's name with the artist that it matches, if any. */
+function linkHeadliners(db, concerts) {
+  return flatMapBatches(concerts, async batch => {
+    const itemIds = await findMatchingIds(
+      db,
+      batch.map(concert => ({
+        kind: 'artist',
+        title: concert.headlinerText ?? '',
+      })),
+    );
+    return batch.map((concert, index) => ({
+      ...concert,
+      headlinerItemId: concert.linksHeadliner ? itemIds[index] : null,
+    }));
+  });
+}
+
+/**
+ * Compares `history` with the catalog and the user's rows. It writes nothing.
+ * @returns {Promise<Plan>}
+ */
+export async function planImport(db, userId, history) {
+  const notices = [];
+  const matchesByKey = await matchItems(db, {
+    userId,
+    history,
+    matchBatch: matchEntries,
+  });
+  const getItemKey = row => computeItemKey(row.item, matchesByKey);
+
+  const storedLogs = await findStoredLogs(db, userId);
+  const logs = await identifyRows(history.logs, storedLogs, log =>
+    [getItemKey(log), log.listenedOn, log.rating].join(),
+  );
+  const storedConcerts = await findStoredConcerts(db, userId);
+  const concerts = await identifyRows(
+    await linkHeadliners(db, history.concerts),
+    storedConcerts,
+    computeConcertKey,
+  );
+  const lists = await planLists(db, history.lists, {
+    userId,
+    matchesByKey,
+    concerts,
+    storedConcerts,
+    notices,
+  });
+
+  const rowsByName = { logs, concerts, lists, bookmarks: [], comments: [] };
+  return {
+    history: mapValues(rowsByName, selectNewRows),
+    matchesByKey,
+    storedRowCount: sumBy(Object.values(rowsByName).flat(), row =>
+      Number(row.isStored),
+    ),
+    notices,
+  };
+}

@@ -1,0 +1,73 @@
+import sql, { raw } from 'sql-template-tag';
+import { buildCursorColumn, PAGE_SIZE } from '../http/pagination.js';
+
+const importColumns = sql`id, file_name, format, counts, created_at`;
+
+export function insertImport(db, { userId, fileName, format, counts, rowIds }) {
+  return db.getRow(sql`
+    INSERT INTO imports (user_id, file_name, format, counts, row_ids, sync_version)
+    SELECT id, ${fileName}, ${format}, ${counts}, ${rowIds}, sync_version
+    FROM users
+    WHERE id = ${userId}
+    RETURNING ${importColumns}
+  `);
+}
+
+/** Returns the imports that have something to undo, newest first, for `buildPage`. */
+export function findImportPage(db, userId, cursor) {
+  return db.getRows(sql`
+    SELECT ${importColumns},
+           ${buildCursorColumn(sql`created_at`, sql`id`)}
+    FROM imports
+    WHERE user_id = ${userId}
+      AND undo_result IS NULL
+      AND cardinality(row_ids) > 0
+      AND (created_at, id) < (${cursor.timestamp}, ${cursor.id})
+    ORDER BY created_at DESC, id DESC
+    LIMIT ${PAGE_SIZE + 1}
+  `);
+}
+
+export function findImport(db, importId, userId) {
+  return db.getRow(sql`
+    SELECT undo_result
+    FROM imports
+    WHERE id = ${importId}
+      AND user_id = ${userId}
+  `);
+}
+
+/** Returns `{ rowId, entity, updatedAt, isKept }` for each row of the import that still exists. */
+export function findImportedRecords(db, importId) {
+  return db.getRows(sql`
+    WITH records AS (
+      SELECT row_id, entity, updated_at, version > imports.sync_version AS is_edited
+      FROM imports
+      CROSS JOIN unnest(row_ids) AS imported (row_id)
+      JOIN sync_records USING (row_id)
+      WHERE imports.id = ${importId}
+        AND NOT is_deleted
+    ), listed_concerts AS (
+      SELECT concert_id
+      FROM list_entries
+      JOIN records ON records.row_id = list_entries.concert_id
+      WHERE list_id NOT IN (SELECT row_id FROM records WHERE entity = 'lists' AND NOT is_edited)
+    )
+    SELECT row_id, entity, updated_at, is_edited OR row_id IN (TABLE listed_concerts) AS is_kept
+    FROM records
+  `);
+}
+
+/** `entity` is a key of `syncEntities`, which is also the name of its table. */
+export function deleteRows(db, entity, rowIds) {
+  return db.execute(sql`DELETE FROM ${raw(entity)} WHERE id = ANY(${rowIds})`);
+}
+
+export function markImportUndone(db, importId, undoResult) {
+  return db.execute(sql`
+    UPDATE imports
+    SET undo_result = ${undoResult},
+        row_ids = '{}'
+    WHERE id = ${importId}
+  `);
+}

@@ -1,0 +1,108 @@
+import { randomBytes } from 'node:crypto';
+import { findOrCreateItems } from '../../catalog/storage.js';
+import { visibilitySchema } from '../../http/schemas.js';
+import { upsertSyncRecords } from '../../sync/bulkQueries.js';
+import { computeVenueKey } from '../../venues/keys.js';
+import { insertMissingVenues } from '../../venues/queries.js';
+import { flatMapBatches, mapInBatches } from '../batches.js';
+import { listVenues } from '../history.js';
+import { matchItems } from '../plan/matchItems.js';
+import {
+  insertConcerts,
+  insertListWithEntries,
+  insertLogs,
+} from './queries.js';
+
+const SHARE_SLUG_BYTE_COUNT = 10;
+
+/** Returns the stricter of the visibilities that the file and the user state, or the user's default. */
+function resolveVisibility(row, { user, visibility }) {
+  const statedValues = [row.visibility, visibility];
+  return (
+    visibilitySchema.options.findLast(value => statedValues.includes(value)) ??
+    user.defaultVisibility
+  );
+}
+
+/** Returns `row` with the keys of its item, headliner and venue in place of their descriptions. */
+function resolveReferences(
+  { item, headliner, venue, entries, ...row },
+  matchesByKey,
+) {
+  const getItemId = ({ key }) => matchesByKey.get(key).item.id;
+  return {
+    ...row,
+    itemId: item && getItemId(item),
+    headlinerItemId: headliner ? getItemId(headliner) : row.headlinerItemId,
+    headlinerText: row.headlinerItemId ? null : row.headlinerText,
+    venueKey: venue && computeVenueKey(venue),
+    entries: entries?.map((entry, index) =>
+      resolveReferences({ ...entry, position: index + 1 }, matchesByKey),
+    ),
+  };
+}
+
+async function insertLists(db, userId, lists) {
+  for (const list of lists) {
+    const shareSlug = randomBytes(SHARE_SLUG_BYTE_COUNT).toString('hex');
+    await insertListWithEntries(db, userId, { ...list, shareSlug });
+  }
+}
+
+/** In the order of their foreign keys. */
+const INSERT_BY_ENTITY = {
+  logs: insertLogs,
+  concerts: insertConcerts,
+  lists: insertLists,
+};
+
+async function saveRows(db, entity, rows, context) {
+  const userId = context.user.id;
+  const startTime = Date.now() - rows.length;
+  const completeRows = await mapInBatches(rows, (row, index) => {
+    // One millisecond apart, so that the later of two rows with one date has the most recent rating.
+    const timestamp = new Date(startTime + index);
+    return {
+      createdAt: timestamp,
+      updatedAt: timestamp,
+      ...resolveReferences(row, context.matchesByKey),
+      visibility: resolveVisibility(row, context),
+    };
+  });
+  await flatMapBatches(completeRows, async batch => {
+    const records = batch.map(({ id, updatedAt }) => ({
+      rowId: id,
+      entity,
+      updatedAt,
+    }));
+    await upsertSyncRecords(db, { userId, records, isDeleted: false });
+    await INSERT_BY_ENTITY[entity](db, userId, batch);
+  });
+}
+
+/**
+ * Stores the `history` of a Plan with its new items and venues, and returns the
+ * ids of the synchronized rows. It creates no feed cards. `db` must be a transaction.
+ */
+export async function saveHistory(db, history, { user, visibility }) {
+  const matchesByKey = await matchItems(db, {
+    userId: user.id,
+    history,
+    matchBatch: findOrCreateItems,
+  });
+  await flatMapBatches(listVenues(history), venues =>
+    insertMissingVenues(
+      db,
+      venues.map(venue => ({ ...venue, createdBy: user.id })),
+    ),
+  );
+  const entities = Object.keys(INSERT_BY_ENTITY);
+  for (const entity of entities) {
+    await saveRows(db, entity, history[entity], {
+      user,
+      visibility,
+      matchesByKey,
+    });
+  }
+  return entities.flatMap(entity => history[entity]).map(row => row.id);
+}

@@ -1,0 +1,103 @@
+import { map } from 'lodash-es';
+import { expect, test } from 'vitest';
+import { createUser } from '../support/api.js';
+import { createEntry, createList, createLog } from '../support/factories.js';
+import {
+  buildAlbumFile,
+  importFile,
+  importIntoNewAccount,
+  pullRows,
+  readFixture,
+} from './support.js';
+
+test('removes the imported rows and keeps the edited and the other ones', async () => {
+  const { user, id, logs } = await importIntoNewAccount(buildAlbumFile(4));
+  await user.put(`/logs/${logs[0].id}`, { review: 'Edited' }).expect(200);
+  await user.delete(`/logs/${logs[1].id}`).expect(204);
+  const otherLog = await createLog(user);
+
+  const response = await user.delete(`/imports/${id}`);
+
+  expect(response.body).toEqual({ removedCount: 2, keptCount: 1 });
+  expect(map((await pullRows(user)).logs, 'id')).toEqual([
+    logs[0].id,
+    otherLog.id,
+  ]);
+});
+
+test('sends the deletions to a phone that pulled the import', async () => {
+  const { user, id, logs } = await importIntoNewAccount(buildAlbumFile(1));
+  const { nextCursor } = (await user.get('/sync')).body;
+
+  await user.delete(`/imports/${id}`);
+
+  const response = await user.get('/sync', { cursor: nextCursor });
+  expect(response.body.items).toEqual([
+    { entity: 'logs', id: logs[0].id, row: null },
+  ]);
+});
+
+test('accepts an edit that an offline phone made before the undo', async () => {
+  const { user, id, logs } = await importIntoNewAccount(buildAlbumFile(1));
+  const edit = { ...logs[0], review: 'Edited offline', updatedAt: new Date() };
+  await user.delete(`/imports/${id}`);
+
+  const response = await user.put(`/logs/${edit.id}`, edit);
+
+  expect(response.body.review).toBe('Edited offline');
+});
+
+test('keeps a concert that the user added to a list', async () => {
+  const { user, id, concerts } = await importIntoNewAccount(
+    readFixture('concert-archives.csv'),
+  );
+  const list = await createList(user, { kind: 'concert' });
+  await createEntry(user, list, { refId: concerts[0].id });
+
+  const response = await user.delete(`/imports/${id}`);
+
+  expect(response.body).toEqual({ removedCount: 1, keptCount: 1 });
+});
+
+test('returns the same counts for a repeated undo', async () => {
+  const { user, id } = await importIntoNewAccount(buildAlbumFile(2));
+  await user.delete(`/imports/${id}`);
+
+  const response = await user.delete(`/imports/${id}`);
+
+  expect(response.body).toEqual({ removedCount: 2, keptCount: 0 });
+});
+
+test('imports a file again after its undo', async () => {
+  const { user, id } = await importIntoNewAccount(buildAlbumFile(2));
+  await user.delete(`/imports/${id}`);
+
+  await importFile(user, buildAlbumFile(2));
+
+  expect((await pullRows(user)).logs).toHaveLength(2);
+});
+
+test("does not undo another user's import", async () => {
+  const { id } = await importIntoNewAccount(buildAlbumFile(1));
+  const stranger = await createUser();
+
+  const response = await stranger.delete(`/imports/${id}`);
+
+  expect(response.status).toBe(404);
+});
+
+test('lists the imports that have something to undo, newest first', async () => {
+  const user = await createUser();
+  const first = await importFile(user, buildAlbumFile(1));
+  await importFile(user, buildAlbumFile(1));
+  const undone = await importFile(user, buildAlbumFile(2));
+  const last = await importFile(user, buildAlbumFile(3));
+  await user.delete(`/imports/${undone.id}`);
+
+  const response = await user.get('/imports');
+
+  expect(response.body.items).toMatchObject([
+    { id: last.id, fileName: 'history.csv', counts: { logs: 1 } },
+    { id: first.id },
+  ]);
+});
