@@ -18,6 +18,15 @@ test('imports the ratings of Rate Your Music', async () => {
   ]);
 });
 
+test('reads no review from the quotes that a spreadsheet leaves in a Rate Your Music export', async () => {
+  const { logs } = await importIntoNewAccount([
+    'RYM Album,Last Name,Title,Rating,Review',
+    '11,Low,Trust,8,"  """""',
+  ]);
+
+  expect(logs[0].review).toBeNull();
+});
+
 test('imports the ratings of Album of the Year', async () => {
   const { logs } = await importIntoNewAccount(
     readFixture('album-of-the-year.csv'),

@@ -653,6 +653,102 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/exports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create short-lived links to the user's data */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ExportLinks"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/exports/{format}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download an export with a link from POST /exports */
+        get: {
+            parameters: {
+                query: {
+                    userId: string;
+                    expiresAt: string;
+                    signature: string;
+                };
+                header?: never;
+                path: {
+                    format: "csv" | "json";
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/octet-stream": string;
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -696,6 +792,204 @@ export interface paths {
         put?: never;
         post?: never;
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/imports/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Describe what importing a file would add, without writing */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: {
+                content: {
+                    "multipart/form-data": {
+                        /**
+                         * Format: binary
+                         * @description At most 104857600 bytes.
+                         */
+                        file: string;
+                        /**
+                         * @description ImportOptions as JSON.
+                         * @default {}
+                         */
+                        options?: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ImportPreview"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/imports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the user's imports that can be undone, newest first */
+        get: {
+            parameters: {
+                query?: {
+                    cursor?: string;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ImportPage"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        /** Import a file of listens or concerts, or an Earmark export */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: {
+                content: {
+                    "multipart/form-data": {
+                        /**
+                         * Format: binary
+                         * @description At most 104857600 bytes.
+                         */
+                        file: string;
+                        /**
+                         * @description ImportOptions as JSON.
+                         * @default {}
+                         */
+                        options?: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ImportResult"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/imports/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Undo an import, keeping the rows that were edited since */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ImportUndo"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
         options?: never;
         head?: never;
         patch?: never;
@@ -1473,7 +1767,7 @@ export interface components {
             title: string;
             status: number;
             /** @enum {string} */
-            code: "malformed_request" | "authentication_required" | "invalid_code" | "invalid_credentials" | "followers_only" | "handle_required" | "not_owner" | "private_content" | "reauthentication_failed" | "not_found" | "duplicate_entry" | "handle_taken" | "entry_deleted" | "row_deleted" | "payload_too_large" | "common_password" | "foreign_entry" | "future_date" | "list_full" | "unknown_reference" | "validation_failed" | "wrong_kind" | "rate_limited" | "internal_error" | "database_unavailable" | "mail_unavailable";
+            code: "malformed_request" | "authentication_required" | "invalid_code" | "invalid_credentials" | "followers_only" | "handle_required" | "not_owner" | "private_content" | "reauthentication_failed" | "not_found" | "duplicate_entry" | "handle_taken" | "entry_deleted" | "link_expired" | "row_deleted" | "payload_too_large" | "too_many_columns" | "too_many_rows" | "empty_file" | "invalid_backup" | "malformed_csv" | "missing_header" | "not_utf8" | "options_required" | "spreadsheet_file" | "unsupported_file" | "unsupported_version" | "zip_file" | "common_password" | "foreign_entry" | "future_date" | "list_full" | "unknown_reference" | "validation_failed" | "wrong_kind" | "rate_limited" | "internal_error" | "database_unavailable" | "mail_unavailable";
             detail: string;
             errors: {
                 field: string;
@@ -1484,6 +1778,8 @@ export interface components {
              * @description With `duplicate_entry`, the id of the entry that has the ref.
              */
             existingId?: string;
+            /** @description With `malformed_csv`, the row that cannot be read. */
+            rowNumber?: number;
         };
         AccountUpdate: {
             handle?: string;
@@ -1730,6 +2026,130 @@ export interface components {
              * @default 0
              */
             utcOffsetMinutes: number;
+        };
+        ExportLinks: {
+            /** @description A zip archive of CSV files. */
+            csvUrl: string;
+            /** @description The file that POST /imports restores. */
+            jsonUrl: string;
+            /** Format: date-time */
+            expiresAt: string;
+        };
+        /** @description `options` has the values of the request and those that the file implies. */
+        ImportPreview: {
+            format: components["schemas"]["ImportFormat"];
+            /** @description Whether the file states the visibility of its rows. `options.visibility` can then only restrict it. */
+            hasVisibility: boolean;
+            /** @description The row as a spreadsheet numbers it. Null in a JSON file. */
+            headerRowNumber: number | null;
+            columns: components["schemas"]["ImportColumn"][];
+            /** @description The choices for a column. Empty when the mapping is fixed. */
+            fields: components["schemas"]["ImportField"][];
+            /** @description The required fields that no column has. */
+            missingFields: components["schemas"]["ImportField"][];
+            options: components["schemas"]["ImportOptions"];
+            questions: components["schemas"]["ImportQuestion"][];
+            /** @description Null until `missingFields` and `questions` are empty. */
+            counts: components["schemas"]["ImportCounts"] | null;
+            sampleRows: components["schemas"]["ImportSampleRow"][];
+            notices: components["schemas"]["ImportNotice"][];
+        };
+        /** @enum {string} */
+        ImportFormat: "rate_your_music" | "album_of_the_year" | "concert_archives" | "earmark_logs" | "earmark_concerts" | "earmark_lists" | "earmark_bookmarks" | "earmark_json" | "spreadsheet";
+        ImportColumn: {
+            name: string;
+            sampleValues: string[];
+        };
+        /** @enum {string} */
+        ImportField: "title" | "artist" | "year" | "date" | "rating" | "review" | "album" | "headliner" | "performers" | "eventName" | "venue" | "city" | "venueRating" | "notes" | "status";
+        /** @description `kind` and `mapping` apply only to the format `spreadsheet`. */
+        ImportOptions: {
+            /** @enum {string} */
+            kind?: "album" | "song" | "artist" | "concert";
+            /** @description The field of each column. Null ignores the column. */
+            mapping?: (components["schemas"]["ImportField"] | null)[];
+            /** @enum {number} */
+            ratingScale?: 5;
+            /** @enum {string} */
+            dateOrder?: "day_first" | "month_first";
+            /** @description Whether a comma in a cell separates two performers. */
+            splitsAtCommas?: boolean;
+            defaultCity?: string;
+            visibility?: components["schemas"]["Visibility"];
+            /** @description Minutes east of UTC when the write was made. */
+            utcOffsetMinutes?: number;
+        };
+        ImportQuestion: {
+            /** @enum {string} */
+            option: "ratingScale" | "dateOrder" | "splitsAtCommas" | "defaultCity";
+            /** @description Empty when the answer is free text. */
+            choices: (string | number | boolean)[];
+            rowNumber: number;
+            example: string;
+        };
+        /** @description The first five count added rows. */
+        ImportCounts: {
+            logs: number;
+            concerts: number;
+            lists: number;
+            bookmarks: number;
+            comments: number;
+            /** @description The added logs, bookmarks and concerts whose item or venue exists. */
+            matched: number;
+            newItems: number;
+            newVenues: number;
+            alreadyThere: number;
+            skipped: number;
+        };
+        ImportSampleRow: {
+            /** @description The row as a spreadsheet numbers it. Null in a JSON file. */
+            rowNumber: number | null;
+            /** @enum {string} */
+            type: "log" | "concert" | "list" | "bookmark";
+            title: string;
+            /** @description The artist of an item, or the venue and city of a concert. */
+            subtitle: string | null;
+            /** Format: date */
+            date: string | null;
+            rating: number | null;
+            text: string | null;
+            performers: string[];
+        };
+        ImportNotice: {
+            /** @description The row as a spreadsheet numbers it. Null in a JSON file. */
+            rowNumber: number | null;
+            /** @enum {string} */
+            reason: "cancelled_show" | "comment_on_other_post" | "duplicate_list_entry" | "extra_cells" | "invalid_kind" | "invalid_show_date" | "list_full" | "missing_date" | "missing_performer" | "missing_title" | "missing_venue" | "rescheduled_show" | "unknown_concert" | "upcoming_show" | "cities_shortened" | "column_ignored" | "conflicting_value" | "end_date_ignored" | "future_date" | "incomplete_row" | "invalid_date" | "invalid_rating" | "invalid_visibility" | "invalid_year" | "merged_row" | "performers_in_notes" | "ratings_rounded" | "repeated_row" | "text_shortened";
+            value: string;
+            isSkipped: boolean;
+        };
+        ImportResult: {
+            /** Format: uuid */
+            id: string;
+            fileName: string;
+            format: components["schemas"]["ImportFormat"];
+            counts: components["schemas"]["ImportCounts"];
+            /** Format: date-time */
+            createdAt: string;
+            notices: components["schemas"]["ImportNotice"][];
+        };
+        ImportPage: {
+            items: components["schemas"]["Import"][];
+            nextCursor: string | null;
+        };
+        Import: {
+            /** Format: uuid */
+            id: string;
+            fileName: string;
+            format: components["schemas"]["ImportFormat"];
+            counts: components["schemas"]["ImportCounts"];
+            /** Format: date-time */
+            createdAt: string;
+        };
+        ImportUndo: {
+            removedCount: number;
+            /** @description The rows that were edited, or added to a list, after the import. */
+            keptCount: number;
         };
         ListPage: {
             items: components["schemas"]["ListSummary"][];

@@ -7,7 +7,7 @@ import { identity } from 'lodash-es';
  * @property {string[]} signature The snake_case columns that identify the format.
  * @property {'album' | 'concert' | 'list' | 'bookmark'} kind
  * @property {Record<string, string>} fieldByColumn
- * @property {(cell: string) => string} decodeCell
+ * @property {(cell: string, field: string) => string} decodeCell
  * @property {number} [ratingScale]
  * @property {string} [dateOrder] The order of dates that do not show their own.
  * @property {RegExp} [performerSeparator]
@@ -19,6 +19,13 @@ import { identity } from 'lodash-es';
 /** Removes the apostrophe with which the export keeps a spreadsheet from evaluating a cell. */
 function unescapeFormula(cell) {
   return cell.replace(/^'(?=[=+\-@＝＋－＠])/, '');
+}
+
+/** Spaces precede the quotes around a review, so a spreadsheet that saves the file keeps them as text. */
+function decodeRateYourMusicCell(cell, field) {
+  return decodeHTMLStrict(
+    field === 'review' ? cell.replace(/^"([^"]*)"$/, '$1') : cell,
+  );
 }
 
 const EARMARK_DEFAULTS = {
@@ -57,7 +64,7 @@ export const RECOGNIZED_FORMATS = [
       ownership: 'ownership',
       review: 'review',
     },
-    decodeCell: decodeHTMLStrict,
+    decodeCell: decodeRateYourMusicCell,
     ratingScale: 10,
     isZeroUnrated: true,
   },

@@ -69,7 +69,7 @@ export function applyMapping(
     const text =
       field &&
       format
-        .decodeCell(cells[index] ?? '')
+        .decodeCell(cells[index] ?? '', field)
         .replaceAll(/\r\n?/g, '\n')
         .trim();
     if (text) {
