@@ -1,12 +1,19 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSyncTriggers } from '../session/useSyncTriggers';
 import { MainTabs } from './MainTabs';
+import { concertRoutes } from './routes/concertRoutes';
+import { listRoutes } from './routes/listRoutes';
 import { musicRoutes } from './routes/musicRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
 
 const Stack = createNativeStackNavigator();
 
-const routes = [...musicRoutes, ...settingsRoutes];
+const routes = [
+  ...concertRoutes,
+  ...listRoutes,
+  ...musicRoutes,
+  ...settingsRoutes,
+];
 
 export function MainStack() {
   useSyncTriggers();

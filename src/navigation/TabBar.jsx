@@ -8,6 +8,7 @@ import { Touchable } from '../components/ui/Touchable';
 import { BAR_MARGIN, TAB_BAR_HEIGHT } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { BAR_MAX_FONT_SCALE } from '../theme/typography';
+import { AddButton } from './AddButton';
 
 function Tab({ label, icon, isSelected, onPress }) {
   const color = isSelected ? 'accent' : 'textSecondary';
@@ -60,6 +61,7 @@ export function TabBar({ state, descriptors, navigation }) {
           />
         ))}
       </FloatingBar>
+      <AddButton />
     </View>
   );
 }

@@ -1,36 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { CoverStack } from '../components/lists/CoverStack';
+import { MembershipIndicator } from '../components/lists/MembershipIndicator';
 import { Button } from '../components/ui/Button';
-import { Icon } from '../components/ui/Icon';
-import { IconBadge } from '../components/ui/IconBadge';
 import { MediaRow } from '../components/ui/MediaRow';
 import { Sheet } from '../components/ui/Sheet';
-import { Tag } from '../components/ui/Tag';
-import { findEntryByRef, getRefId } from '../lib/listEntries';
 import { describeList, summarizeList } from '../lib/lists';
 import { addEntry, selectListsOfKind } from '../store/lists';
 import { showErrorToast, showToast } from './toast';
 
 function ListOption({ list, content, onPress }) {
-  const entry = findEntryByRef(list, getRefId(content));
+  const summary = summarizeList(list);
   return (
     <MediaRow
-      leading={<IconBadge icon={ListOrdered} />}
+      leading={<CoverStack list={summary} size={44} />}
       title={list.title}
-      subtitle={describeList(summarizeList(list))}
-      trailing={
-        entry ? (
-          <Tag label={`No. ${entry.position}`} />
-        ) : (
-          <Icon icon={CirclePlus} size={22} color="textSecondary" />
-        )
-      }
+      subtitle={describeList(summary)}
+      trailing={<MembershipIndicator list={list} content={content} />}
       onPress={onPress}
     />
   );
@@ -84,12 +74,7 @@ export function AddToListSheet({
           <Button
             icon={Scale}
             label="Help me rank it"
-            onPress={() =>
-              openScreen('PairwiseRanking', {
-                listId: list.id,
-                entryId: entry.id,
-              })
-            }
+            onPress={() => openScreen('PairwiseRanking', { entry })}
           />
           <Button variant="outline" label="Done" onPress={closeSheet} />
         </View>
@@ -97,14 +82,16 @@ export function AddToListSheet({
     );
   }
   return (
-    <Sheet isOpen={isOpen} onClose={closeSheet} title="Add to list">
+    <Sheet
+      isOpen={isOpen}
+      onClose={closeSheet}
+      title="Add to list"
+      message={
+        lists.length === 0 &&
+        `You have no ${kind} lists yet. Start one with this ${kind}.`
+      }
+    >
       <View>
-        <MediaRow
-          leading={<IconBadge icon={Plus} />}
-          title="New list"
-          subtitle={`Start one with this ${kind}`}
-          onPress={() => openScreen('NewList', { kind, content })}
-        />
         {lists.map(list => (
           <ListOption
             key={list.id}
@@ -114,6 +101,12 @@ export function AddToListSheet({
           />
         ))}
       </View>
+      <Button
+        variant="outline"
+        icon={Plus}
+        label="New list"
+        onPress={() => openScreen('NewList', { kind, content })}
+      />
     </Sheet>
   );
 }

@@ -12,6 +12,7 @@ import { createTimestamp, enqueueMutation } from '../sync/enqueueMutation';
 import { omitUnchangedVisibility } from '../sync/omitUnchangedVisibility';
 import { selectResolvedId } from '../sync/queueSlice';
 import { createRowsSelector } from '../sync/selectors';
+import { selectConcerts } from './concerts';
 
 /** Replaces the concerts in `list` with their current versions and omits the deleted ones. */
 function embedConcerts(list, concertsById) {
@@ -23,7 +24,7 @@ function embedConcerts(list, concertsById) {
 
 /** Returns the user's lists with their entries, most recently changed first. */
 export const selectLists = createSelector(
-  [createRowsSelector('lists'), createRowsSelector('concerts')],
+  [createRowsSelector('lists'), selectConcerts],
   (lists, concerts) => {
     const concertsById = new Map(
       concerts.map(concert => [concert.id, concert]),

@@ -4,7 +4,10 @@ import { updateUser, upsertUser } from '../../src/account/queries.js';
 import { hashPassword } from '../../src/auth/passwords.js';
 import { updatePasswordHash } from '../../src/auth/queries.js';
 import { createDatabase } from '../../src/db/database.js';
+import { importVenueFile } from '../../src/venues/importVenueFile.js';
 import { importStarterCatalog } from './catalog.js';
+import { seedConcerts } from './seedConcerts.js';
+import { seedLists } from './seedLists.js';
 import { seedLogs } from './seedLogs.js';
 
 const PASSWORD = 'needle in the groove';
@@ -28,9 +31,13 @@ export async function seedDatabase(pool) {
     return;
   }
   await importStarterCatalog(pool);
+  await importVenueFile(database);
   await database.runTransaction(async db => {
     for (const account of await readAccounts()) {
-      await seedLogs(db, await seedUser(db, account), account);
+      const user = await seedUser(db, account);
+      await seedLogs(db, user, account);
+      await seedConcerts(db, user);
+      await seedLists(db, user);
     }
   });
 }

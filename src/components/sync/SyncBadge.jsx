@@ -33,7 +33,7 @@ function RetryBadge() {
   );
 }
 
-/** Renders nothing when the row is synced. */
+/** `rowId` identifies a row or a list entry. Renders nothing when that is synced. */
 export function SyncBadge({ rowId }) {
   const syncState = useSelector(state => selectSyncState(state, rowId));
   if (syncState === 'synced') {

@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 export function MediaRow({
   leading,
   title,
+  titleVariant = 'rowTitle',
   subtitle,
   trailing,
   action,
@@ -21,7 +22,7 @@ export function MediaRow({
       <Container onPress={onPress} style={styles.content}>
         {leading}
         <View style={styles.text}>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Text variant={titleVariant} numberOfLines={2}>
             {title}
           </Text>
           {!!subtitle && (

@@ -5,18 +5,28 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { Notice } from '../../components/states/Notice';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { useAddEntry } from '../../hooks/useAddEntry';
 import { ITEM_KIND_OPTIONS } from '../../lib/items';
 import { LikelyMatches } from './LikelyMatches';
 import { useNewItemForm } from './useNewItemForm';
 
-/** Params: `kind` and `title`, the initial values. */
+/** Params: `kind` and `title`, the initial values, and `listId` to add the item to that list instead of logging it. */
 export function NewItemScreen({ navigation, route }) {
+  const { kind, title, listId } = route.params;
+  const addContent = useAddEntry(listId);
+
+  async function addToList(item) {
+    await addContent({ item });
+    navigation.popTo('ListEditor', { listId });
+  }
+
   function startLogging(item) {
     navigation.replace('ItemDetail', { itemId: item.id, item });
     navigation.push('LogEditor', { item });
   }
 
-  const form = useNewItemForm({ ...route.params, onCreated: startLogging });
+  const selectItem = listId ? addToList : startLogging;
+  const form = useNewItemForm({ kind, title, onCreated: selectItem });
   const isArtist = form.values.kind === 'artist';
 
   return (
@@ -26,17 +36,19 @@ export function NewItemScreen({ navigation, route }) {
       footer={<SubmitButton form={form} label={`Add ${form.values.kind}`} />}
     >
       <ScreenScrollView>
-        <SegmentedControl
-          label="Kind"
-          options={ITEM_KIND_OPTIONS}
-          {...form.getFieldProps('kind')}
-        />
+        {!listId && (
+          <SegmentedControl
+            label="Kind"
+            options={ITEM_KIND_OPTIONS}
+            {...form.getFieldProps('kind')}
+          />
+        )}
         <TextField
           label={isArtist ? 'Name' : 'Title'}
           autoCapitalize="words"
           {...form.getFieldProps('title')}
         />
-        <LikelyMatches values={form.values} onSelect={startLogging} />
+        <LikelyMatches values={form.values} onSelect={selectItem} />
         {!isArtist && (
           <>
             <TextField

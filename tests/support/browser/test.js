@@ -75,3 +75,11 @@ export function fillField(page, label, text) {
     .filter({ visible: true })
     .fill(text);
 }
+
+/** Opens a screen directly. The preview exposes `navigationRef` for this. */
+export function navigateTo(page, routeName, params) {
+  return page.evaluate(
+    route => window.navigationRef.navigate(...route),
+    [routeName, params],
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eye from 'lucide-react-native/icons/eye';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useDispatch } from 'react-redux';
+import { IconButton } from '../../components/ui/IconButton';
+import { useSheets } from '../../hooks/useSheets';
+import { ConfirmationSheet } from '../../overlays/ConfirmationSheet';
+import { MenuSheet } from '../../overlays/MenuSheet';
+import { showErrorToast, showToast } from '../../overlays/toast';
+import { deleteList } from '../../store/lists';
+
+/** The header buttons of List Editor, with their sheets. */
+export function ListEditorActions({ list }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { openSheet, getSheetProps } = useSheets();
+  const menuActions = [
+    {
+      icon: Pencil,
+      label: 'Edit title and visibility',
+      onPress: () => navigation.push('ListDetails', { list }),
+    },
+    {
+      icon: Trash,
+      label: 'Delete list',
+      color: 'danger',
+      onPress: () => openSheet('delete'),
+    },
+  ];
+
+  function confirmDeletion() {
+    navigation.goBack();
+    dispatch(deleteList(list.id)).then(
+      () => showToast('List deleted'),
+      showErrorToast,
+    );
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={Eye}
+        label="View list"
+        onPress={() => navigation.navigate('ListView', { listId: list.id })}
+      />
+      <IconButton
+        icon={Ellipsis}
+        label="More"
+        onPress={() => openSheet('menu')}
+      />
+      <MenuSheet
+        {...getSheetProps('menu')}
+        title={list.title}
+        actions={menuActions}
+      />
+      <ConfirmationSheet
+        {...getSheetProps('delete')}
+        title="Delete this list?"
+        message="Its order and notes go with it. This can't be undone."
+        confirmLabel="Delete"
+        onConfirm={confirmDeletion}
+      />
+    </>
+  );
+}

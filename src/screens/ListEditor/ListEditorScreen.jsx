@@ -1,0 +1,85 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { getVisibilityOption } from '../../components/form/visibilityOptions';
+import { PageHeading } from '../../components/layout/PageHeading';
+import { Screen } from '../../components/layout/Screen';
+import { LIST_KIND_ICONS } from '../../components/lists/listKindIcons';
+import { MissingListScreen } from '../../components/lists/MissingListScreen';
+import { EmptyState } from '../../components/states/EmptyState';
+import { OfflineNotice } from '../../components/states/OfflineNotice';
+import { SyncBadge } from '../../components/sync/SyncBadge';
+import { SyncFailureCard } from '../../components/sync/SyncFailureCard';
+import { Button } from '../../components/ui/Button';
+import { joinDetails } from '../../lib/format';
+import { describeList, summarizeList } from '../../lib/lists';
+import { selectList } from '../../store/lists';
+import { EditableEntryList } from './EditableEntryList';
+import { EntryMenuSheet } from './EntryMenuSheet';
+import { ListEditorActions } from './ListEditorActions';
+import { useEntryActions } from './useEntryActions';
+
+function EditorHeader({ list }) {
+  return (
+    <>
+      <PageHeading
+        overline={joinDetails(
+          describeList(summarizeList(list)),
+          getVisibilityOption(list.visibility).label,
+        )}
+        title={list.title}
+        description={
+          list.entries.length > 0 &&
+          'Hold and drag to reorder. Swipe to remove.'
+        }
+      />
+      <SyncBadge rowId={list.id} />
+      <OfflineNotice />
+      <SyncFailureCard rowId={list.id} />
+    </>
+  );
+}
+
+/** Params: `listId`. */
+export function ListEditorScreen({ navigation, route }) {
+  const { listId } = route.params;
+  const list = useSelector(state => selectList(state, listId));
+  const entryActions = useEntryActions();
+  const [menuEntryId, setMenuEntryId] = useState(null);
+
+  if (!list) {
+    return <MissingListScreen />;
+  }
+  return (
+    <Screen
+      actions={<ListEditorActions list={list} />}
+      footer={
+        <Button
+          icon={Plus}
+          label={`Add ${list.kind}s`}
+          onPress={() => navigation.push('EntryPicker', { listId })}
+        />
+      }
+    >
+      <EditableEntryList
+        entries={list.entries}
+        header={<EditorHeader list={list} />}
+        empty={
+          <EmptyState
+            icon={LIST_KIND_ICONS[list.kind]}
+            title="What's your No. 1?"
+            message={`Add a few ${list.kind}s, then drag them into order.`}
+          />
+        }
+        onPress={setMenuEntryId}
+        {...entryActions}
+      />
+      <EntryMenuSheet
+        list={list}
+        entryId={menuEntryId}
+        onClose={() => setMenuEntryId(null)}
+        {...entryActions}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,125 @@
+import { screen } from '@testing-library/react-native';
+import {
+  performEntryAction,
+  waitForEntries,
+} from '../../../tests/support/listEditor';
+import { buildAlbumList } from '../../../tests/support/listFixtures';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderScreen,
+} from '../../../tests/support/renderApp';
+
+beforeEach(async () => {
+  const list = buildAlbumList(['Aja', 'Blue', 'Ctrl']);
+  await renderScreen('ListEditor', {
+    params: { listId: list.id },
+    rows: { lists: [list] },
+  });
+  await waitForEntries(['Aja', 'Blue', 'Ctrl']);
+});
+
+async function saveNote(title, note) {
+  await pressButton(title);
+  await pressButton('Add a note');
+  await fillField('Note', note);
+  await pressButton('Save note');
+}
+
+test.each([
+  ['moveUp', ['Blue', 'Aja', 'Ctrl']],
+  ['moveDown', ['Aja', 'Ctrl', 'Blue']],
+  ['remove', ['Aja', 'Ctrl']],
+])(
+  'the accessibility action %s on entry 2 gives %j',
+  async (actionName, expectedTitles) => {
+    await performEntryAction(2, actionName);
+
+    await waitForEntries(expectedTitles);
+  },
+);
+
+test.each([
+  ['Aja', ['Move down', 'Remove']],
+  ['Ctrl', ['Move up', 'Remove']],
+])('%s offers the accessibility actions %j', (name, expectedLabels) => {
+  const { accessibilityActions } = screen.getByRole('button', { name }).props;
+
+  expect(accessibilityActions.map(({ label }) => label)).toEqual(
+    expectedLabels,
+  );
+});
+
+test('Undo restores an entry with its position and note', async () => {
+  await saveNote('Blue', 'Every winter');
+  await performEntryAction(2, 'remove');
+
+  await pressButton('Undo');
+
+  await waitForEntries(['Aja', 'Blue', 'Ctrl']);
+  expect(await screen.findByText('Every winter')).toBeOnTheScreen();
+});
+
+test('refuses a note of 281 characters', async () => {
+  await saveNote('Blue', 'a'.repeat(281));
+
+  expect(
+    await screen.findByText('Shorten this to 280 characters'),
+  ).toBeOnTheScreen();
+});
+
+test('shows a new title and visibility', async () => {
+  await pressButton('More');
+  await pressButton('Edit title and visibility');
+  await fillField('Title', 'Winter');
+  await pressControl('radio', 'Private');
+
+  await pressButton('Save list');
+
+  expect(await screen.findByText('Albums · 3 · Private')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Winter' })).toBeOnTheScreen();
+});
+
+test('deleting the only list leaves the empty state', async () => {
+  await pressButton('More');
+  await pressButton('Delete list');
+
+  await pressButton('Delete');
+  await pressControl('tab', 'Lists');
+
+  expect(await screen.findByText('No lists yet')).toBeOnTheScreen();
+});
+
+test('"Add it yourself" adds the new album to the list', async () => {
+  await pressButton('Add albums');
+  await fillField('Search albums', 'Demo tape');
+  await pressButton('Add it yourself');
+
+  await pressButton('Add album');
+
+  await waitForEntries(['Aja', 'Blue', 'Ctrl', 'Demo tape']);
+});
+
+test.each([
+  ['preferring it twice', ['Ctrl', 'Ctrl'], ['Ctrl', 'Aja', 'Blue']],
+  ['a tie with No. 1', ['Ctrl', 'Too close to call'], ['Aja', 'Ctrl', 'Blue']],
+  [
+    'a corrected answer',
+    ['Blue', 'Back', 'Ctrl', 'Aja'],
+    ['Aja', 'Ctrl', 'Blue'],
+  ],
+])(
+  '"Help me rank it" moves the entry after %s',
+  async (description, buttonNames, expectedTitles) => {
+    await pressButton('Ctrl');
+    await pressButton('Help me rank it');
+    for (const name of buttonNames) {
+      await pressButton(name);
+    }
+
+    await pressButton(/^Save as No/);
+
+    await waitForEntries(expectedTitles);
+  },
+);

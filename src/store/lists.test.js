@@ -1,0 +1,83 @@
+import times from 'lodash/times';
+import {
+  buildConcertValues,
+  buildVenue,
+  saveConcert,
+} from '../../tests/support/concertFixtures';
+import { createDevice } from '../../tests/support/createDevice';
+import { createFakeApi } from '../../tests/support/createFakeApi';
+import { createTestServices } from '../../tests/support/createTestServices';
+import { buildAccount, buildItem } from '../../tests/support/fixtures';
+import { buildAlbumList, saveList } from '../../tests/support/listFixtures';
+import { selectMutations } from '../sync/queueSlice';
+import { deleteConcert, updateConcert } from './concerts';
+import { selectLocalItems } from './items';
+import { addEntry, selectList } from './lists';
+
+const shortList = buildAlbumList(['Blue']);
+const fullList = buildAlbumList(times(500, String));
+let device;
+
+beforeEach(async () => {
+  const services = createTestServices(
+    createFakeApi({ rows: { lists: [shortList, fullList] } }),
+  );
+  device = await createDevice(
+    { token: 'token', user: buildAccount() },
+    { services },
+  );
+  await device.syncOnce();
+});
+
+test.each([
+  ['a duplicate', 'duplicate_entry', shortList, shortList.entries[0]],
+  ['a song', 'wrong_kind', shortList, { item: buildItem({ kind: 'song' }) }],
+  ['a venue', 'wrong_kind', shortList, { venue: buildVenue() }],
+  ['entry 501', 'list_full', fullList, { item: buildItem() }],
+])(
+  'an album list refuses %s with %s and queues nothing',
+  async (description, code, list, content) => {
+    await expect(
+      device.dispatch(addEntry(list.id, content)),
+    ).rejects.toMatchObject({ code });
+
+    expect(device.select(selectMutations)).toEqual([]);
+  },
+);
+
+test('the items in lists are available offline', () => {
+  expect(device.select(selectLocalItems)).toContainEqual(
+    shortList.entries[0].item,
+  );
+});
+
+describe('a concert list', () => {
+  let concerts;
+  let list;
+
+  beforeEach(async () => {
+    concerts = [await saveConcert(device), await saveConcert(device)];
+    list = await saveList(
+      device,
+      concerts.map(concert => ({ concert })),
+      { kind: 'concert' },
+    );
+  });
+
+  test('shows an unsynced edit of a concert', async () => {
+    await device.dispatch(
+      updateConcert(concerts[0], buildConcertValues({ headlinerText: 'Low' })),
+    );
+
+    const [entry] = device.select(selectList, list.id).entries;
+    expect(entry.concert.headlinerText).toBe('Low');
+  });
+
+  test('renumbers its entries after an unsynced deletion of a concert', async () => {
+    await device.dispatch(deleteConcert(concerts[0]));
+
+    expect(device.select(selectList, list.id).entries).toMatchObject([
+      { refId: concerts[1].id, position: 1 },
+    ]);
+  });
+});

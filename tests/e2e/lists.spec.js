@@ -1,0 +1,96 @@
+import { expect } from '@playwright/test';
+import {
+  dragEntry,
+  getEntryRow,
+  openListEditor,
+  swipeEntry,
+} from '../support/browser/lists';
+import { tapButton, test } from '../support/browser/test';
+import { getCenter } from '../support/browser/touch';
+import {
+  getEntryTitles,
+  postAlbumList,
+  postNumberedList,
+} from '../support/listApi';
+import { createUser } from '../support/testApi';
+
+const AUTOSCROLL_POINT = { x: 195, y: 730 };
+const AUTOSCROLL_TIMEOUT_MS = 120_000;
+
+let user;
+let list;
+
+function pollServerTitles() {
+  return expect.poll(() => getEntryTitles(user, list.id));
+}
+
+test.describe('with 3 entries', () => {
+  test.beforeEach(async ({ page }) => {
+    user = await createUser();
+    list = await postAlbumList(user, ['Blue', 'Dummy', 'Kid A']);
+    await openListEditor(page, user);
+  });
+
+  test('dragging entry 3 to the top persists after a reload', async ({
+    page,
+  }) => {
+    await dragEntry(page, 3, {
+      endPoint: await getCenter(getEntryRow(page, 1)),
+    });
+
+    await pollServerTitles().toEqual(['Kid A', 'Blue', 'Dummy']);
+    await openListEditor(page, user);
+    await expect(getEntryRow(page, 1)).toContainText('Kid A');
+  });
+
+  test('a swipe removes an entry and Undo restores it', async ({ page }) => {
+    await swipeEntry(page, 2);
+    await pollServerTitles().toEqual(['Blue', 'Kid A']);
+
+    await tapButton(page, 'Undo');
+
+    await pollServerTitles().toEqual(['Blue', 'Dummy', 'Kid A']);
+  });
+
+  test('a drag after a removal moves the dragged entry', async ({ page }) => {
+    await swipeEntry(page, 1);
+    await pollServerTitles().toEqual(['Dummy', 'Kid A']);
+
+    await dragEntry(page, 1, {
+      endPoint: await getCenter(getEntryRow(page, 2)),
+    });
+
+    await pollServerTitles().toEqual(['Kid A', 'Dummy']);
+  });
+});
+
+test.describe('with 500 entries', () => {
+  test.beforeEach(async ({ page }) => {
+    user = await createUser();
+    list = await postNumberedList(user, 500);
+    await openListEditor(page, user);
+  });
+
+  test('fewer than 60 rows are mounted', async ({ page }) => {
+    await getEntryRow(page, 20).waitFor();
+    // FlatList mounts rows in batches until its window is full.
+    await page.waitForTimeout(2000);
+
+    expect(await page.getByLabel(/^No\. \d+,/).count()).toBeLessThan(60);
+  });
+
+  test('an entry can be dragged across 100 positions', async ({ page }) => {
+    await dragEntry(page, 1, {
+      endPoint: AUTOSCROLL_POINT,
+      onBeforeRelease: () =>
+        expect(async () => {
+          const { y } = await getCenter(getEntryRow(page, 103));
+          expect(y).toBeLessThan(AUTOSCROLL_POINT.y);
+        }).toPass({ timeout: AUTOSCROLL_TIMEOUT_MS }),
+    });
+
+    await expect
+      .poll(async () => (await getEntryTitles(user, list.id)).indexOf('Take 1'))
+      .toBeGreaterThanOrEqual(100);
+  });
+});
