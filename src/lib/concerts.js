@@ -1,12 +1,10 @@
 import groupBy from 'lodash/groupBy';
 import { getItemPalette } from './coverDesign';
 import { getDateYear } from './dates';
-import { joinDetails, joinWords } from './format';
+import { joinDetails } from './format';
 import { compareByCreation, compareDescending } from './ordering';
 import { normalizeText } from './text';
 import { formatVenue } from './venues';
-
-const MAX_NAMED_PERFORMERS = 2;
 
 export const CONCERT_TYPE_OPTIONS = [
   { value: 'concert', label: 'Concert' },
@@ -42,7 +40,7 @@ export function getConcertTitle(concert) {
 }
 
 /** Returns the headliner or the event name, whichever is not the title, or undefined. */
-export function getConcertSubtitle(concert) {
+function getConcertSubtitle(concert) {
   const title = getConcertTitle(concert);
   return [getHeadlinerName(concert), concert.eventName].find(
     name => name && name !== title,
@@ -54,12 +52,10 @@ export function describeConcert(concert) {
   return joinDetails(getConcertSubtitle(concert), formatVenue(concert.venue));
 }
 
-function describePerformers(performers) {
-  const names =
-    performers.length > MAX_NAMED_PERFORMERS
-      ? [performers[0], `${performers.length - 1} more`]
-      : performers;
-  return `with ${joinWords(names)}`;
+function describePerformers([firstName, ...otherNames]) {
+  return otherNames.length > 0
+    ? `with ${firstName} +${otherNames.length}`
+    : `with ${firstName}`;
 }
 
 /** Returns the line beneath the title of `concert` on the screen of its venue. */

@@ -119,5 +119,6 @@ test('long text, offline and then refused', async ({ page }) => {
   await failRequests(page, '/concerts', { status: 422, code: 'future_date' });
   await reconnectApi(page);
   await tapButton(page, 'Back');
+  await page.getByText('Not saved to your account').scrollIntoViewIfNeeded();
   await captureScreen(page, 'concert-long-failed');
 });

@@ -53,7 +53,12 @@ export function ConcertEditorScreen({ navigation, route }) {
 
   return (
     <>
-      <View aria-hidden={pickerField !== null} style={styles.editor}>
+      <View
+        // A flattened view would reattach its children whenever aria-hidden changes.
+        collapsable={false}
+        aria-hidden={pickerField !== null}
+        style={styles.editor}
+      >
         <PostEditorScreen
           postType="concert"
           post={concert}
