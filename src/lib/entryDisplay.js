@@ -4,6 +4,7 @@ import { joinDetails } from './format';
 import { describeItem } from './items';
 import { formatVenue } from './venues';
 
+const NO_BREAK_SPACE = '\u00A0';
 const PRIVATE_CONCERT_DISPLAY = {
   cover: null,
   title: 'Private show',
@@ -28,7 +29,7 @@ export function getEntryDisplay({ item, venue, concert }) {
       title: getConcertTitle(concert),
       subtitle: joinDetails(
         formatVenue(concert.venue),
-        formatDate(concert.attendedOn),
+        formatDate(concert.attendedOn).replaceAll(' ', NO_BREAK_SPACE),
       ),
     };
   }

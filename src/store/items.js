@@ -3,6 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 import { v4 as generateUuid } from 'uuid';
 import { createTimestamp, enqueueMutation } from '../sync/enqueueMutation';
 import { createRowsSelector } from '../sync/selectors';
+import { selectConcerts } from './concerts';
 import { selectLists } from './lists';
 import { selectItemSummaries } from './logs';
 
@@ -10,16 +11,15 @@ const selectManualItems = createRowsSelector('items');
 
 /** Returns the catalog items that are available offline, most recently used first. */
 export const selectLocalItems = createSelector(
-  [selectManualItems, selectItemSummaries, selectLists],
-  (manualItems, summaries, lists) => {
-    const loggedItems = [...summaries.values()].map(summary => summary.item);
-    const listedItems = lists.flatMap(list =>
-      list.entries.map(entry => entry.item),
-    );
-    return uniqBy(
-      [...loggedItems, ...manualItems, ...listedItems].filter(Boolean),
-      'id',
-    );
+  [selectItemSummaries, selectManualItems, selectConcerts, selectLists],
+  (summaries, manualItems, concerts, lists) => {
+    const items = [
+      ...[...summaries.values()].map(summary => summary.item),
+      ...manualItems,
+      ...concerts.map(concert => concert.headliner),
+      ...lists.flatMap(list => list.entries.map(entry => entry.item)),
+    ];
+    return uniqBy(items.filter(Boolean), 'id');
   },
 );
 

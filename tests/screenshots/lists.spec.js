@@ -1,5 +1,6 @@
 import { captureScreen } from '../support/browser/captureScreen';
 import {
+  dragEntry,
   getEntryRow,
   openListEditor,
   openLists,
@@ -12,10 +13,12 @@ import {
 } from '../support/browser/network';
 import {
   fillField,
+  getControl,
   navigateTo,
   tapButton,
   test,
 } from '../support/browser/test';
+import { getCenter } from '../support/browser/touch';
 import { postAlbumList, postList } from '../support/listApi';
 import { createUser, signInUser } from '../support/testApi';
 
@@ -96,11 +99,18 @@ test('a new list with long text, offline', async ({ page }) => {
   await captureScreen(page, 'lists-pending');
 });
 
-test('a removal, a note and a refused edit', async ({ page }) => {
+test('a drag, a removal, a note and a refused edit', async ({ page }) => {
   const user = await createUser();
   await postAlbumList(user, ['Blue', 'Dummy', 'Kid A']);
   await openListEditor(page, user);
-  await swipeEntry(page, 3);
+  await dragEntry(page, 2, {
+    endPoint: await getCenter(getEntryRow(page, 1)),
+    onBeforeRelease: () => captureScreen(page, 'list-editor-drag'),
+  });
+  await getControl(page, 'button', /^No. 1, Dummy/).waitFor();
+  await swipeEntry(page, 3, {
+    onBeforeRelease: () => captureScreen(page, 'list-editor-swipe'),
+  });
   await captureScreen(page, 'list-editor-undo');
   await failRequests(page, '/lists/*/entries/*');
   await getEntryRow(page, 1).tap();

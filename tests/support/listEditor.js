@@ -1,9 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import range from 'lodash/range';
 import { State } from 'react-native-gesture-handler';
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from 'react-native-gesture-handler/jest-utils';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 const ROW_HEIGHT = 68;
 const LIST_HEIGHT = 700;
@@ -42,19 +40,22 @@ function waitForFrames() {
   return act(() => new Promise(resolve => setTimeout(resolve, 100)));
 }
 
+/** fireGestureHandler sends all events in one frame, but the list moves a row by one position a frame. */
 export async function dragEntry(fromPosition, toPosition) {
-  const rows = getEntryRows();
   fireLayout(screen.getByTestId('entry-list'), 0, LIST_HEIGHT);
-  rows.forEach((row, index) => fireLayout(row, index * ROW_HEIGHT, ROW_HEIGHT));
-  fireEvent(rows[fromPosition - 1], 'longPress');
+  screen
+    .getAllByTestId('entry-cell')
+    .forEach((cell, index) => fireLayout(cell, index * ROW_HEIGHT, ROW_HEIGHT));
+  fireEvent(getEntryRows()[fromPosition - 1], 'longPress');
   await waitForFrames();
 
+  const { handlers } = getByGestureTestId('reorder-pan');
   const y = (fromPosition - 0.5) * ROW_HEIGHT;
-  const translationY = (toPosition - fromPosition) * ROW_HEIGHT;
-  fireGestureHandler(getByGestureTestId('reorder-pan'), [
-    { state: State.BEGAN, y },
-    { state: State.ACTIVE, y },
-    { translationY },
-    { state: State.END, translationY },
-  ]);
+  handlers.onBegin({ state: State.BEGAN, y, translationY: 0 });
+  for (const position of [...range(fromPosition, toPosition), toPosition]) {
+    const translationY = (position - fromPosition) * ROW_HEIGHT;
+    handlers.onUpdate({ state: State.ACTIVE, translationY });
+    await waitForFrames();
+  }
+  handlers.onEnd({ state: State.END });
 }

@@ -74,6 +74,7 @@ export const EditableEntryRow = memo(function SwipeableEntryRow({
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
+      testID="entry-cell"
       dragOffsetFromLeftEdge={RIGHT_SWIPE_OFFSET}
       rightThreshold={REMOVE_THRESHOLD}
       overshootRight={false}

@@ -3,7 +3,9 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { SyncBadge } from '../../components/sync/SyncBadge';
 import { IconButton } from '../../components/ui/IconButton';
 import { useSheets } from '../../hooks/useSheets';
 import { ConfirmationSheet } from '../../overlays/ConfirmationSheet';
@@ -11,7 +13,7 @@ import { MenuSheet } from '../../overlays/MenuSheet';
 import { showErrorToast, showToast } from '../../overlays/toast';
 import { deleteList } from '../../store/lists';
 
-/** The header buttons of List Editor, with their sheets. */
+/** The header buttons of List Editor, with their sheets. The badge is here so that it never shifts the rows. */
 export function ListEditorActions({ list }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -40,6 +42,9 @@ export function ListEditorActions({ list }) {
 
   return (
     <>
+      <View style={styles.badge}>
+        <SyncBadge rowId={list.id} />
+      </View>
       <IconButton
         icon={Eye}
         label="View list"
@@ -65,3 +70,7 @@ export function ListEditorActions({ list }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { justifyContent: 'center', marginRight: 4 },
+});

@@ -8,7 +8,6 @@ import { LIST_KIND_ICONS } from '../../components/lists/listKindIcons';
 import { MissingListScreen } from '../../components/lists/MissingListScreen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
-import { SyncBadge } from '../../components/sync/SyncBadge';
 import { SyncFailureCard } from '../../components/sync/SyncFailureCard';
 import { Button } from '../../components/ui/Button';
 import { joinDetails } from '../../lib/format';
@@ -33,7 +32,6 @@ function EditorHeader({ list }) {
           'Hold and drag to reorder. Swipe to remove.'
         }
       />
-      <SyncBadge rowId={list.id} />
       <OfflineNotice />
       <SyncFailureCard rowId={list.id} />
     </>

@@ -29,12 +29,8 @@ export async function dragEntry(page, position, options) {
   });
 }
 
-export async function swipeEntry(
-  page,
-  position,
-  { distance = SWIPE_DISTANCE, ...options } = {},
-) {
+export async function swipeEntry(page, position, options) {
   const startPoint = await getCenter(getEntryRow(page, position));
-  const endPoint = { ...startPoint, x: startPoint.x - distance };
+  const endPoint = { ...startPoint, x: startPoint.x - SWIPE_DISTANCE };
   await dispatchTouchDrag(page, { startPoint, endPoint, ...options });
 }
