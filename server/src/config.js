@@ -7,6 +7,22 @@ const wholeNumberSchema = z
   .regex(/^\d+$/, 'must be a whole number')
   .transform(Number);
 
+const fingerprintsSchema = z
+  .string()
+  .transform(text => text.split(','))
+  .pipe(
+    z.array(
+      z
+        .string()
+        .trim()
+        .toUpperCase()
+        .regex(
+          /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/,
+          'must be comma-separated SHA-256 fingerprints in the form AB:CD:…',
+        ),
+    ),
+  );
+
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
@@ -16,6 +32,13 @@ const environmentSchema = z.object({
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: wholeNumberSchema.pipe(z.int().max(65535)).default(3000),
   TRUST_PROXY: wholeNumberSchema,
+  OPERATOR_NAME: z.string().min(1).default('the Earmark team'),
+  OPERATOR_EMAIL: z.email().optional(),
+  IOS_TEAM_ID: z
+    .string()
+    .regex(/^[0-9A-Z]{10}$/, 'must be 10 digits or upper-case letters')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: fingerprintsSchema.optional(),
 });
 
 function parseEnvironment(schema, environment) {
@@ -29,6 +52,11 @@ function parseEnvironment(schema, environment) {
   return result.data;
 }
 
+/** Returns the address of a mailbox such as `Earmark <hello@example.com>`. */
+function getMailboxAddress(mailbox) {
+  return mailbox.match(/<(.+)>/)?.[1] ?? mailbox;
+}
+
 export function loadConfig(environment) {
   const variables = parseEnvironment(environmentSchema, environment);
   return {
@@ -40,6 +68,11 @@ export function loadConfig(environment) {
     host: variables.HOST,
     port: variables.PORT,
     proxyCount: variables.TRUST_PROXY,
+    operatorName: variables.OPERATOR_NAME,
+    operatorEmail:
+      variables.OPERATOR_EMAIL ?? getMailboxAddress(variables.MAIL_FROM),
+    iosTeamId: variables.IOS_TEAM_ID,
+    androidFingerprints: variables.ANDROID_CERT_FINGERPRINTS,
   };
 }
 

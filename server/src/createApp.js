@@ -5,6 +5,7 @@ import { createRouter } from './http/createRouter.js';
 import { handleError, rejectUnknownRoute } from './http/errorHandler.js';
 import { createRateLimiter } from './http/rateLimiter.js';
 import { createRequestLogger } from './http/requestLogger.js';
+import { servePageAssets } from './pages/rendering.js';
 import { routes } from './routes.js';
 
 const MAX_JSON_BODY_SIZE = '256kb';
@@ -15,11 +16,12 @@ function disableCaching(request, response, next) {
   next();
 }
 
-export function createApp({ config, pool, mailer, logger }) {
+export function createApp({ config, pool, mailer, pushSender, logger }) {
   const dependencies = {
     config,
     db: createDatabase(pool),
     mailer,
+    pushSender,
     rateLimiter: createRateLimiter(pool, config.appSecret),
   };
 
@@ -28,6 +30,7 @@ export function createApp({ config, pool, mailer, logger }) {
   app.set('etag', false);
   app.use(createRequestLogger(logger));
   app.use(helmet());
+  app.use('/assets', servePageAssets);
   app.use(disableCaching);
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
   app.use(createRouter(routes, dependencies));

@@ -19,6 +19,11 @@ export function buildAccount(fields) {
     avatarUrl: null,
     defaultVisibility: 'public',
     hasPassword: false,
+    discoverableByPhone: false,
+    notifyOnFollow: true,
+    notifyOnListShare: true,
+    notifyOnLike: true,
+    notifyOnComment: true,
     createdAt: FIXTURE_TIMESTAMP,
     ...fields,
   });

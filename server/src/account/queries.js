@@ -1,13 +1,17 @@
 import sql from 'sql-template-tag';
+import { buildSearchVector } from '../catalog/search/tokens.js';
+import { userSummaryColumns } from '../users/queries.js';
 
-const accountColumns = sql`
-  id,
+export const accountColumns = sql`
+  ${userSummaryColumns},
   email,
-  handle,
-  display_name,
-  avatar_url,
   default_visibility,
   password_hash IS NOT NULL AS has_password,
+  phone_hmac IS NOT NULL AS discoverable_by_phone,
+  notify_on_follow,
+  notify_on_list_share,
+  notify_on_like,
+  notify_on_comment,
   created_at
 `;
 
@@ -31,14 +35,31 @@ export function findAccount(db, userId) {
   `);
 }
 
+function updateSearchVector(db, { id, handle, displayName }) {
+  const title = `${handle} ${displayName}`;
+  return db.execute(sql`
+    UPDATE users
+    SET search_vector = ${buildSearchVector({ kind: 'user', title })}
+    WHERE id = ${id}
+  `);
+}
+
 /** Updates the fields that `changes` defines. The first display name defaults to the handle. */
-export function updateUser(db, userId, changes) {
-  return db.getRow(sql`
+export async function updateUser(db, userId, changes) {
+  const account = await db.getRow(sql`
     UPDATE users
     SET handle = coalesce(${changes.handle}, handle),
         display_name = coalesce(${changes.displayName}, display_name, ${changes.handle}),
-        default_visibility = coalesce(${changes.defaultVisibility}, default_visibility)
+        default_visibility = coalesce(${changes.defaultVisibility}, default_visibility),
+        notify_on_follow = coalesce(${changes.notifyOnFollow}, notify_on_follow),
+        notify_on_list_share = coalesce(${changes.notifyOnListShare}, notify_on_list_share),
+        notify_on_like = coalesce(${changes.notifyOnLike}, notify_on_like),
+        notify_on_comment = coalesce(${changes.notifyOnComment}, notify_on_comment)
     WHERE id = ${userId}
     RETURNING ${accountColumns}
   `);
+  if (account.handle !== null) {
+    await updateSearchVector(db, account);
+  }
+  return account;
 }

@@ -1,3 +1,4 @@
+import { deleteAccount } from './deleteAccount.js';
 import { findAccount } from './queries.js';
 import { accountSchema, accountUpdateSchema } from './schemas.js';
 import { updateAccount } from './service.js';
@@ -18,6 +19,13 @@ export const accountRoutes = [
     access: 'session',
     body: accountUpdateSchema,
     response: accountSchema,
-    handler: ({ db, user, body }) => updateAccount(db, user, body),
+    handler: context => updateAccount(context, context.body),
+  },
+  {
+    method: 'delete',
+    path: '/me',
+    summary: 'Delete the account and all of its rows',
+    access: 'session',
+    handler: ({ db, user }) => deleteAccount(db, user.id),
   },
 ];

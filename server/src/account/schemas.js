@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { phoneHashSchema } from '../contacts/schemas.js';
 import {
   createTextSchema,
   idSchema,
@@ -8,6 +9,15 @@ import {
 
 const MAX_DISPLAY_NAME_LENGTH = 50;
 
+const settingFields = {
+  defaultVisibility: visibilitySchema,
+  discoverableByPhone: z.boolean(),
+  notifyOnFollow: z.boolean(),
+  notifyOnListShare: z.boolean(),
+  notifyOnLike: z.boolean(),
+  notifyOnComment: z.boolean(),
+};
+
 export const accountSchema = z
   .object({
     id: idSchema,
@@ -15,7 +25,7 @@ export const accountSchema = z
     handle: z.string().nullable(),
     displayName: z.string().nullable(),
     avatarUrl: z.string().nullable(),
-    defaultVisibility: visibilitySchema,
+    ...settingFields,
     hasPassword: z.boolean(),
     createdAt: timestampSchema,
   })
@@ -29,7 +39,12 @@ export const accountUpdateSchema = z
       .toLowerCase()
       .regex(/^[a-z0-9_]{3,20}$/),
     displayName: createTextSchema(MAX_DISPLAY_NAME_LENGTH).min(1),
-    defaultVisibility: visibilitySchema,
+    ...settingFields,
+    phoneHash: phoneHashSchema,
   })
   .partial()
-  .meta({ id: 'AccountUpdate' });
+  .meta({
+    id: 'AccountUpdate',
+    description:
+      '`discoverableByPhone: true` and `phoneHash` are sent together. `discoverableByPhone: false` erases the stored hash.',
+  });

@@ -35,11 +35,14 @@ export async function recordCodeAttempt(db, { emailHmac, codeHmac }) {
   return attempt?.isMatch ?? false;
 }
 
-export function insertSession(db, { tokenHash, userId, isCodeSignIn }) {
-  return db.execute(sql`
+/** Returns false when the user is suspended. */
+export async function insertSession(db, { tokenHash, userId, isCodeSignIn }) {
+  const rowCount = await db.execute(sql`
     INSERT INTO sessions (token_hash, user_id, password_reset_expires_at)
-    VALUES (${tokenHash}, ${userId}, CASE WHEN ${isCodeSignIn} THEN ${codeExpiry} END)
+    SELECT ${tokenHash}, ${userId}, CASE WHEN ${isCodeSignIn} THEN ${codeExpiry} END
+    WHERE NOT EXISTS (SELECT FROM suspensions WHERE user_id = ${userId})
   `);
+  return rowCount > 0;
 }
 
 export function findSessionUser(db, tokenHash) {
@@ -47,6 +50,7 @@ export function findSessionUser(db, tokenHash) {
     SELECT users.id,
            users.email,
            users.handle,
+           users.display_name,
            users.default_visibility,
            sessions.token_hash,
            sessions.password_reset_expires_at > now() AS can_reset_password,

@@ -12,7 +12,9 @@ function hashToken(token) {
 export async function createSession(db, { userId, isCodeSignIn }) {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
   const tokenHash = hashToken(token);
-  await insertSession(db, { tokenHash, userId, isCodeSignIn });
+  if (!(await insertSession(db, { tokenHash, userId, isCodeSignIn }))) {
+    throw new Problem('account_suspended', `user ${userId} is suspended`);
+  }
   return { token, user: await findAccount(db, userId) };
 }
 

@@ -1,4 +1,8 @@
+import { ITEM_LIMIT } from '../http/accountLimits.js';
+import { pageQuerySchema } from '../http/pagination.js';
 import { idParamsSchema } from '../http/schemas.js';
+import { reviewPageSchema } from '../logs/schemas.js';
+import { listFriendReviews } from '../logs/service.js';
 import {
   catalogItemCreateSchema,
   catalogItemDetailSchema,
@@ -17,6 +21,7 @@ export const catalogRoutes = [
     body: catalogItemCreateSchema,
     response: catalogItemSchema,
     status: 201,
+    rateLimit: ITEM_LIMIT,
     handler: ({ db, user, body }) => createManualItem(db, user, body),
   },
   {
@@ -31,9 +36,21 @@ export const catalogRoutes = [
   {
     method: 'get',
     path: '/catalog/:id',
-    summary: 'Get an item with its album, tracks or releases',
+    summary:
+      "Get an item with the friends' average and its album, tracks or releases",
     params: idParamsSchema,
     response: catalogItemDetailSchema,
-    handler: ({ db, params }) => getItemDetail(db, params.id),
+    handler: ({ db, user, params }) => getItemDetail(db, user, params.id),
+  },
+  {
+    method: 'get',
+    path: '/catalog/:id/reviews',
+    summary:
+      "List the followees' logs of an item that have a review, newest first",
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: reviewPageSchema,
+    handler: ({ db, user, params, query }) =>
+      listFriendReviews(db, user, params.id, query.cursor),
   },
 ];

@@ -6,6 +6,7 @@ import {
   nameSchema,
   timestampSchema,
 } from '../http/schemas.js';
+import { friendsRatingFields } from '../ratings/schemas.js';
 import { createFields } from '../sync/writeSchemas.js';
 
 export const MIN_YEAR = 1000;
@@ -57,6 +58,7 @@ const trackSchema = z
 export const catalogItemDetailSchema = z
   .object({
     ...catalogItemSchema.shape,
+    ...friendsRatingFields,
     album: z.union([catalogItemSchema, z.null()]),
     tracks: z.array(trackSchema),
     releases: z.array(catalogItemSchema).meta({

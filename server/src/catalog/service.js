@@ -1,5 +1,6 @@
 import { orderBy } from 'lodash-es';
 import { createNotFoundProblem, Problem } from '../http/problems.js';
+import { findFriendsItemRating } from '../ratings/queries.js';
 import { lockCatalog } from './bulkQueries.js';
 import {
   findAlbumTracks,
@@ -46,13 +47,14 @@ async function listReleases(db, artistId) {
   return [...orderBy(albums, album => album.year ?? 0, 'desc'), ...songs];
 }
 
-export async function getItemDetail(db, itemId) {
+export async function getItemDetail(db, viewer, itemId) {
   const item = await findItem(db, itemId);
   if (!item) {
     throw createNotFoundProblem('catalog item', itemId);
   }
   return {
     ...item,
+    ...(await findFriendsItemRating(db, itemId, viewer.id)),
     album: item.albumId ? await findItem(db, item.albumId) : null,
     tracks:
       item.kind === 'album'

@@ -1,12 +1,8 @@
 import sql from 'sql-template-tag';
-import { catalogItemJson } from '../catalog/queries.js';
+import { buildItemJson } from '../catalog/queries.js';
+import { formatTimestamp } from '../db/formatTimestamp.js';
 import { findRowsByIds } from '../sync/rowQueries.js';
 import { venueJson } from '../venues/queries.js';
-
-/** Returns `column` in the format of `Date.prototype.toISOString`. */
-function formatTimestamp(column) {
-  return sql`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
 
 /**
  * The columns of a Concert, for a statement that reads `concerts`. They have the
@@ -16,7 +12,7 @@ export const concertColumns = sql`
   concerts.id,
   concerts.user_id AS "userId",
   concerts.headliner_item_id AS "headlinerItemId",
-  (SELECT ${catalogItemJson} FROM catalog_items WHERE catalog_items.id = concerts.headliner_item_id) AS headliner,
+  ${buildItemJson(sql`concerts.headliner_item_id`)} AS headliner,
   concerts.headliner_text AS "headlinerText",
   concerts.performers,
   concerts.event_name AS "eventName",

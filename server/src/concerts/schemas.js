@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { postFields } from '../activities/schemas.js';
 import { catalogItemSchema } from '../catalog/schemas.js';
 import {
   createPageSchema,
@@ -12,7 +13,6 @@ import {
   visibilitySchema,
 } from '../http/schemas.js';
 import { createFields } from '../sync/writeSchemas.js';
-import { userSummarySchema } from '../users/schemas.js';
 import { venueSchema } from '../venues/schemas.js';
 
 const MAX_NOTES_LENGTH = 2000;
@@ -82,7 +82,7 @@ export const concertSchema = z
   .meta({ id: 'Concert' });
 
 export const concertDetailSchema = z
-  .object({ ...concertSchema.shape, user: userSummarySchema })
+  .object({ ...concertSchema.shape, ...postFields })
   .meta({ id: 'ConcertDetail' });
 
 export const concertPageSchema = createPageSchema(concertSchema).meta({

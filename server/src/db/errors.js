@@ -6,6 +6,12 @@ const SOCKET_ERROR_CODE = /^E(CONN|HOST|NET|NOTFOUND|AI_AGAIN|PIPE|TIMEDOUT)/;
 const DRIVER_ERROR_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
+const FOREIGN_KEY_VIOLATION_SQLSTATE = '23503';
+
+export function isForeignKeyViolation(error) {
+  return error.code === FOREIGN_KEY_VIOLATION_SQLSTATE;
+}
+
 /** Returns whether the statement that threw `error` can succeed when it is repeated later. */
 export function isTransientDatabaseError({ code = '', message = '' }) {
   return (

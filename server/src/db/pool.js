@@ -9,10 +9,18 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-export function createPool(databaseUrl) {
+// JIT compilation takes longer than any of the statements that would trigger it.
+const SESSION_SETTINGS_STATEMENT = `
+  SELECT set_config('jit', 'off', false),
+         set_config('earmark.public_url', $1, false)
+`;
+
+/** `publicUrl` is the prefix of the avatar URLs that statements return. */
+export function createPool(databaseUrl, publicUrl = '') {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    onConnect: client => client.query(SESSION_SETTINGS_STATEMENT, [publicUrl]),
     types,
   });
   // A lost connection emits `error`, which ends the process when it has no listener.

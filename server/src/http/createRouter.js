@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { authenticateRequest } from '../auth/sessions.js';
+import { runTasksAfterCommit } from './afterCommit.js';
 import { readUpload } from './uploads.js';
 import { parseInput } from './validation.js';
 
@@ -17,7 +18,10 @@ import { parseInput } from './validation.js';
  * @property {string} [contentType] The type of a response that is not JSON. The handler returns `{ body, headers?, status? }`.
  * @property {number} [status] The success status, when it is not 200 or 204.
  * @property {boolean} [isTransactional] Defaults to true for every method except GET.
- * @property {(context: object) => Promise<unknown>} handler Receives the dependencies, `user`, `request` and the parsed inputs.
+ * @property {import('./rateLimiter.js').Limit} [rateLimit] Counted for each account.
+ * @property {(inputs: object) => number} [getRateLimitCost] Defaults to 1 point for each request.
+ * @property {(context: object) => Promise<unknown>} handler Receives the dependencies, `user`, `request`, the parsed
+ *   inputs, and `runAfterCommit(task)` for a side effect whose failure must not fail the request.
  */
 
 export function getSuccessStatus(route) {
@@ -44,6 +48,15 @@ function sendResult(route, response, result) {
   response.status(status).type(route.contentType).set(headers).send(body);
 }
 
+async function consumeRateLimit(route, { rateLimiter, user, inputs }) {
+  if (route.rateLimit) {
+    const cost = route.getRateLimitCost?.(inputs);
+    await rateLimiter.consumePoints([
+      { limit: route.rateLimit, key: user.id, cost },
+    ]);
+  }
+}
+
 function createRequestHandler(route, dependencies) {
   const { access = 'member', isTransactional = route.method !== 'get' } = route;
 
@@ -52,11 +65,24 @@ function createRequestHandler(route, dependencies) {
     const file =
       route.upload && (await readUpload(request, response, route.upload));
     const inputs = parseInputs(route, request);
+    // The limiter takes its own connection, so inside the transaction it could exhaust the pool.
+    await consumeRateLimit(route, { ...dependencies, user, inputs });
+    const tasks = [];
+    const runAfterCommit = task => tasks.push(task);
     const runHandler = db =>
-      route.handler({ ...dependencies, ...inputs, db, file, request, user });
+      route.handler({
+        ...dependencies,
+        ...inputs,
+        db,
+        file,
+        request,
+        runAfterCommit,
+        user,
+      });
     const result = isTransactional
       ? await dependencies.db.runTransaction(runHandler)
       : await runHandler(dependencies.db);
+    await runTasksAfterCommit(tasks, request.log);
     sendResult(route, response, result);
   };
 }

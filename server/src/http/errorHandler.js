@@ -1,4 +1,7 @@
-import { isTransientDatabaseError } from '../db/errors.js';
+import {
+  isForeignKeyViolation,
+  isTransientDatabaseError,
+} from '../db/errors.js';
 import { Problem } from './problems.js';
 
 function convertToProblem(error) {
@@ -13,6 +16,11 @@ function convertToProblem(error) {
   if (error.status >= 400 && error.status < 500) {
     const detail = 'request must have a valid URL and a UTF-8 JSON body';
     return new Problem('malformed_request', detail);
+  }
+  // Handlers check their references first, so the row was deleted after the check.
+  if (isForeignKeyViolation(error)) {
+    const detail = `a row that ${error.constraint} requires does not exist`;
+    return new Problem('not_found', detail);
   }
   if (isTransientDatabaseError(error)) {
     return new Problem('database_unavailable', 'database is unavailable');

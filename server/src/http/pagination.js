@@ -1,39 +1,48 @@
-import sql from 'sql-template-tag';
+import { zipObject } from 'lodash-es';
+import sql, { raw } from 'sql-template-tag';
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './schemas.js';
 
 export const PAGE_SIZE = 20;
+export const CURSOR_SEPARATOR = '_';
+export const MIN_ID = '00000000-0000-0000-0000-000000000000';
 
-const CURSOR_SEPARATOR = '_';
 const MAX_CURSOR_LENGTH = 100;
-/** Sorts after every row, so that the first page needs no separate statement. */
-const FIRST_PAGE_CURSOR = {
-  timestamp: 'infinity',
-  id: '00000000-0000-0000-0000-000000000000',
+
+/** With a parameter as the limit, PostgreSQL would plan the statement again for each run. */
+export const pageLimitClause = raw(`LIMIT ${PAGE_SIZE + 1}`);
+
+// These sort outside every row, so that the first page needs no separate statement.
+export const EARLIEST_CURSOR = { timestamp: '-infinity', id: MIN_ID };
+export const LATEST_CURSOR = { timestamp: 'infinity', id: MIN_ID };
+
+export const timeCursorFields = {
+  timestamp: timestampSchema.endsWith('Z'),
+  id: idSchema,
 };
 
-const cursorPartsSchema = z.tuple([timestampSchema.endsWith('Z'), idSchema]);
-
-function isCursor(text) {
-  return cursorPartsSchema.safeParse(text.split(CURSOR_SEPARATOR)).success;
-}
-
-function parseCursor(text) {
-  if (text === undefined) {
-    return FIRST_PAGE_CURSOR;
-  }
-  const [timestamp, id] = text.split(CURSOR_SEPARATOR);
-  return { timestamp, id };
-}
-
-/** Parses `?cursor=` to `{ timestamp, id }` for a collection in descending order of both. */
-export const pageQuerySchema = z.object({
-  cursor: z
+/** Returns a schema that parses a cursor to an object with `fields`, or to `defaultCursor` when it is absent. */
+export function createCursorSchema(fields, defaultCursor) {
+  const partsSchema = z.tuple(Object.values(fields));
+  const isCursor = text =>
+    partsSchema.safeParse(text.split(CURSOR_SEPARATOR)).success;
+  const parseCursor = text =>
+    zipObject(Object.keys(fields), text.split(CURSOR_SEPARATOR));
+  return z
     .string()
     .max(MAX_CURSOR_LENGTH)
     .refine(isCursor, 'must be the nextCursor of a previous page')
     .optional()
-    .transform(parseCursor),
+    .transform(text => (text ? parseCursor(text) : defaultCursor));
+}
+
+/** Parses `?cursor=` to `{ timestamp, id }` for a collection in descending order of both. */
+export const pageQuerySchema = z.object({
+  cursor: createCursorSchema(timeCursorFields, LATEST_CURSOR),
+});
+
+export const ascendingPageQuerySchema = z.object({
+  cursor: createCursorSchema(timeCursorFields, EARLIEST_CURSOR),
 });
 
 /** Returns the `cursor` column. It is built in SQL because Date has no microseconds. */
@@ -44,10 +53,28 @@ export function buildCursorColumn(timestampColumn, idColumn) {
   `;
 }
 
+/** Returns the statement that reads the rows before `cursor`, newest first, for `buildPage`. */
+export function buildPageQuery({ columns, from, where, sortKey, cursor }) {
+  const [timestampColumn, idColumn] = sortKey;
+  return sql`
+    SELECT ${columns},
+           ${buildCursorColumn(timestampColumn, idColumn)}
+    FROM ${from}
+    WHERE ${where}
+      AND (${timestampColumn}, ${idColumn}) < (${cursor.timestamp}, ${cursor.id})
+    ORDER BY ${timestampColumn} DESC, ${idColumn} DESC
+    ${pageLimitClause}
+  `;
+}
+
 /** Builds a page from up to PAGE_SIZE + 1 rows, each of which has a `cursor` column. */
 export function buildPage(rows) {
   return {
     items: rows.slice(0, PAGE_SIZE).map(({ cursor, ...item }) => item),
     nextCursor: rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1].cursor : null,
   };
+}
+
+export function buildSinglePage(items) {
+  return { items, nextCursor: null };
 }

@@ -1,5 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import { z } from 'zod';
+import { userSummarySchema } from '../users/schemas.js';
 
 /** The HTTP status of each error code. Codes are part of the API and do not change. */
 const STATUS_BY_CODE = {
@@ -7,6 +8,7 @@ const STATUS_BY_CODE = {
   authentication_required: 401,
   invalid_code: 401,
   invalid_credentials: 401,
+  account_suspended: 403,
   followers_only: 403,
   handle_required: 403,
   not_owner: 403,
@@ -34,6 +36,8 @@ const STATUS_BY_CODE = {
   common_password: 422,
   foreign_entry: 422,
   future_date: 422,
+  ineligible_recipient: 422,
+  invalid_image: 422,
   list_full: 422,
   unknown_reference: 422,
   validation_failed: 422,
@@ -58,8 +62,12 @@ export const problemSchema = z
     rowNumber: z.int().optional().meta({
       description: 'With `malformed_csv`, the row that cannot be read.',
     }),
+    owner: userSummarySchema.optional(),
   })
-  .meta({ id: 'Problem' });
+  .meta({
+    id: 'Problem',
+    description: 'With `followers_only`, `owner` is the user to follow.',
+  });
 
 /** An error that is sent to the client as RFC 9457 problem details. */
 export class Problem extends Error {

@@ -1,5 +1,6 @@
 import { groupBy } from 'lodash-es';
 import sql from 'sql-template-tag';
+import { formatTimestamp } from '../db/formatTimestamp.js';
 import { findRowPage, findRowsByIds } from '../sync/rowQueries.js';
 import { findEntries } from './entries/queries.js';
 import { MAX_ENTRY_COUNT } from './entries/schemas.js';
@@ -10,23 +11,23 @@ const COVER_ENTRIES = { field: 'coverEntries', maxPosition: COVER_ENTRY_COUNT };
 
 const listColumns = sql`
   lists.id,
-  lists.user_id,
+  lists.user_id AS "userId",
   lists.title,
   lists.kind,
   lists.visibility,
-  lists.share_slug,
-  lists.created_at,
-  lists.updated_at
+  lists.share_slug AS "shareSlug",
+  ${formatTimestamp(sql`lists.created_at`)} AS "createdAt",
+  ${formatTimestamp(sql`lists.updated_at`)} AS "updatedAt"
 `;
 
 export const listTable = { name: 'lists', columns: listColumns };
 
-const listSummaryTable = {
+export const listSummaryTable = {
   name: 'lists',
   // Positions are contiguous, so the last one is the count.
   columns: sql`
     ${listColumns},
-    (SELECT coalesce(max(position), 0) FROM list_entries WHERE list_id = lists.id) AS entry_count
+    (SELECT coalesce(max(position), 0) FROM list_entries WHERE list_id = lists.id) AS "entryCount"
   `,
 };
 
@@ -46,6 +47,10 @@ export async function embedEntries(
   }));
 }
 
+export function embedCoverEntries(db, lists, viewerId) {
+  return embedEntries(db, lists, viewerId, COVER_ENTRIES);
+}
+
 export async function findListsByIds(db, listIds, ownerId) {
   const lists = await findRowsByIds(db, listTable, listIds);
   return embedEntries(db, lists, ownerId);
@@ -58,7 +63,7 @@ export async function findList(db, listId, ownerId) {
 
 export async function findListPage(db, page) {
   const lists = await findRowPage(db, listSummaryTable, page);
-  return embedEntries(db, lists, page.viewerId, COVER_ENTRIES);
+  return embedCoverEntries(db, lists, page.viewerId);
 }
 
 export function insertList(db, list) {

@@ -17,6 +17,7 @@ import {
   listSummaries,
   updateList,
 } from './service.js';
+import { shareRoutes } from './shares/routes.js';
 
 export const listRoutes = [
   ...defineRowRoutes({
@@ -38,6 +39,7 @@ export const listRoutes = [
     },
   }),
   ...entryRoutes,
+  ...shareRoutes,
   {
     method: 'put',
     path: '/lists/:id/order',

@@ -1,14 +1,15 @@
 import { z } from 'zod';
+import { postFields } from '../activities/schemas.js';
 import { itemKindSchema } from '../catalog/schemas.js';
 import {
   createPageSchema,
   createTextSchema,
   idSchema,
+  ratingSchema,
   timestampSchema,
   visibilitySchema,
 } from '../http/schemas.js';
 import { createFields, updateFields } from '../sync/writeSchemas.js';
-import { userSummarySchema } from '../users/schemas.js';
 import { entrySchema, MAX_ENTRY_COUNT } from './entries/schemas.js';
 
 export const COVER_ENTRY_COUNT = 3;
@@ -68,10 +69,18 @@ export const listSchema = z
   .meta({ id: 'List' });
 
 export const listDetailSchema = z
-  .object({ ...listSchema.shape, user: userSummarySchema })
+  .object({
+    ...listSchema.shape,
+    ...postFields,
+    ownerRatings: z
+      .record(z.string(), ratingSchema)
+      .describe(
+        "The owner's latest visible rating of each album, song or artist, by `refId`.",
+      ),
+  })
   .meta({ id: 'ListDetail' });
 
-const listSummarySchema = z
+export const listSummarySchema = z
   .object({
     ...listFields,
     entryCount: z.int(),

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { buildPage } from '../http/pagination.js';
+import { findListRatings } from '../ratings/queries.js';
 import { resolveUpdate } from '../sync/resolveUpdate.js';
 import { findRowDetail } from '../sync/rowQueries.js';
 import { createRow, deleteRow } from '../sync/rows.js';
@@ -50,8 +51,11 @@ export function deleteList(db, user, listId, input) {
 export async function getList(db, viewer, listId) {
   const row = await findRowDetail(db, listTable, listId, viewer.id);
   const list = requireVisibleRow(row, 'list', listId);
-  const [listDetail] = await embedEntries(db, [list], viewer.id);
-  return listDetail;
+  const [[listWithEntries], ownerRatings] = await Promise.all([
+    embedEntries(db, [list], viewer.id),
+    findListRatings(db, list, viewer.id),
+  ]);
+  return { ...listWithEntries, ownerRatings };
 }
 
 export async function listSummaries(db, viewer, ownerId, cursor) {

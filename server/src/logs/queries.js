@@ -1,22 +1,31 @@
 import sql from 'sql-template-tag';
-import { catalogItemJson } from '../catalog/queries.js';
-import { findRowsByIds } from '../sync/rowQueries.js';
+import { buildItemJson } from '../catalog/queries.js';
+import { formatTimestamp } from '../db/formatTimestamp.js';
+import { findRowPageWhere, findRowsByIds } from '../sync/rowQueries.js';
+import { buildUserJson } from '../users/queries.js';
+import {
+  buildFollowCondition,
+  buildVisibilityCondition,
+} from '../users/visibility.js';
 
-/** The columns of a Log, for a statement that reads `logs`. */
+/** The columns of a Log in the names and formats of the API, for a statement that reads `logs`. */
 const logColumns = sql`
   logs.id,
-  logs.user_id,
-  logs.item_id,
-  (SELECT ${catalogItemJson} FROM catalog_items WHERE catalog_items.id = logs.item_id) AS item,
-  logs.listened_on,
+  logs.user_id AS "userId",
+  logs.item_id AS "itemId",
+  ${buildItemJson(sql`logs.item_id`)} AS item,
+  logs.listened_on AS "listenedOn",
   logs.rating,
   logs.review,
-  logs.on_repeat,
+  logs.on_repeat AS "onRepeat",
   logs.visibility,
-  logs.is_imported,
-  logs.created_at,
-  logs.updated_at
+  logs.is_imported AS "isImported",
+  ${formatTimestamp(sql`logs.created_at`)} AS "createdAt",
+  ${formatTimestamp(sql`logs.updated_at`)} AS "updatedAt"
 `;
+
+/** Sorts the most recent log first. */
+export const latestLogOrder = sql`listened_on DESC NULLS LAST, created_at DESC`;
 
 export const logTable = { name: 'logs', columns: logColumns };
 
@@ -27,6 +36,36 @@ export function findLogsByIds(db, logIds) {
 export async function findLog(db, logId) {
   const [log] = await findLogsByIds(db, [logId]);
   return log;
+}
+
+/** Returns the owner's latest visible log of each item, where that log is on repeat. */
+export function findOnRepeatPage(db, { ownerId, viewerId, cursor }) {
+  const condition = sql`
+    logs.user_id = ${ownerId}
+    AND logs.on_repeat
+    AND logs.id = (
+      SELECT id
+      FROM logs AS item_logs
+      WHERE item_logs.user_id = logs.user_id
+        AND item_logs.item_id = logs.item_id
+        AND ${buildVisibilityCondition('item_logs', viewerId)}
+      ORDER BY ${latestLogOrder}
+      LIMIT 1
+    )
+  `;
+  return findRowPageWhere(db, logTable, { condition, viewerId, cursor });
+}
+
+export function findFriendReviewPage(db, { itemId, viewerId, cursor }) {
+  const authorId = sql`logs.user_id`;
+  const columns = sql`${logColumns}, ${buildUserJson(authorId)} AS user`;
+  const condition = sql`
+    logs.item_id = ${itemId}
+    AND logs.review IS NOT NULL
+    AND ${buildFollowCondition(viewerId, authorId)}
+  `;
+  const page = { condition, viewerId, cursor };
+  return findRowPageWhere(db, { ...logTable, columns }, page);
 }
 
 /** Inserts `log`, or updates its editable columns, and returns the stored Log. */

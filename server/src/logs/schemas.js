@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { postFields } from '../activities/schemas.js';
 import { catalogItemSchema } from '../catalog/schemas.js';
 import {
   createPageSchema,
@@ -57,9 +58,17 @@ export const logSchema = z
   .meta({ id: 'Log' });
 
 export const logDetailSchema = z
-  .object({ ...logSchema.shape, user: userSummarySchema })
+  .object({ ...logSchema.shape, ...postFields })
   .meta({ id: 'LogDetail' });
 
 export const logPageSchema = createPageSchema(logSchema).meta({
   id: 'LogPage',
+});
+
+const reviewSchema = z
+  .object({ ...logSchema.shape, user: userSummarySchema })
+  .meta({ id: 'Review' });
+
+export const reviewPageSchema = createPageSchema(reviewSchema).meta({
+  id: 'ReviewPage',
 });

@@ -1,3 +1,4 @@
+import { clearLoggedBookmark } from '../bookmarks/service.js';
 import { mapConstraintErrors } from '../db/errors.js';
 import { buildPage } from '../http/pagination.js';
 import {
@@ -8,7 +9,14 @@ import { assertNotFuture } from '../lib/dates.js';
 import { findRowDetail, findRowPage } from '../sync/rowQueries.js';
 import { createRow, deleteRow, updateRow } from '../sync/rows.js';
 import { requireVisibleRow } from '../users/visibility.js';
-import { deleteLogRow, findLog, logTable, upsertLog } from './queries.js';
+import {
+  deleteLogRow,
+  findFriendReviewPage,
+  findLog,
+  findOnRepeatPage,
+  logTable,
+  upsertLog,
+} from './queries.js';
 import { logRecreateSchema } from './schemas.js';
 
 function storeLog(db, log) {
@@ -31,9 +39,11 @@ const logRepository = {
   recreateSchema: logRecreateSchema,
 };
 
-export function createLog(db, user, input) {
+export async function createLog(db, user, input) {
   assertNotFuture('listenedOn', input.listenedOn, input.utcOffsetMinutes);
-  return createRow(db, logRepository, { user, input });
+  const log = await createRow(db, logRepository, { user, input });
+  await clearLoggedBookmark(db, user, log.itemId);
+  return log;
 }
 
 export function updateLog(db, user, logId, input) {
@@ -53,5 +63,18 @@ export async function getLog(db, viewer, logId) {
 export async function listLogs(db, viewer, ownerId, cursor) {
   return buildPage(
     await findRowPage(db, logTable, { ownerId, viewerId: viewer.id, cursor }),
+  );
+}
+
+export async function listOnRepeatItems(db, viewer, ownerId, cursor) {
+  const page = buildPage(
+    await findOnRepeatPage(db, { ownerId, viewerId: viewer.id, cursor }),
+  );
+  return { ...page, items: page.items.map(log => log.item) };
+}
+
+export async function listFriendReviews(db, viewer, itemId, cursor) {
+  return buildPage(
+    await findFriendReviewPage(db, { itemId, viewerId: viewer.id, cursor }),
   );
 }

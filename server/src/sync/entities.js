@@ -1,3 +1,5 @@
+import { findBookmarksByIds } from '../bookmarks/queries.js';
+import { bookmarkSchema } from '../bookmarks/schemas.js';
 import { findConcertsByIds } from '../concerts/queries.js';
 import { concertSchema } from '../concerts/schemas.js';
 import { findListsByIds } from '../lists/queries.js';
@@ -10,4 +12,5 @@ export const syncEntities = {
   logs: { schema: logSchema, findRows: findLogsByIds },
   concerts: { schema: concertSchema, findRows: findConcertsByIds },
   lists: { schema: listSchema, findRows: findListsByIds },
+  bookmarks: { schema: bookmarkSchema, findRows: findBookmarksByIds },
 };

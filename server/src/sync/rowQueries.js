@@ -1,6 +1,7 @@
 import sql, { raw } from 'sql-template-tag';
-import { buildCursorColumn, PAGE_SIZE } from '../http/pagination.js';
-import { userSummaryJson } from '../users/queries.js';
+import { buildEngagementColumns } from '../activities/engagement.js';
+import { buildPageQuery } from '../http/pagination.js';
+import { buildProfileCondition, userSummaryJson } from '../users/queries.js';
 import { buildVisibilityCondition } from '../users/visibility.js';
 
 /**
@@ -21,10 +22,23 @@ export function findRowsByIds(db, table, rowIds) {
 }
 
 /**
- * Returns the row with `user`, and with `isVisible` for `requireVisibleRow`.
+ * Returns the row with the id in `idColumn` as JSON. The columns must have the names of the API.
  * @param {Table} table
  */
-export function findRowDetail(db, table, rowId, viewerId) {
+export function buildRowJson(table, idColumn) {
+  const tableName = raw(table.name);
+  return sql`(
+    SELECT to_json(selected)
+    FROM (SELECT ${table.columns} FROM ${tableName} WHERE ${tableName}.id = ${idColumn}) AS selected
+  )`;
+}
+
+/**
+ * Returns the row with `user` and `isVisible`, for `requireVisibleRow`.
+ * The row of a blocked or suspended user is missing.
+ * @param {Table} table
+ */
+export function findRowWithOwner(db, table, rowId, viewerId) {
   const tableName = raw(table.name);
   return db.getRow(sql`
     SELECT ${table.columns},
@@ -33,25 +47,38 @@ export function findRowDetail(db, table, rowId, viewerId) {
     FROM ${tableName}
     JOIN users ON users.id = ${tableName}.user_id
     WHERE ${tableName}.id = ${rowId}
+      AND ${buildProfileCondition(viewerId)}
   `);
 }
 
 /**
- * Returns the rows of `ownerId` that `viewerId` may see, newest first, for `buildPage`.
+ * Returns the result of `findRowWithOwner` with the fields of an Engagement.
  * @param {Table} table
  */
-export function findRowPage(db, table, { ownerId, viewerId, cursor }) {
+export function findRowDetail(db, table, rowId, viewerId) {
+  const columns = sql`${table.columns}, ${buildEngagementColumns(rowId, viewerId)}`;
+  return findRowWithOwner(db, { ...table, columns }, rowId, viewerId);
+}
+
+/**
+ * Returns the rows that satisfy `condition` and that `viewerId` may see, newest first, for `buildPage`.
+ * @param {Table} table
+ */
+export function findRowPageWhere(db, table, { condition, viewerId, cursor }) {
   const tableName = raw(table.name);
-  const createdAt = sql`${tableName}.created_at`;
-  const id = sql`${tableName}.id`;
-  return db.getRows(sql`
-    SELECT ${table.columns},
-           ${buildCursorColumn(createdAt, id)}
-    FROM ${tableName}
-    WHERE ${tableName}.user_id = ${ownerId}
-      AND ${buildVisibilityCondition(table.name, viewerId)}
-      AND (${createdAt}, ${id}) < (${cursor.timestamp}, ${cursor.id})
-    ORDER BY ${createdAt} DESC, ${id} DESC
-    LIMIT ${PAGE_SIZE + 1}
-  `);
+  return db.getRows(
+    buildPageQuery({
+      columns: table.columns,
+      from: tableName,
+      where: sql`${condition} AND ${buildVisibilityCondition(table.name, viewerId)}`,
+      sortKey: [sql`${tableName}.created_at`, sql`${tableName}.id`],
+      cursor,
+    }),
+  );
+}
+
+/** @param {Table} table */
+export function findRowPage(db, table, { ownerId, ...page }) {
+  const condition = sql`user_id = ${ownerId}`;
+  return findRowPageWhere(db, table, { ...page, condition });
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { idSchema } from '../http/schemas.js';
+import { createPageSchema, idSchema } from '../http/schemas.js';
+
+export const userIdParamsSchema = z.object({ userId: idSchema });
 
 export const userSummarySchema = z
   .object({
@@ -9,3 +11,35 @@ export const userSummarySchema = z
     avatarUrl: z.string().nullable(),
   })
   .meta({ id: 'UserSummary' });
+
+export const userSummaryPageSchema = createPageSchema(userSummarySchema).meta({
+  id: 'UserSummaryPage',
+});
+
+export const relatedUserSchema = z
+  .object({
+    ...userSummarySchema.shape,
+    isFollowing: z.boolean().describe('The viewer follows this user.'),
+    followsYou: z.boolean().describe('This user follows the viewer.'),
+  })
+  .meta({ id: 'RelatedUser' });
+
+export const relatedUserPageSchema = createPageSchema(relatedUserSchema).meta({
+  id: 'RelatedUserPage',
+});
+
+const suggestedUserSchema = z
+  .object({
+    ...relatedUserSchema.shape,
+    mutualCount: z.int(),
+    followedBy: userSummarySchema,
+  })
+  .meta({
+    id: 'SuggestedUser',
+    description:
+      "`mutualCount` of the viewer's followees follow this user, and `followedBy` is one of them.",
+  });
+
+export const suggestedUserPageSchema = createPageSchema(
+  suggestedUserSchema,
+).meta({ id: 'SuggestedUserPage' });

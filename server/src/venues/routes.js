@@ -1,3 +1,4 @@
+import { VENUE_LIMIT } from '../http/accountLimits.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { venueDetailSchema } from './detailSchema.js';
 import {
@@ -25,12 +26,14 @@ export const venueRoutes = [
     body: venueCreateSchema,
     response: venueSchema,
     status: 201,
+    rateLimit: VENUE_LIMIT,
     handler: ({ db, user, body }) => createVenue(db, user, body),
   },
   {
     method: 'get',
     path: '/venues/:id',
-    summary: "Get a venue with the user's rating of it and concerts at it",
+    summary:
+      "Get a venue with the friends' average and the user's average and concerts",
     params: idParamsSchema,
     response: venueDetailSchema,
     handler: ({ db, user, params }) => getVenueDetail(db, user, params.id),

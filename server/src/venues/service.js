@@ -4,6 +4,7 @@ import { buildSearchQuery, tokenizeQuery } from '../catalog/search/tokens.js';
 import { findConcertsAtVenue } from '../concerts/queries.js';
 import { PAGE_SIZE } from '../http/pagination.js';
 import { createNotFoundProblem, Problem } from '../http/problems.js';
+import { findFriendsVenueRating } from '../ratings/queries.js';
 import {
   findMatchingVenue,
   findVenue,
@@ -53,5 +54,6 @@ export async function getVenueDetail(db, viewer, venueId) {
   const concerts = await findConcertsAtVenue(db, venueId, viewer.id);
   const rated = concerts.filter(concert => concert.venueRating !== null);
   const averageRating = rated.length > 0 ? meanBy(rated, 'venueRating') : null;
-  return { ...venue, averageRating, concerts };
+  const friendsRating = await findFriendsVenueRating(db, venueId, viewer.id);
+  return { ...venue, ...friendsRating, averageRating, concerts };
 }

@@ -1,5 +1,6 @@
-import { filter, keyBy, omit } from 'lodash-es';
+import { filter, keyBy } from 'lodash-es';
 import { beforeEach, expect, test } from 'vitest';
+import { listSchema } from '../../src/lists/schemas.js';
 import { createEntry, createList, getTimestamp } from '../support/factories.js';
 import {
   createListFixture,
@@ -28,7 +29,7 @@ test.each(LIST_WRITES)(
   async (_, sendWrite) => {
     const changes = await pullListChanges(() => sendWrite(fixture));
 
-    const row = omit(await fixture.getList(), 'user');
+    const row = listSchema.parse(await fixture.getList());
     expect(changes).toEqual([{ entity: 'lists', id: row.id, row }]);
   },
 );

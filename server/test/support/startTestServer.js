@@ -7,10 +7,12 @@ import {
   replaceDatabaseName,
 } from '../../dev/databases.js';
 import { createFakeMailer } from '../../dev/fakeMailer.js';
+import { createFakePushSender } from '../../dev/fakePushSender.js';
 import { createDatabase } from '../../src/db/database.js';
 import { applyMigrations } from '../../src/db/migrate.js';
 import { createPool } from '../../src/db/pool.js';
-import { startServer } from '../../src/startServer.js';
+import { createStoredPushSender } from '../../src/notifications/storedPushSender.js';
+import { serveApi, startListener } from '../../src/startServer.js';
 
 /** Creates a migrated database with a random name and returns its URL. */
 export async function createTestDatabase() {
@@ -25,23 +27,27 @@ export async function createTestDatabase() {
 
 /** Starts the API on a free loopback port, with a database that `stopServer` drops. */
 export async function startTestServer() {
+  const databaseUrl = await createTestDatabase();
+  const listener = await startListener({ host: '127.0.0.1', port: 0 });
   const config = loadDevelopmentConfig({
-    DATABASE_URL: await createTestDatabase(),
-    HOST: '127.0.0.1',
-    PORT: '0',
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: listener.url,
     // Tests set the client address with X-Forwarded-For.
     TRUST_PROXY: '1',
   });
+  const pool = createPool(config.databaseUrl, config.publicUrl);
+  const db = createDatabase(pool);
   const dependencies = {
     config,
     logger: pino({ level: 'error' }),
     mailer: createFakeMailer(),
-    pool: createPool(config.databaseUrl),
+    pool,
+    pushSender: createFakePushSender(createStoredPushSender(db)),
   };
-  const server = await startServer(dependencies);
+  const server = serveApi(listener, dependencies);
   return {
     ...dependencies,
-    db: createDatabase(dependencies.pool),
+    db,
     url: server.url,
     async stopServer() {
       await server.stopServer();

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { catalogItemJson } from '../../catalog/queries.js';
+import { buildItemJson } from '../../catalog/queries.js';
 import { concertColumns } from '../../concerts/queries.js';
 import { buildVisibilityCondition } from '../../users/visibility.js';
 import { venueJson } from '../../venues/queries.js';
@@ -22,7 +22,7 @@ function buildEntryQuery(rowQuery, viewerId) {
            list_entries.position,
            CASE WHEN ${isVisible} THEN list_entries.note END AS note,
            list_entries.updated_at,
-           (SELECT ${catalogItemJson} FROM catalog_items WHERE catalog_items.id = list_entries.item_id) AS item,
+           ${buildItemJson(sql`list_entries.item_id`)} AS item,
            (SELECT ${venueJson} FROM venues WHERE venues.id = list_entries.venue_id) AS venue,
            to_json(visible_concert) AS concert
     FROM (${rowQuery}) AS list_entries
@@ -39,8 +39,6 @@ function buildEntryQuery(rowQuery, viewerId) {
 }
 
 export function findEntries(db, { listIds, viewerId, maxPosition }) {
-  // LIMIT bounds the planner's row estimate. An overestimate triggers JIT
-  // compilation, which takes longer than the query.
   const rowQuery = sql`
     SELECT leading_entries.*
     FROM unnest(${listIds}::uuid[]) AS requested (list_id)

@@ -1,0 +1,26 @@
+import { detachFriend } from '../bookmarks/service.js';
+import { lockCatalog } from '../catalog/bulkQueries.js';
+import { deleteTargetReports } from '../reports/queries.js';
+import {
+  deleteUnusedItems,
+  deleteUnusedVenues,
+  deleteUserRow,
+  lockCreatedRows,
+} from './deletionQueries.js';
+
+/** Each kind can reference only the later ones. */
+const ITEM_DELETION_ORDER = ['song', 'album', 'artist'];
+
+/** Deletes the user, their rows, and those of their venues and items that nobody else uses. `db` must be a transaction. */
+export async function deleteAccount(db, userId) {
+  await lockCatalog(db);
+  const itemIds = await lockCreatedRows(db, 'catalog_items', userId);
+  const venueIds = await lockCreatedRows(db, 'venues', userId);
+  await detachFriend(db, { friendId: userId });
+  await deleteTargetReports(db, { targetType: 'user', targetId: userId });
+  await deleteUserRow(db, userId);
+  await deleteUnusedVenues(db, venueIds);
+  for (const kind of ITEM_DELETION_ORDER) {
+    await deleteUnusedItems(db, itemIds, kind);
+  }
+}

@@ -1,0 +1,86 @@
+import sql from 'sql-template-tag';
+import { buildEngagementColumns } from '../activities/engagement.js';
+import { buildItemJson } from '../catalog/queries.js';
+import { concertTable } from '../concerts/queries.js';
+import { buildCursorColumn, pageLimitClause } from '../http/pagination.js';
+import { listSummaryTable } from '../lists/queries.js';
+import { latestLogOrder, logTable } from '../logs/queries.js';
+import { buildRowJson } from '../sync/rowQueries.js';
+import { buildUserJson } from '../users/queries.js';
+import { buildVisibilityCondition } from '../users/visibility.js';
+
+const TRENDING_DAYS = 7;
+const TRENDING_ITEM_COUNT = 10;
+
+/** Reads at most one page of activities_feed_index for each followee. */
+function buildActivityPageQuery(viewerId, cursor) {
+  return sql`
+    SELECT latest.*
+    FROM follows
+    CROSS JOIN LATERAL (
+      SELECT id, type, user_id, posted_at
+      FROM activities
+      WHERE user_id = follows.followee_id
+        AND visibility <> 'private'
+        AND posted_at IS NOT NULL
+        AND (posted_at, id) < (${cursor.timestamp}, ${cursor.id})
+        AND ${buildVisibilityCondition('activities', viewerId)}
+      ORDER BY posted_at DESC, id DESC
+      ${pageLimitClause}
+    ) AS latest
+    WHERE follows.follower_id = ${viewerId}
+    ORDER BY latest.posted_at DESC, latest.id DESC
+    ${pageLimitClause}
+  `;
+}
+
+/** Returns FeedCards for `buildPage`. Their lists have no `coverEntries`. */
+export function findFeedPage(db, viewerId, cursor) {
+  const id = sql`cards.id`;
+  return db.getRows(sql`
+    SELECT ${id},
+           cards.type,
+           cards.posted_at,
+           ${buildUserJson(sql`cards.user_id`)} AS user,
+           ${buildEngagementColumns(id, viewerId)},
+           CASE cards.type WHEN 'log' THEN ${buildRowJson(logTable, id)} END AS log,
+           CASE cards.type WHEN 'concert' THEN ${buildRowJson(concertTable, id)} END AS concert,
+           CASE cards.type WHEN 'list' THEN ${buildRowJson(listSummaryTable, id)} END AS list,
+           ${buildCursorColumn(sql`cards.posted_at`, id)}
+    FROM (${buildActivityPageQuery(viewerId, cursor)}) AS cards
+    ORDER BY cards.posted_at DESC, ${id} DESC
+  `);
+}
+
+export function findTrendingItems(db, viewerId) {
+  return db.getRows(sql`
+    WITH friend_items AS (
+      SELECT recent.*
+      FROM follows
+      CROSS JOIN LATERAL (
+        SELECT logs.item_id,
+               count(*) AS log_count,
+               (array_agg(logs.rating ORDER BY ${latestLogOrder}) FILTER (WHERE logs.rating IS NOT NULL))[1] AS rating
+        FROM logs
+        WHERE logs.user_id = follows.followee_id
+          AND logs.created_at > now() - make_interval(days => ${TRENDING_DAYS})
+          AND NOT logs.is_imported
+          AND ${buildVisibilityCondition('logs', viewerId)}
+        GROUP BY logs.item_id
+      ) AS recent
+      WHERE follows.follower_id = ${viewerId}
+    ), trending AS (
+      SELECT item_id,
+             sum(log_count) AS log_count,
+             avg(rating) AS average_rating,
+             count(rating) AS rating_count
+      FROM friend_items
+      GROUP BY item_id
+      ORDER BY log_count DESC, average_rating DESC NULLS LAST, item_id
+      LIMIT ${TRENDING_ITEM_COUNT}
+    )
+    SELECT ${buildItemJson(sql`trending.item_id`)} AS item, log_count, average_rating, rating_count
+    FROM trending
+    ORDER BY log_count DESC, average_rating DESC NULLS LAST, item_id
+  `);
+}

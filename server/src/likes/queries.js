@@ -1,0 +1,34 @@
+import sql from 'sql-template-tag';
+import { buildPageQuery } from '../http/pagination.js';
+import {
+  buildProfileCondition,
+  buildRelatedUserColumns,
+} from '../users/queries.js';
+
+export function insertLike(db, postId, userId) {
+  return db.execute(sql`
+    INSERT INTO likes (activity_id, user_id)
+    VALUES (${postId}, ${userId})
+    ON CONFLICT DO NOTHING
+  `);
+}
+
+export function deleteLike(db, postId, userId) {
+  return db.execute(sql`
+    DELETE FROM likes
+    WHERE activity_id = ${postId}
+      AND user_id = ${userId}
+  `);
+}
+
+export function findLikerPage(db, { postId, viewerId, cursor }) {
+  return db.getRows(
+    buildPageQuery({
+      columns: buildRelatedUserColumns(viewerId),
+      from: sql`likes JOIN users ON users.id = likes.user_id`,
+      where: sql`likes.activity_id = ${postId} AND ${buildProfileCondition(viewerId)}`,
+      sortKey: [sql`likes.created_at`, sql`likes.user_id`],
+      cursor,
+    }),
+  );
+}

@@ -1,0 +1,61 @@
+import sql from 'sql-template-tag';
+import { latestLogOrder } from '../logs/queries.js';
+import {
+  buildFollowCondition,
+  buildVisibilityCondition,
+} from '../users/visibility.js';
+
+/** Selects `item_id` and `rating` of the latest rated log of each user and item that `viewerId` may see. */
+export function buildLatestRatingsQuery(logCondition, viewerId) {
+  return sql`
+    SELECT DISTINCT ON (logs.user_id, logs.item_id) logs.item_id, logs.rating
+    FROM logs
+    WHERE ${logCondition}
+      AND logs.rating IS NOT NULL
+      AND ${buildVisibilityCondition('logs', viewerId)}
+    ORDER BY logs.user_id, logs.item_id, ${latestLogOrder}
+  `;
+}
+
+function findFriendsRating(db, ratingsQuery) {
+  return db.getRow(sql`
+    SELECT avg(rating) AS friends_average_rating,
+           count(*) AS friends_rating_count
+    FROM (${ratingsQuery}) AS ratings
+  `);
+}
+
+export function findFriendsItemRating(db, itemId, viewerId) {
+  const condition = sql`
+    logs.item_id = ${itemId}
+    AND ${buildFollowCondition(viewerId, sql`logs.user_id`)}
+  `;
+  return findFriendsRating(db, buildLatestRatingsQuery(condition, viewerId));
+}
+
+export function findFriendsVenueRating(db, venueId, viewerId) {
+  return findFriendsRating(
+    db,
+    sql`
+      SELECT DISTINCT ON (concerts.user_id) venue_ratings.rating
+      FROM concerts
+      JOIN venue_ratings ON venue_ratings.concert_id = concerts.id
+      WHERE concerts.venue_id = ${venueId}
+        AND ${buildFollowCondition(viewerId, sql`concerts.user_id`)}
+        AND ${buildVisibilityCondition('concerts', viewerId)}
+      ORDER BY concerts.user_id, concerts.attended_on DESC, concerts.created_at DESC
+    `,
+  );
+}
+
+/** Returns the owner's rating of each rated item of `list`, by item id. */
+export async function findListRatings(db, list, viewerId) {
+  const condition = sql`logs.user_id = ${list.userId} AND logs.item_id = list_entries.item_id`;
+  const { ratings } = await db.getRow(sql`
+    SELECT coalesce(json_object_agg(latest.item_id, latest.rating), '{}') AS ratings
+    FROM list_entries
+    CROSS JOIN LATERAL (${buildLatestRatingsQuery(condition, viewerId)}) AS latest
+    WHERE list_entries.list_id = ${list.id}
+  `);
+  return ratings;
+}
