@@ -91,12 +91,38 @@ export function getTimestamp(time) {
   return `2025-01-01T${time}:00.000Z`;
 }
 
+export function followUser(follower, followee) {
+  return follower.put(`/follow/${followee.id}`).expect(204);
+}
+
+export function blockUser(blocker, blockedUser) {
+  return blocker.put(`/blocks/${blockedUser.id}`).expect(204);
+}
+
+export async function createFollowee(follower, profile) {
+  const followee = await createUser(profile);
+  await followUser(follower, followee);
+  return followee;
+}
+
 export async function createFollowPair() {
   const follower = await createUser();
-  const followee = await createUser();
-  await server.db.execute(sql`
-    INSERT INTO follows (follower_id, followee_id)
-    VALUES (${follower.id}, ${followee.id})
-  `);
-  return { follower, followee };
+  return { follower, followee: await createFollowee(follower) };
+}
+
+/** `postPath` is the path of a log, concert or list. */
+export async function createComment(user, postPath, fields) {
+  const response = await user
+    .post(`${postPath}/comments`, { text: 'Agreed', ...fields })
+    .expect(201);
+  return response.body;
+}
+
+/** Creates an item unless `fields.itemId` is set. */
+export async function createBookmark(user, fields = {}) {
+  const itemId = fields.itemId ?? (await createItem(user)).id;
+  const response = await user
+    .post('/bookmarks', { itemId, ...fields })
+    .expect(201);
+  return response.body;
 }
