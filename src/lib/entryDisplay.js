@@ -4,7 +4,6 @@ import { joinDetails } from './format';
 import { describeItem } from './items';
 import { formatVenue } from './venues';
 
-const NO_BREAK_SPACE = '\u00A0';
 const PRIVATE_CONCERT_DISPLAY = {
   cover: null,
   title: 'Private show',
@@ -28,8 +27,8 @@ export function getEntryDisplay({ item, venue, concert }) {
       cover: getConcertCover(concert),
       title: getConcertTitle(concert),
       subtitle: joinDetails(
+        formatDate(concert.attendedOn),
         formatVenue(concert.venue),
-        formatDate(concert.attendedOn).replaceAll(' ', NO_BREAK_SPACE),
       ),
     };
   }

@@ -7,6 +7,7 @@ import { Notice } from '../../components/states/Notice';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useAddEntry } from '../../hooks/useAddEntry';
 import { ITEM_KIND_OPTIONS } from '../../lib/items';
+import { showToast } from '../../overlays/toast';
 import { LikelyMatches } from './LikelyMatches';
 import { useNewItemForm } from './useNewItemForm';
 
@@ -16,7 +17,9 @@ export function NewItemScreen({ navigation, route }) {
   const addContent = useAddEntry(listId);
 
   async function addToList(item) {
-    await addContent({ item });
+    if (await addContent({ item })) {
+      showToast(`Added ${item.title}`);
+    }
     navigation.popTo('ListEditor', { listId });
   }
 

@@ -9,6 +9,8 @@ const IGNORED_MESSAGES = [
   /props\.pointerEvents is deprecated/,
   /"shadow\*" style props are deprecated/,
   /`useNativeDriver` is not supported/,
+  // The web build of BottomSheetTextInput prints this for every input.
+  /^could not find scrollable ref/,
 ];
 
 /** Playwright's `test`, with a phone's safe areas. It fails when the app logs a warning or an error. */
