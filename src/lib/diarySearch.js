@@ -1,0 +1,45 @@
+import { getHeadlinerName } from './concerts';
+import { createTextMatcher, normalizeText } from './text';
+import { formatVenue } from './venues';
+
+// A post is immutable, so its text is normalized once and released with it.
+const searchTextByPost = new WeakMap();
+
+function getSearchFields({ kind, post }) {
+  if (kind !== 'concert') {
+    return [post.item.title, post.item.artistName, post.review];
+  }
+  return [
+    getHeadlinerName(post),
+    post.eventName,
+    ...post.performers,
+    formatVenue(post.venue),
+    post.notes,
+  ];
+}
+
+function getSearchText(entry) {
+  let searchText = searchTextByPost.get(entry.post);
+  if (searchText === undefined) {
+    searchText = normalizeText(getSearchFields(entry).join(' '));
+    searchTextByPost.set(entry.post, searchText);
+  }
+  return searchText;
+}
+
+/** Normalizes the text of `entries` in advance, so that the first keystroke does not. */
+export function indexDiaryEntries(entries) {
+  entries.forEach(getSearchText);
+}
+
+/** Returns the `entries` of `kind`, null for any, that contain every word of `query`. */
+export function filterDiaryEntries(entries, { kind, query }) {
+  const entriesOfKind = kind
+    ? entries.filter(entry => entry.kind === kind)
+    : entries;
+  if (query.trim() === '') {
+    return entriesOfKind;
+  }
+  const matchesQuery = createTextMatcher(query);
+  return entriesOfKind.filter(entry => matchesQuery(getSearchText(entry)));
+}

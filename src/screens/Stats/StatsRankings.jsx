@@ -1,0 +1,87 @@
+import { CoverArt } from '../../components/catalog/CoverArt';
+import { ItemRow } from '../../components/catalog/ItemRow';
+import { ConcertRow } from '../../components/concerts/ConcertRow';
+import { TopItemsSection } from '../../components/history/TopItemsSection';
+import { ExpandableSection } from '../../components/layout/ExpandableSection';
+import { Section } from '../../components/layout/Section';
+import { RatingRing } from '../../components/ratings/RatingRing';
+import { MediaRow } from '../../components/ui/MediaRow';
+import { useOpenItem } from '../../hooks/useOpenItem';
+import { useOpenVenue } from '../../hooks/useOpenVenue';
+import { getVenueCover } from '../../lib/concerts';
+import { formatCount, joinDetails } from '../../lib/format';
+import { ArtistsSection } from './ArtistsSection';
+import { BarChart } from './BarChart';
+
+const TOP_ITEMS_SUBTITLE = 'Most logged, then best rated';
+
+function TopSongRow({ summary: { item, playCount, rating } }) {
+  const openItem = useOpenItem();
+  return (
+    <ItemRow
+      item={item}
+      subtitle={joinDetails(item.artistName, formatCount(playCount, 'log'))}
+      trailing={rating && <RatingRing rating={rating} />}
+      onPress={() => openItem(item)}
+    />
+  );
+}
+
+function BestVenueRow({ venue, averageRating, visitCount }) {
+  const openVenue = useOpenVenue();
+  return (
+    <MediaRow
+      leading={<CoverArt item={getVenueCover(venue)} size={54} />}
+      title={venue.name}
+      subtitle={joinDetails(venue.city, formatCount(visitCount, 'visit'))}
+      trailing={<RatingRing rating={averageRating} size={44} />}
+      onPress={() => openVenue(venue)}
+    />
+  );
+}
+
+/** The top artists, items, decades and concerts of `stats`, the result of calculateStats. */
+export function StatsRankings({ stats }) {
+  return (
+    <>
+      <ArtistsSection
+        title="Most logged artists"
+        ranking={stats.topArtists}
+        unit="log"
+      />
+      <TopItemsSection
+        title="Top albums"
+        subtitle={TOP_ITEMS_SUBTITLE}
+        summaries={stats.topAlbums}
+      />
+      <ExpandableSection
+        title="Top songs"
+        subtitle={TOP_ITEMS_SUBTITLE}
+        rows={stats.topSongs}
+        renderRow={summary => <TopSongRow summary={summary} />}
+      />
+      <BarChart
+        title="Decades"
+        bars={stats.decadeBars}
+        unit="log"
+        describePeak={({ name }) => `Most from the ${name}`}
+        isHorizontal
+      />
+      {stats.bestConcert && (
+        <Section title="Best show">
+          <ConcertRow concert={stats.bestConcert} />
+        </Section>
+      )}
+      {stats.bestVenue && (
+        <Section title="Best venue">
+          <BestVenueRow {...stats.bestVenue} />
+        </Section>
+      )}
+      <ArtistsSection
+        title="Most seen live"
+        ranking={stats.mostSeenArtists}
+        unit="show"
+      />
+    </>
+  );
+}
