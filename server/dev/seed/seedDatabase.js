@@ -9,6 +9,7 @@ import { importStarterCatalog } from './catalog.js';
 import { seedConcerts } from './seedConcerts.js';
 import { seedLists } from './seedLists.js';
 import { seedLogs } from './seedLogs.js';
+import { seedSocial } from './seedSocial.js';
 
 const PASSWORD = 'needle in the groove';
 
@@ -33,11 +34,14 @@ export async function seedDatabase(pool) {
   await importStarterCatalog(pool);
   await importVenueFile(database);
   await database.runTransaction(async db => {
+    const users = [];
     for (const account of await readAccounts()) {
       const user = await seedUser(db, account);
       await seedLogs(db, user, account);
       await seedConcerts(db, user);
       await seedLists(db, user);
+      users.push(user);
     }
+    await seedSocial(db, users);
   });
 }
