@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { catalogItemCreateSchema } from '../catalog/schemas.js';
+import { commentCreateSchema } from '../comments/schemas.js';
 import { concertRecreateSchema } from '../concerts/schemas.js';
 import {
   dateSchema,
@@ -97,8 +98,13 @@ const listSchema = listCreateSchema
     'must have only entries of its kind',
   );
 
+const commentSchema = commentCreateSchema
+  .pick({ text: true })
+  .extend({ postId: idSchema, createdAt: pastTimestampSchema });
+
 const bookmarkSchema = z.object({
   item: itemSchema,
+  fromUserId: idSchema.nullish(),
   createdAt: pastTimestampSchema,
 });
 
@@ -108,4 +114,5 @@ export const BACKUP_ROW_SCHEMAS = {
   concerts: concertSchema,
   lists: listSchema,
   bookmarks: bookmarkSchema,
+  comments: commentSchema,
 };

@@ -61,6 +61,12 @@ const COLUMNS_BY_FILE_NAME = {
     note: 'Note',
   },
   'listen-later.csv': { ...ITEM_COLUMNS, createdAt: 'Bookmarked At' },
+  'comments.csv': {
+    createdAt: 'Commented At',
+    postType: 'Post Type',
+    postId: 'Post Id',
+    text: 'Text',
+  },
 };
 
 function flattenConcert(concert) {
@@ -104,6 +110,7 @@ export async function encodeCsvArchive(backup) {
     'concerts.csv': backup.concerts.map(flattenConcert),
     'lists.csv': flattenLists(backup),
     'listen-later.csv': backup.bookmarks,
+    'comments.csv': backup.comments,
   };
   const files = {};
   for (const [fileName, rows] of Object.entries(rowsByFileName)) {

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 
-function buildItemJson(itemId) {
+function buildExportedItem(itemId) {
   return sql`(
     SELECT json_build_object(
       'id', item.id,
@@ -16,7 +16,7 @@ function buildItemJson(itemId) {
   )`;
 }
 
-function buildVenueJson(venueId) {
+function buildExportedVenue(venueId) {
   return sql`(SELECT json_build_object('name', name, 'city', city) FROM venues WHERE venues.id = ${venueId})`;
 }
 
@@ -37,7 +37,7 @@ export function findProfile(db, userId) {
 
 export function findLogs(db, userId) {
   return db.getRows(sql`
-    SELECT id, ${buildItemJson(sql`logs.item_id`)} AS item,
+    SELECT id, ${buildExportedItem(sql`logs.item_id`)} AS item,
            listened_on, rating, review, on_repeat, visibility, created_at, updated_at
     FROM logs
     WHERE user_id = ${userId}
@@ -47,9 +47,9 @@ export function findLogs(db, userId) {
 
 export function findConcerts(db, userId) {
   return db.getRows(sql`
-    SELECT id, ${buildItemJson(sql`concerts.headliner_item_id`)} AS headliner,
+    SELECT id, ${buildExportedItem(sql`concerts.headliner_item_id`)} AS headliner,
            headliner_text, performers, event_name, type, attended_on,
-           ${buildVenueJson(sql`concerts.venue_id`)} AS venue,
+           ${buildExportedVenue(sql`concerts.venue_id`)} AS venue,
            experience_rating,
            (SELECT rating FROM venue_ratings WHERE concert_id = concerts.id) AS venue_rating,
            notes, visibility, created_at, updated_at
@@ -64,13 +64,13 @@ export function findLists(db, userId) {
     SELECT id, title, kind, visibility, created_at, updated_at,
            ARRAY(
              SELECT json_build_object(
-               'item', ${buildItemJson(sql`list_entries.item_id`)},
-               'venue', ${buildVenueJson(sql`list_entries.venue_id`)},
+               'item', ${buildExportedItem(sql`list_entries.item_id`)},
+               'venue', ${buildExportedVenue(sql`list_entries.venue_id`)},
                'concert', (
                  SELECT json_build_object(
                    'id', id,
                    'attendedOn', attended_on,
-                   'venue', ${buildVenueJson(sql`concerts.venue_id`)}
+                   'venue', ${buildExportedVenue(sql`concerts.venue_id`)}
                  )
                  FROM concerts
                  WHERE concerts.id = list_entries.concert_id
@@ -84,5 +84,25 @@ export function findLists(db, userId) {
     FROM lists
     WHERE user_id = ${userId}
     ORDER BY created_at, id
+  `);
+}
+
+export function findBookmarks(db, userId) {
+  return db.getRows(sql`
+    SELECT ${buildExportedItem(sql`bookmarks.item_id`)} AS item, from_user_id, created_at
+    FROM bookmarks
+    WHERE user_id = ${userId}
+    ORDER BY created_at, id
+  `);
+}
+
+/** Returns the user's comments with nothing of their posts but the id and type, because a post can become private. */
+export function findComments(db, userId) {
+  return db.getRows(sql`
+    SELECT activities.type AS post_type, activities.id AS post_id, text, comments.created_at
+    FROM comments
+    JOIN activities ON activities.id = comments.activity_id
+    WHERE comments.user_id = ${userId}
+    ORDER BY comments.created_at, comments.id
   `);
 }

@@ -5,6 +5,8 @@ import { BACKUP_FORMAT, BACKUP_VERSION } from './backupSchemas.js';
 import { encodeCsvArchive } from './csvArchive.js';
 import {
   beginSnapshot,
+  findBookmarks,
+  findComments,
   findConcerts,
   findLists,
   findLogs,
@@ -25,7 +27,8 @@ async function loadBackup(db, userId) {
     logs: await findLogs(db, userId),
     concerts: await findConcerts(db, userId),
     lists: await findLists(db, userId),
-    bookmarks: [],
+    bookmarks: await findBookmarks(db, userId),
+    comments: await findComments(db, userId),
   };
 }
 

@@ -24,10 +24,9 @@ export const importRoutes = [
     path: '/imports/preview',
     summary: 'Describe what importing a file would add, without writing',
     response: importPreviewSchema,
-    handler: async ({ db, rateLimiter, user, file, body }) => {
-      await rateLimiter.consumePoints([{ limit: PREVIEW_LIMIT, key: user.id }]);
-      return previewImport(db, user, file, body.options);
-    },
+    rateLimit: PREVIEW_LIMIT,
+    handler: ({ db, user, file, body }) =>
+      previewImport(db, user, file, body.options),
   },
   {
     ...uploadRoute,
@@ -35,10 +34,9 @@ export const importRoutes = [
     summary: 'Import a file of listens or concerts, or an Earmark export',
     response: importResultSchema,
     status: 201,
-    handler: async ({ db, rateLimiter, user, file, body }) => {
-      await rateLimiter.consumePoints([{ limit: IMPORT_LIMIT, key: user.id }]);
-      return createImport(db, user, file, body.options);
-    },
+    rateLimit: IMPORT_LIMIT,
+    handler: ({ db, user, file, body }) =>
+      createImport(db, user, file, body.options),
   },
   {
     method: 'get',

@@ -37,7 +37,7 @@ export const importOptionsSchema = z
       .meta({
         description: 'The field of each column. Null ignores the column.',
       }),
-    ratingScale: z.literal(RATING_SCALES),
+    ratingScale: z.union(RATING_SCALES.map(scale => z.literal(scale))),
     dateOrder: z.enum(DATE_ORDERS),
     splitsAtCommas: z.boolean().meta({
       description: 'Whether a comma in a cell separates two performers.',

@@ -14,11 +14,18 @@ const FIELDS_NOT_IN_CSV = [
   'listId',
   'refId',
   'shareSlug',
+  'fromUserId',
+  'fromUser',
   'isImported',
   'createdAt',
   'updatedAt',
 ];
-const IMPORTABLE_FILE_NAMES = ['logs.csv', 'concerts.csv', 'lists.csv'];
+const IMPORTABLE_FILE_NAMES = [
+  'logs.csv',
+  'concerts.csv',
+  'lists.csv',
+  'listen-later.csv',
+];
 
 const owner = await createFullAccount();
 const files = await downloadCsvFiles(owner);
@@ -27,6 +34,14 @@ test('keeps a review that starts with = as text', () => {
   const [log] = parse(files['logs.csv'], { bom: true, columns: true });
 
   expect(log.Review).toBe(`'=1+1, "quoted";\n👩‍🎤 ヒカル`);
+});
+
+test("includes the user's comments", () => {
+  const comments = parse(files['comments.csv'], { bom: true, columns: true });
+
+  expect(comments).toMatchObject([
+    { 'Post Type': 'concert', Text: "'=encore" },
+  ]);
 });
 
 test('imports its CSV files into a new account', async () => {

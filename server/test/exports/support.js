@@ -93,5 +93,14 @@ export async function createFullAccount() {
   });
   await createEntry(user, await createList(user, { kind: 'venue' }));
   await createList(user, { visibility: 'followers' });
+  const friend = await createUser();
+  const bookmark = {
+    itemId: (await createItem(user)).id,
+    fromUserId: friend.id,
+  };
+  await user.post('/bookmarks', bookmark).expect(201);
+  await user
+    .post(`/concerts/${concert.id}/comments`, { text: '=encore' })
+    .expect(201);
   return user;
 }

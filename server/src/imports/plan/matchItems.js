@@ -52,3 +52,12 @@ export async function matchItems(db, { userId, history, matchBatch }) {
   });
   return matchesByKey;
 }
+
+/**
+ * Returns the key that compares an item of a file with the items of stored rows. It is not
+ * the id, because the matching rule finds none for an item that the catalog has twice.
+ */
+export function computeItemKey(item, matchesByKey) {
+  const catalogItem = matchesByKey.get(item.key)?.item ?? item;
+  return `${computeMatchKey(catalogItem)} ${catalogItem.year}`;
+}

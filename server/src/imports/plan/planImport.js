@@ -1,10 +1,11 @@
 import { mapValues, sumBy } from 'lodash-es';
-import { computeMatchKey } from '../../catalog/keys.js';
 import { findMatchingIds, matchEntries } from '../../catalog/matching.js';
 import { flatMapBatches } from '../batches.js';
 import { computeConcertKey } from '../history.js';
 import { identifyRows, selectNewRows } from './identifyRows.js';
-import { matchItems } from './matchItems.js';
+import { computeItemKey, matchItems } from './matchItems.js';
+import { planBookmarks } from './planBookmarks.js';
+import { planComments } from './planComments.js';
 import { planLists } from './planLists.js';
 import { findStoredConcerts, findStoredLogs } from './queries.js';
 
@@ -15,15 +16,6 @@ import { findStoredConcerts, findStoredLogs } from './queries.js';
  * @property {number} storedRowCount The rows that the account already has.
  * @property {object[]} notices
  */
-
-/**
- * Items are compared by their names and year rather than their id, because
- * the matching rule finds no id for an item that the catalog has twice.
- */
-function computeItemKey(item, matchesByKey) {
-  const catalogItem = matchesByKey.get(item.key)?.item ?? item;
-  return `${computeMatchKey(catalogItem)} ${catalogItem.year}`;
-}
 
 /** Replaces each headliner's name with the artist that it matches, if any. */
 function linkHeadliners(db, concerts) {
@@ -53,11 +45,10 @@ export async function planImport(db, userId, history) {
     history,
     matchBatch: matchEntries,
   });
-  const getItemKey = row => computeItemKey(row.item, matchesByKey);
 
   const storedLogs = await findStoredLogs(db, userId);
   const logs = await identifyRows(history.logs, storedLogs, log =>
-    [getItemKey(log), log.listenedOn, log.rating].join(),
+    [computeItemKey(log.item, matchesByKey), log.listenedOn, log.rating].join(),
   );
   const storedConcerts = await findStoredConcerts(db, userId);
   const concerts = await identifyRows(
@@ -72,8 +63,19 @@ export async function planImport(db, userId, history) {
     storedConcerts,
     notices,
   });
+  const bookmarks = await planBookmarks(db, history.bookmarks, {
+    userId,
+    matchesByKey,
+    storedLogs,
+  });
+  const posts = [...logs, ...concerts, ...lists];
+  const comments = await planComments(db, history.comments, {
+    userId,
+    posts,
+    notices,
+  });
 
-  const rowsByName = { logs, concerts, lists, bookmarks: [], comments: [] };
+  const rowsByName = { logs, concerts, lists, bookmarks, comments };
   return {
     history: mapValues(rowsByName, selectNewRows),
     matchesByKey,

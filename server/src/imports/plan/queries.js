@@ -58,3 +58,20 @@ export function findStoredLists(db, userId) {
     ORDER BY created_at, id
   `);
 }
+
+export function findStoredBookmarks(db, userId) {
+  return db.getRows(sql`
+    SELECT ${itemJson} AS item
+    FROM bookmarks
+    JOIN catalog_items ON catalog_items.id = bookmarks.item_id
+    WHERE bookmarks.user_id = ${userId}
+  `);
+}
+
+export function findStoredComments(db, userId) {
+  return db.getRows(sql`
+    SELECT id, activity_id AS post_id, text
+    FROM comments
+    WHERE user_id = ${userId}
+  `);
+}

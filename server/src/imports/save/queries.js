@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { buildProfileCondition } from '../../users/queries.js';
 
 export function insertLogs(db, userId, logs) {
   return db.execute(sql`
@@ -62,6 +63,30 @@ export function insertListWithEntries(db, userId, list) {
            "concertId", position, nullif(note, ''), ${list.updatedAt}
     FROM json_to_recordset(${JSON.stringify(list.entries)}) AS entry (
       "itemId" uuid, "venueKey" uuid, "concertId" uuid, position smallint, note text
+    )
+  `);
+}
+
+/** A bookmark keeps its `fromUserId` only when the user may see that account. */
+export function insertBookmarks(db, userId, bookmarks) {
+  return db.execute(sql`
+    INSERT INTO bookmarks (id, user_id, item_id, from_user_id, created_at, updated_at)
+    SELECT id, ${userId}, "itemId",
+           (SELECT users.id FROM users WHERE users.id = "fromUserId" AND ${buildProfileCondition(userId)}),
+           "createdAt", "updatedAt"
+    FROM json_to_recordset(${JSON.stringify(bookmarks)}) AS bookmark (
+      id uuid, "itemId" uuid, "fromUserId" uuid, "createdAt" timestamptz, "updatedAt" timestamptz
+    )
+    ON CONFLICT (user_id, item_id) DO NOTHING
+  `);
+}
+
+export function insertComments(db, userId, comments) {
+  return db.execute(sql`
+    INSERT INTO comments (id, activity_id, user_id, text, created_at)
+    SELECT id, "postId", ${userId}, text, "createdAt"
+    FROM json_to_recordset(${JSON.stringify(comments)}) AS comment (
+      id uuid, "postId" uuid, text text, "createdAt" timestamptz
     )
   `);
 }

@@ -8,6 +8,8 @@ import { flatMapBatches, mapInBatches } from '../batches.js';
 import { listVenues } from '../history.js';
 import { matchItems } from '../plan/matchItems.js';
 import {
+  insertBookmarks,
+  insertComments,
   insertConcerts,
   insertListWithEntries,
   insertLogs,
@@ -54,6 +56,7 @@ const INSERT_BY_ENTITY = {
   logs: insertLogs,
   concerts: insertConcerts,
   lists: insertLists,
+  bookmarks: insertBookmarks,
 };
 
 async function saveRows(db, entity, rows, context) {
@@ -104,5 +107,8 @@ export async function saveHistory(db, history, { user, visibility }) {
       matchesByKey,
     });
   }
+  await flatMapBatches(history.comments, comments =>
+    insertComments(db, user.id, comments),
+  );
   return entities.flatMap(entity => history[entity]).map(row => row.id);
 }
