@@ -1,5 +1,5 @@
 import sql, { raw } from 'sql-template-tag';
-import { buildCursorColumn, PAGE_SIZE } from '../http/pagination.js';
+import { buildPageQuery } from '../http/pagination.js';
 
 const importColumns = sql`id, file_name, format, counts, created_at`;
 
@@ -15,17 +15,15 @@ export function insertImport(db, { userId, fileName, format, counts, rowIds }) {
 
 /** Returns the imports that have something to undo, newest first, for `buildPage`. */
 export function findImportPage(db, userId, cursor) {
-  return db.getRows(sql`
-    SELECT ${importColumns},
-           ${buildCursorColumn(sql`created_at`, sql`id`)}
-    FROM imports
-    WHERE user_id = ${userId}
-      AND undo_result IS NULL
-      AND cardinality(row_ids) > 0
-      AND (created_at, id) < (${cursor.timestamp}, ${cursor.id})
-    ORDER BY created_at DESC, id DESC
-    LIMIT ${PAGE_SIZE + 1}
-  `);
+  return db.getRows(
+    buildPageQuery({
+      columns: importColumns,
+      from: sql`imports`,
+      where: sql`user_id = ${userId} AND cardinality(row_ids) > 0`,
+      sortKey: [sql`created_at`, sql`id`],
+      cursor,
+    }),
+  );
 }
 
 export function findImport(db, importId, userId) {

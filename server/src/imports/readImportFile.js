@@ -4,7 +4,8 @@ import { readCsvFile } from './csv/readCsvFile.js';
 import { MAX_CSV_BYTES } from './limits.js';
 import { readBackup } from './readBackup.js';
 
-const CHUNK_BYTES = 64 * 1024;
+/** The first chunk must contain the header, and parsing one chunk blocks the event loop. */
+const CHUNK_BYTES = 16 * 1024;
 const SIGNATURE_BYTES = 4;
 /** Also the signature of .xlsx, .ods and .numbers files. */
 const ZIP_SIGNATURE = '504b0304';

@@ -9,7 +9,11 @@ import {
   uploadFile,
 } from '../imports/support.js';
 import { createUser } from '../support/api.js';
-import { createFollowPair, createLog } from '../support/factories.js';
+import {
+  createFollowPair,
+  createItem,
+  createLog,
+} from '../support/factories.js';
 import { createFullAccount, downloadJson, pullMaskedRows } from './support.js';
 
 const REGENERATED_FIELDS = [
@@ -58,6 +62,33 @@ test("lists a comment on another user's post instead of posting it again", async
   expect(
     (await commenter.get(`/logs/${log.id}/comments`)).body.items,
   ).toHaveLength(1);
+});
+
+test('restores the exact item when the matching rule cannot identify it', async () => {
+  const user = await createUser();
+  const item = await createItem(user, { artistName: null });
+  await createLog(user, { itemId: item.id });
+
+  const { logs } = await importIntoNewAccount(await downloadJson(user));
+
+  expect(logs[0].itemId).toBe(item.id);
+});
+
+test('restores the export of a deleted account', async () => {
+  const user = await createFullAccount();
+  const text = await downloadJson(user);
+  await user.delete('/me').expect(204);
+
+  const { counts } = await importIntoNewAccount(text);
+
+  expect(counts).toMatchObject({
+    logs: 3,
+    concerts: 2,
+    lists: 4,
+    bookmarks: 1,
+    comments: 1,
+    skipped: 0,
+  });
 });
 
 test('makes no feed cards', async () => {

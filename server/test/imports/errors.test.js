@@ -4,6 +4,7 @@ import {
   MAX_BACKUP_OBJECT_COUNT,
   MAX_CSV_BYTES,
   MAX_ROW_COUNT,
+  MAX_ROW_NUMBER,
 } from '../../src/imports/limits.js';
 import { createUser } from '../support/api.js';
 import { buildAlbumFile, uploadFile } from './support.js';
@@ -32,6 +33,11 @@ test.each([
     'Low,Trust,Album,8\nCan,Future Days,Album,9\n',
   ],
   ['too many rows', 'too_many_rows', buildAlbumFile(MAX_ROW_COUNT + 1)],
+  [
+    'too many blank rows',
+    'too_many_rows',
+    ['Artist,Album', ',\n'.repeat(MAX_ROW_NUMBER), 'Low,Trust'],
+  ],
   ['too many columns', 'too_many_columns', ['Artist,Album', 'a,'.repeat(101)]],
   ['too many bytes', 'payload_too_large', 'a'.repeat(MAX_CSV_BYTES + 1)],
   ['JSON of another product', 'unsupported_file', '[{"track":"Isobel"}]'],

@@ -95,6 +95,10 @@ test.each([
     'a title and blank rows',
     'Album\n,,,\nArtist,Album,Stars,Date\n\nBjörk,Post,4.5,2024-02-23\n,,,\n',
   ],
+  [
+    'a million blank rows at the end',
+    `Artist,Album,Stars,Date\nBjörk,Post,4.5,2024-02-23\n${',,,\n'.repeat(1e6)}`,
+  ],
 ])('imports a spreadsheet with %s', async (name, content) => {
   const { logs } = await importIntoNewAccount(content);
 

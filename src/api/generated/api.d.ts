@@ -5079,8 +5079,7 @@ export interface components {
             kind?: "album" | "song" | "artist" | "concert";
             /** @description The field of each column. Null ignores the column. */
             mapping?: (components["schemas"]["ImportField"] | null)[];
-            /** @enum {number} */
-            ratingScale?: 5;
+            ratingScale?: 5 | 10 | 20 | 100;
             /** @enum {string} */
             dateOrder?: "day_first" | "month_first";
             /** @description Whether a comma in a cell separates two performers. */

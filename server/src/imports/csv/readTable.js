@@ -7,10 +7,11 @@ import {
   listHeaderCandidates,
   parseRecords,
 } from '../../lib/csv.js';
-import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../limits.js';
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_ROW_NUMBER } from '../limits.js';
 import { isKnownColumn } from './fields.js';
 
 const NUMBER_OR_DATE = /^\d[\d\s.,/:-]*$/;
+const CELL_CONTENT = /[^\s,;|]/;
 
 function hasNumberOrDate({ cells }) {
   return cells.some(cell => NUMBER_OR_DATE.test(cell));
@@ -53,6 +54,13 @@ function findHeader(text) {
   return header;
 }
 
+/** A spreadsheet can save a million blank rows after the data. The first blank chunk stays because it ends the last row. */
+function dropTrailingBlankRows(textChunks) {
+  const firstBlankIndex =
+    textChunks.findLastIndex(text => CELL_CONTENT.test(text)) + 1;
+  return textChunks.slice(0, firstBlankIndex + 1);
+}
+
 async function* yieldBetweenChunks(textChunks) {
   for (const text of textChunks) {
     await setImmediate();
@@ -76,10 +84,10 @@ async function readRows([leadingText, ...otherChunks], header) {
           isUnterminated && cells.length < header.cells.length;
         rows.push({ rowNumber, cells, isIncomplete });
       }
-      if (rows.length > MAX_ROW_COUNT) {
+      if (rows.length > MAX_ROW_COUNT || rowNumber > MAX_ROW_NUMBER) {
         throw new Problem(
           'too_many_rows',
-          `file must have at most ${MAX_ROW_COUNT} rows`,
+          `file must have at most ${MAX_ROW_COUNT} rows, or ${MAX_ROW_NUMBER} with blank rows`,
         );
       }
       rowNumber++;
@@ -112,7 +120,7 @@ function countColumns(rows) {
  */
 export async function readTable(textChunks) {
   const header = findHeader(textChunks[0]);
-  const rows = await readRows(textChunks, header);
+  const rows = await readRows(dropTrailingBlankRows(textChunks), header);
   if (rows.length === 0) {
     throw new Problem('empty_file', 'file has no rows below its header');
   }
