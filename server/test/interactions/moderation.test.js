@@ -1,0 +1,147 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { map } from 'lodash-es';
+import { beforeEach, expect, test } from 'vitest';
+import { moderationCommands } from '../../src/moderation/commands.js';
+import { findReports } from '../../src/reports/queries.js';
+import { createUser, server } from '../support/api.js';
+import {
+  createComment,
+  createConcert,
+  createEntry,
+  createItem,
+  createList,
+  createLog,
+  createVenue,
+} from '../support/factories.js';
+import { findTablesContaining } from '../support/findTablesContaining.js';
+import { pullChangesOf } from '../support/reads.js';
+import { requestCode, verifyCode } from '../support/signIn.js';
+
+const SPAM = 'Buy Followers';
+
+let author;
+let reporter;
+beforeEach(async () => {
+  author = await createUser();
+  reporter = await createUser();
+});
+
+function runModeration(commandName, argument) {
+  const { execute } = moderationCommands.get(commandName);
+  return server.db.runTransaction(db => execute(db, argument));
+}
+
+function spawnModeration(...commandArguments) {
+  return promisify(execFile)(
+    process.execPath,
+    ['src/cli/moderate.js', ...commandArguments],
+    {
+      cwd: new URL('../..', import.meta.url),
+      env: { DATABASE_URL: server.config.databaseUrl },
+    },
+  );
+}
+
+/** Returns the id of the report. */
+async function createReport(targetType, { id: targetId }) {
+  await reporter
+    .post('/reports', { targetType, targetId, reason: 'spam' })
+    .expect(204);
+  const reports = await findReports(server.db);
+  return reports.at(-1).id;
+}
+
+test.each([
+  ['log', () => createLog(author, { review: SPAM })],
+  ['concert', () => createConcert(author, { notes: SPAM })],
+  ['list', () => createList(author, { title: SPAM })],
+  [
+    'comment',
+    async () =>
+      createComment(author, `/logs/${(await createLog(reporter)).id}`, {
+        text: SPAM,
+      }),
+  ],
+  ['user', () => createUser({ displayName: SPAM })],
+  ['venue', () => createVenue(author, { name: SPAM })],
+  ['item', () => createItem(author, { title: SPAM })],
+])('removes a reported %s', async (targetType, createTarget) => {
+  const reportId = await createReport(targetType, await createTarget());
+  expect(await runModeration('list')).toContain(SPAM);
+
+  await runModeration('remove', reportId);
+
+  expect(await findTablesContaining(SPAM)).toEqual([]);
+});
+
+test('makes devices pull the rows that embed a removed venue', async () => {
+  const concert = await createConcert(author);
+  const list = await createList(author, { kind: 'concert' });
+  await createEntry(author, list, { refId: concert.id });
+  const reportId = await createReport('venue', concert.venue);
+
+  const changes = await pullChangesOf(author, () =>
+    runModeration('remove', reportId),
+  );
+
+  expect(map(changes, 'entity').sort()).toEqual(['concerts', 'lists']);
+});
+
+test('keeps the content of a dismissed report', async () => {
+  const log = await createLog(author);
+
+  await runModeration('dismiss', await createReport('log', log));
+
+  expect(await runModeration('list')).not.toContain(log.id);
+  await reporter.get(`/logs/${log.id}`).expect(200);
+});
+
+test('prints reported text with its control characters escaped', async () => {
+  await createReport('log', await createLog(author, { review: '\u001B[2J' }));
+
+  const { stdout } = await spawnModeration('list');
+
+  expect(stdout).toContain(author.handle);
+  expect(stdout).toContain('\\x1B[2J');
+});
+
+test.each([
+  [['suspend'], 'Usage:'],
+  [['remove', 'x'], 'REPORT must be the id of an open report, received x'],
+])(
+  'exits with an error for the arguments %j',
+  async (commandArguments, message) => {
+    await expect(spawnModeration(...commandArguments)).rejects.toThrow(message);
+  },
+);
+
+test('signs a suspended account out and refuses its sign-in', async () => {
+  await runModeration('suspend', author.handle);
+
+  const response = await verifyCode(
+    author.email,
+    await requestCode(author.email),
+  );
+
+  expect(response.body.code).toBe('account_suspended');
+  await author.get('/me').expect(401);
+});
+
+test('hides the content of an account only while it is suspended', async () => {
+  const { id } = await createLog(author);
+
+  await runModeration('suspend', author.handle);
+  await reporter.get(`/logs/${id}`).expect(404);
+
+  await runModeration('restore', author.handle);
+  await reporter.get(`/logs/${id}`).expect(200);
+});
+
+test('deletes a suspended account by its e-mail address', async () => {
+  await runModeration('suspend', author.handle);
+
+  await runModeration('delete-account', author.email);
+
+  expect(await findTablesContaining(author.id)).toEqual([]);
+});
