@@ -4,6 +4,8 @@ async function sendJson(method, url, { body, token }) {
   const response = await fetch(url, {
     method,
     headers: {
+      // A slow render can outlast the server's keep-alive timeout, and reusing that socket fails.
+      Connection: 'close',
       'Content-Type': 'application/json',
       ...(token && { Authorization: `Bearer ${token}` }),
     },

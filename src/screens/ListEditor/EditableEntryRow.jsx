@@ -78,7 +78,7 @@ export const EditableEntryRow = memo(function SwipeableEntryRow({
       dragOffsetFromLeftEdge={RIGHT_SWIPE_OFFSET}
       rightThreshold={REMOVE_THRESHOLD}
       overshootRight={false}
-      renderRightActions={renderRemoveAction}
+      renderRightActions={isDragged ? undefined : renderRemoveAction}
       onSwipeableWillOpen={handleSwipe}
       containerStyle={styles.container}
     >
