@@ -3,6 +3,7 @@ import { FUTURE_DATE_MESSAGE } from './dates';
 const DEFAULT_MESSAGE = 'Something went wrong on our side. Please try again.';
 
 const MESSAGES_BY_CODE = {
+  account_suspended: 'This account has been suspended.',
   common_password:
     'That password is too easy to guess. Try a few unrelated words.',
   database_unavailable:
@@ -11,8 +12,10 @@ const MESSAGES_BY_CODE = {
   foreign_entry: "The new order wasn't accepted. Discard it and try again.",
   future_date: FUTURE_DATE_MESSAGE,
   handle_taken: 'That handle is taken. Try another.',
+  ineligible_recipient: "They can't see this list, so it wasn't sent.",
   invalid_code: 'That code is wrong or has expired.',
   invalid_credentials: "That email and password don't match.",
+  invalid_image: "We couldn't read that photo. Try a JPEG or PNG.",
   list_full: 'This list is full. Remove something to make room.',
   mail_unavailable: "We couldn't send the email. Try again in a moment.",
   network_unavailable:
