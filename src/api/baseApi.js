@@ -17,6 +17,8 @@ async function sendQuery(axiosConfig, { extra }) {
 export const baseApi = createApi({
   baseQuery: sendQuery,
   endpoints: () => ({}),
+  // A change to a follow or a block invalidates `Relationships`. Only the latter invalidates `Blocks`.
+  tagTypes: ['Relationships', 'Blocks'],
   // A cached response shows at once and offline, and is refetched whenever it is used.
   keepUnusedDataFor: SECONDS_PER_WEEK,
   refetchOnMountOrArgChange: true,
