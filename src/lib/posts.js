@@ -1,2 +1,2 @@
 /** The user's word for each post type. */
-export const POST_NOUNS = { log: 'log', concert: 'show' };
+export const POST_NOUNS = { log: 'log', concert: 'show', list: 'list' };

@@ -3,6 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 import { v4 as generateUuid } from 'uuid';
 import { createTimestamp, enqueueMutation } from '../sync/enqueueMutation';
 import { createRowsSelector } from '../sync/selectors';
+import { selectBookmarks } from './bookmarks';
 import { selectConcerts } from './concerts';
 import { selectLists } from './lists';
 import { selectItemSummaries } from './logs';
@@ -11,13 +12,20 @@ const selectManualItems = createRowsSelector('items');
 
 /** Returns the catalog items that are available offline, most recently used first. */
 export const selectLocalItems = createSelector(
-  [selectItemSummaries, selectManualItems, selectConcerts, selectLists],
-  (summaries, manualItems, concerts, lists) => {
+  [
+    selectItemSummaries,
+    selectManualItems,
+    selectConcerts,
+    selectLists,
+    selectBookmarks,
+  ],
+  (summaries, manualItems, concerts, lists, bookmarks) => {
     const items = [
       ...[...summaries.values()].map(summary => summary.item),
       ...manualItems,
       ...concerts.map(concert => concert.headliner),
       ...lists.flatMap(list => list.entries.map(entry => entry.item)),
+      ...bookmarks.map(bookmark => bookmark.item),
     ];
     return uniqBy(items.filter(Boolean), 'id');
   },

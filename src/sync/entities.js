@@ -11,6 +11,7 @@ export const entities = {
   logs: { compareRows: compareLogs },
   venues: { compareRows: compareByCreation },
   concerts: { compareRows: compareConcerts },
+  bookmarks: { compareRows: compareByCreation },
   lists: {
     compareRows: (first, second) =>
       compareDescending(first.updatedAt, second.updatedAt) ||

@@ -1,1 +1,5 @@
-export const feedRoutes = [];
+import { ListenLaterScreen } from '../../screens/ListenLater/ListenLaterScreen';
+
+export const feedRoutes = [
+  { name: 'ListenLater', component: ListenLaterScreen },
+];

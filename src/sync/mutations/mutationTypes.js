@@ -32,6 +32,7 @@ const itemMutations = defineRowMutations('items', '/catalog');
 const logMutations = defineRowMutations('logs', '/logs');
 const venueMutations = defineRowMutations('venues', '/venues');
 const concertMutations = defineRowMutations('concerts', '/concerts');
+const bookmarkMutations = defineRowMutations('bookmarks', '/bookmarks');
 
 const MUTATION_TYPES = {
   'items/create': itemMutations.create,
@@ -49,6 +50,8 @@ const MUTATION_TYPES = {
   'listEntries/create': entryMutations.create,
   'listEntries/update': entryMutations.update,
   'listEntries/delete': entryMutations.delete,
+  'bookmarks/create': bookmarkMutations.create,
+  'bookmarks/delete': bookmarkMutations.delete,
 };
 
 /** @returns {MutationType} */

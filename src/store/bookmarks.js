@@ -1,0 +1,62 @@
+import { createSelector } from '@reduxjs/toolkit';
+import keyBy from 'lodash/keyBy';
+import maxBy from 'lodash/maxBy';
+import { v4 as generateUuid } from 'uuid';
+import { omitLoggedBookmarks } from '../lib/bookmarks';
+import { createTimestamp, enqueueMutation } from '../sync/enqueueMutation';
+import { createRowsSelector } from '../sync/selectors';
+import { selectItemLogs, selectLogs } from './logs';
+
+/** Returns the user's bookmarks, newest first. */
+export const selectBookmarks = createSelector(
+  [createRowsSelector('bookmarks'), selectLogs],
+  omitLoggedBookmarks,
+);
+
+const selectBookmarksByItemId = createSelector([selectBookmarks], bookmarks =>
+  keyBy(bookmarks, 'itemId'),
+);
+
+export function selectItemBookmark(state, itemId) {
+  return selectBookmarksByItemId(state)[itemId];
+}
+
+/** `fromUser` is the friend whose post showed `item`. */
+export function createBookmark({ item, fromUser = null }) {
+  return (dispatch, getState, { userId }) => {
+    const newestLog = maxBy(selectItemLogs(getState(), item.id), 'createdAt');
+    // A bookmark that is not newer than every log of its item counts as cleared.
+    const updatedAt = dispatch(createTimestamp(newestLog?.createdAt));
+    const values = { itemId: item.id, fromUserId: fromUser?.id ?? null };
+    const row = {
+      ...values,
+      id: generateUuid(),
+      userId,
+      item,
+      fromUser,
+      createdAt: updatedAt,
+      updatedAt,
+    };
+    return dispatch(
+      enqueueMutation({
+        type: 'bookmarks/create',
+        rowId: row.id,
+        dependencyIds: [item.id],
+        row,
+        values,
+        updatedAt,
+      }),
+    );
+  };
+}
+
+export function deleteBookmark(bookmark) {
+  return dispatch =>
+    dispatch(
+      enqueueMutation({
+        type: 'bookmarks/delete',
+        rowId: bookmark.id,
+        updatedAt: dispatch(createTimestamp(bookmark.updatedAt)),
+      }),
+    );
+}
