@@ -2,7 +2,7 @@ import Disc3 from 'lucide-react-native/icons/disc-3';
 import Settings from 'lucide-react-native/icons/settings';
 import { useDispatch, useSelector } from 'react-redux';
 import { CoverRail, CoverTile } from '../../components/catalog/CoverRail';
-import { ExpandableSection } from '../../components/layout/ExpandableSection';
+import { OnThisDayCard } from '../../components/history/OnThisDayCard';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { Section } from '../../components/layout/Section';
 import { TabScreen } from '../../components/layout/TabScreen';
@@ -12,20 +12,20 @@ import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { OwnRowsFallback } from '../../components/states/OwnRowsFallback';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
+import { Text } from '../../components/ui/Text';
 import { useAccount } from '../../session/SessionContext';
-import { selectConcerts } from '../../store/concerts';
 import { selectLogs, selectOnRepeatItems } from '../../store/logs';
 import { requestSync } from '../../sync/requestSync';
 import { ProfileHeading } from './ProfileHeading';
-import { ShowsLink } from './ShowsLink';
+import { ProfileShortcuts } from './ProfileShortcuts';
 
 const MAX_RAIL_ITEM_COUNT = 12;
+const RECENT_LOG_COUNT = 5;
 
 export function ProfileScreen({ navigation }) {
   const dispatch = useDispatch();
   const account = useAccount();
   const logs = useSelector(selectLogs);
-  const concerts = useSelector(selectConcerts);
   const onRepeatItems = useSelector(selectOnRepeatItems);
 
   return (
@@ -41,9 +41,21 @@ export function ProfileScreen({ navigation }) {
       <ScreenScrollView onRefresh={() => dispatch(requestSync())}>
         <ProfileHeading user={account} logCount={logs.length} />
         <OfflineNotice />
-        <ShowsLink concerts={concerts} />
-        {onRepeatItems.length > 0 && (
-          <Section title="On repeat">
+        <ProfileShortcuts />
+        <OnThisDayCard />
+        {logs.length > 0 && (
+          <Section
+            title="On repeat"
+            link={{
+              label: 'See all',
+              onPress: () => navigation.push('OnRepeat'),
+            }}
+          >
+            {onRepeatItems.length === 0 && (
+              <Text color="textSecondary">
+                Turn on “On repeat” in a log to keep it here.
+              </Text>
+            )}
             <CoverRail>
               {onRepeatItems.slice(0, MAX_RAIL_ITEM_COUNT).map(item => (
                 <CoverTile key={item.id} item={item} />
@@ -51,11 +63,16 @@ export function ProfileScreen({ navigation }) {
             </CoverRail>
           </Section>
         )}
-        <ExpandableSection
-          title="Recent logs"
-          rows={logs}
-          renderRow={log => <LogRow log={log} />}
-        />
+        {logs.length > 0 && (
+          <Section
+            title="Recent logs"
+            link={{ label: 'Diary', onPress: () => navigation.push('Diary') }}
+          >
+            {logs.slice(0, RECENT_LOG_COUNT).map(log => (
+              <LogRow key={log.id} log={log} />
+            ))}
+          </Section>
+        )}
         {logs.length === 0 && (
           <OwnRowsFallback>
             <EmptyState
