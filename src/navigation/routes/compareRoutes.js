@@ -1,1 +1,7 @@
-export const compareRoutes = [];
+import { CompareScreen } from '../../screens/Compare/CompareScreen';
+import { ListCompareScreen } from '../../screens/ListCompare/ListCompareScreen';
+
+export const compareRoutes = [
+  { name: 'Compare', component: CompareScreen },
+  { name: 'ListCompare', component: ListCompareScreen },
+];

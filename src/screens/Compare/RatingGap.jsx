@@ -1,0 +1,92 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from '../../components/ui/Text';
+import { getMarkerOffsets } from '../../lib/ratingGap';
+import { radii } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+
+const MARKER_SIZE = 24;
+const TRACK_WIDTH_RATIO = 0.34;
+const YOUR_COLOR = 'accent';
+const THEIR_COLOR = 'textPrimary';
+
+function Marker({ rating, color, left }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.marker, { backgroundColor: colors[color], left }]}>
+      <Text variant="tag" color="onAccent" allowFontScaling={false}>
+        {rating}
+      </Text>
+    </View>
+  );
+}
+
+/** Draws the two ratings of `pair` on a scale from 1 to 10. */
+export function RatingGap({ pair }) {
+  const { colors } = useTheme();
+  const width = useWindowDimensions().width * TRACK_WIDTH_RATIO;
+  const { yourOffset, theirOffset } = getMarkerOffsets(
+    pair,
+    width,
+    MARKER_SIZE,
+  );
+  const gapStyle = {
+    backgroundColor: colors.textSecondary,
+    marginLeft: Math.min(yourOffset, theirOffset) + MARKER_SIZE / 2,
+    width: Math.abs(yourOffset - theirOffset),
+  };
+  return (
+    <View style={[styles.scale, { width }]}>
+      <View style={{ backgroundColor: colors.border }}>
+        <View style={[styles.gap, gapStyle]} />
+      </View>
+      <Marker
+        rating={pair.theirRating}
+        color={THEIR_COLOR}
+        left={theirOffset}
+      />
+      <Marker rating={pair.yourRating} color={YOUR_COLOR} left={yourOffset} />
+    </View>
+  );
+}
+
+function LegendKey({ name, color }) {
+  const { colors } = useTheme();
+  return (
+    <>
+      <View style={[styles.dot, { backgroundColor: colors[color] }]} />
+      <Text
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        style={styles.name}
+      >
+        {name}
+      </Text>
+    </>
+  );
+}
+
+export function RatingGapLegend({ user }) {
+  return (
+    <View aria-hidden style={styles.legend}>
+      <LegendKey name="You" color={YOUR_COLOR} />
+      <LegendKey name={user.displayName} color={THEIR_COLOR} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scale: { height: MARKER_SIZE, justifyContent: 'center' },
+  gap: { height: 2 },
+  marker: {
+    alignItems: 'center',
+    borderRadius: radii.round,
+    height: MARKER_SIZE,
+    justifyContent: 'center',
+    position: 'absolute',
+    width: MARKER_SIZE,
+  },
+  legend: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  dot: { borderRadius: radii.round, height: 7, width: 7 },
+  name: { maxWidth: 140 },
+});

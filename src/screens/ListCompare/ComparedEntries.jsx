@@ -1,0 +1,49 @@
+import { Screen } from '../../components/layout/Screen';
+import { ScreenList } from '../../components/layout/ScreenList';
+import { EntryRow } from '../../components/lists/EntryRow';
+import { Text } from '../../components/ui/Text';
+import { useOpenEntry } from '../../hooks/useOpenEntry';
+import { ComparisonHeading } from './ComparisonHeading';
+
+function getGroupEntries(comparison, group) {
+  if (group !== 'pairs') {
+    return comparison[group];
+  }
+  return comparison.pairs.map(({ yours, theirs }) => ({
+    ...yours,
+    theirPosition: theirs.position,
+  }));
+}
+
+/** Lists every entry of one `group` of the comparison. */
+export function ComparedEntries({ comparison, group }) {
+  const openEntry = useOpenEntry();
+  const { displayName } = comparison.theirList.user;
+
+  function renderEntry({ item: entry }) {
+    const { position, theirPosition } = entry;
+    return (
+      <EntryRow entry={entry} onPress={() => openEntry(entry)}>
+        {group === 'pairs' && (
+          <Text
+            variant="control"
+            color={theirPosition === position ? 'success' : 'accent'}
+            numberOfLines={1}
+          >
+            No. {theirPosition} for {displayName}
+          </Text>
+        )}
+      </EntryRow>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenList
+        data={getGroupEntries(comparison, group)}
+        header={<ComparisonHeading comparison={comparison} group={group} />}
+        renderItem={renderEntry}
+      />
+    </Screen>
+  );
+}

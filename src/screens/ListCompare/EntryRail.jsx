@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+import { CoverArt } from '../../components/catalog/CoverArt';
+import { CoverRail } from '../../components/catalog/CoverRail';
+import { Section } from '../../components/layout/Section';
+import { getEntryLabel } from '../../components/lists/EntryRow';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useOpenEntry } from '../../hooks/useOpenEntry';
+import { getEntryDisplay } from '../../lib/entryDisplay';
+import { formatCount } from '../../lib/format';
+import { getGroupTitle } from './ComparisonHeading';
+
+const MAX_TILE_COUNT = 10;
+const TILE_SIZE = 104;
+
+function EntryTile({ entry }) {
+  const openEntry = useOpenEntry();
+  const { cover, title } = getEntryDisplay(entry);
+  return (
+    <Touchable
+      aria-label={getEntryLabel(entry)}
+      onPress={() => openEntry(entry)}
+      style={styles.tile}
+    >
+      <CoverArt item={cover} size={TILE_SIZE} />
+      <Text
+        variant="control"
+        align={cover.kind === 'artist' ? 'center' : undefined}
+        numberOfLines={1}
+      >
+        <Text variant="control" color="accent">
+          {entry.position}
+        </Text>{' '}
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The first entries of `group`, which is `onlyYours` or `onlyTheirs`. */
+export function EntryRail({ comparison, group, onOpenGroup }) {
+  const entries = comparison[group];
+  if (entries.length === 0) {
+    return null;
+  }
+  return (
+    <Section
+      title={getGroupTitle(comparison, group)}
+      subtitle={formatCount(entries.length, comparison.theirList.kind)}
+      link={{ label: 'See all', onPress: () => onOpenGroup(group) }}
+    >
+      <CoverRail>
+        {entries.slice(0, MAX_TILE_COUNT).map(entry => (
+          <EntryTile key={entry.id} entry={entry} />
+        ))}
+      </CoverRail>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { gap: 6, width: TILE_SIZE },
+});

@@ -1,0 +1,138 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { CoverArt } from '../../components/catalog/CoverArt';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { Avatar } from '../../components/users/Avatar';
+import { useOpenEntry } from '../../hooks/useOpenEntry';
+import { getEntryDisplay } from '../../lib/entryDisplay';
+import { getChartColumns } from '../../lib/listComparison';
+import { useAccount } from '../../session/SessionContext';
+import { useTheme } from '../../theme/ThemeProvider';
+
+/** More lines than this cannot be told apart. */
+export const MAX_CHART_PAIR_COUNT = 10;
+
+const ROW_HEIGHT = 58;
+const LINE_INSET = 4;
+const MIN_REGULAR_WIDTH = 360;
+const REGULAR_SIZES = { coverSize: 44, linesWidth: 64 };
+const COMPACT_SIZES = { coverSize: 34, linesWidth: 40 };
+
+function useChartSizes() {
+  const { width, fontScale } = useWindowDimensions();
+  return {
+    ...(width < MIN_REGULAR_WIDTH ? COMPACT_SIZES : REGULAR_SIZES),
+    rowHeight: ROW_HEIGHT * Math.max(fontScale, 1),
+  };
+}
+
+function ColumnHeading({ user, name, side }) {
+  return (
+    <View style={[styles.cell, styles[side], styles.column]}>
+      <Avatar user={user} size={26} />
+      <Text numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+/** `side` is `yours` or `theirs`. */
+function Column({ pairs, side, user }) {
+  const openEntry = useOpenEntry();
+  const { coverSize, rowHeight } = useChartSizes();
+  const align = side === 'yours' ? 'left' : 'right';
+
+  function renderCell(pair) {
+    const entry = pair[side];
+    const { cover, title } = getEntryDisplay(entry);
+    return (
+      <Touchable
+        key={entry.id}
+        aria-label={`${title}, No. ${pair.yours.position} for you, No. ${pair.theirs.position} for ${user.displayName}`}
+        onPress={() => openEntry(entry)}
+        style={[styles.cell, styles[side], { height: rowHeight }]}
+      >
+        <CoverArt item={cover} size={coverSize} />
+        <View style={styles.column}>
+          <Text variant="control" align={align} numberOfLines={2}>
+            {title}
+          </Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align={align}
+            numberOfLines={1}
+          >
+            No. {entry.position}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  }
+
+  return <View style={styles.column}>{pairs.map(renderCell)}</View>;
+}
+
+/** Connects each pair's row in `yourOrder` to its row in `theirOrder`. */
+function Lines({ yourOrder, theirOrder }) {
+  const { colors } = useTheme();
+  const { linesWidth, rowHeight } = useChartSizes();
+  const middleX = linesWidth / 2;
+
+  function renderLine(pair, index) {
+    const startY = (index + 0.5) * rowHeight;
+    const endY = (theirOrder.indexOf(pair) + 0.5) * rowHeight;
+    const isSamePosition = pair.yours.position === pair.theirs.position;
+    return (
+      <Path
+        key={pair.yours.id}
+        d={`M${LINE_INSET} ${startY}C${middleX} ${startY} ${middleX} ${endY} ${linesWidth - LINE_INSET} ${endY}`}
+        fill="none"
+        stroke={isSamePosition ? colors.success : colors.accent}
+        strokeOpacity={isSamePosition ? 1 : 0.55}
+        strokeLinecap="round"
+        strokeWidth={2.4}
+      />
+    );
+  }
+
+  return (
+    <Svg width={linesWidth} height={yourOrder.length * rowHeight}>
+      {yourOrder.map(renderLine)}
+    </Svg>
+  );
+}
+
+/** Shows how the viewer and `user` order the entries that both lists have. */
+export function RankChart({ pairs, user }) {
+  const account = useAccount();
+  const { yourOrder, theirOrder } = getChartColumns(
+    pairs,
+    MAX_CHART_PAIR_COUNT,
+  );
+  return (
+    <View>
+      <View style={[styles.columns, styles.headings]}>
+        <ColumnHeading side="yours" user={account} name="You" />
+        <ColumnHeading side="theirs" user={user} name={user.displayName} />
+      </View>
+      <View style={styles.columns}>
+        <Column side="yours" pairs={yourOrder} user={user} />
+        <Lines yourOrder={yourOrder} theirOrder={theirOrder} />
+        <Column side="theirs" pairs={theirOrder} user={user} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+  headings: { marginBottom: 8 },
+  cell: { alignItems: 'center', gap: 8 },
+  yours: { flexDirection: 'row' },
+  theirs: { flexDirection: 'row-reverse' },
+  name: { flexShrink: 1 },
+});
