@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { NotificationsProvider } from '../notifications/NotificationsProvider';
 import { useSyncTriggers } from '../session/useSyncTriggers';
 import { MainTabs } from './MainTabs';
 import { stackRoutes } from './stackRoutes';
@@ -8,11 +9,13 @@ const Stack = createNativeStackNavigator();
 export function MainStack() {
   useSyncTriggers();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={MainTabs} />
-      {stackRoutes.map(route => (
-        <Stack.Screen key={route.name} {...route} />
-      ))}
-    </Stack.Navigator>
+    <NotificationsProvider>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={MainTabs} />
+        {stackRoutes.map(route => (
+          <Stack.Screen key={route.name} {...route} />
+        ))}
+      </Stack.Navigator>
+    </NotificationsProvider>
   );
 }

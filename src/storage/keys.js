@@ -3,6 +3,8 @@
 export const DEVICE_KEYS = {
   session: 'earmark.session',
   theme: 'earmark.theme',
+  installationId: 'earmark.installationId',
+  hasRequestedNotifications: 'earmark.hasRequestedNotifications',
 };
 
 function getUserKeyPrefix(userId) {
@@ -16,6 +18,7 @@ export function getUserKeys(userId) {
     confirmed: `${prefix}confirmed`,
     responses: `${prefix}responses`,
     recentSearches: `${prefix}recentSearches`,
+    notificationCursor: `${prefix}notificationCursor`,
   };
 }
 

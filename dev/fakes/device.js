@@ -1,0 +1,3 @@
+export function createFakeDevice() {
+  return { getPlatform: () => 'ios' };
+}

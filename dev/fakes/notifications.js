@@ -1,0 +1,34 @@
+/** Starts like a new installation: not permitted until `requestPermission` is granted. */
+export function createFakeNotifications() {
+  const displayed = [];
+  const bufferedPresses = [];
+  let pressListener = null;
+  let isPermitted = false;
+  let isRequestGranted = true;
+  let requestCount = 0;
+  return {
+    displayed,
+    isPermitted: async () => isPermitted,
+    async requestPermission() {
+      requestCount += 1;
+      isPermitted = isRequestGranted;
+    },
+    displayNotification: async notification => displayed.push(notification),
+    removeDisplayed: async () => displayed.splice(0),
+    addPressListener(listener) {
+      pressListener = listener;
+      bufferedPresses.splice(0).forEach(data => listener(data));
+      return () => {
+        pressListener = null;
+      };
+    },
+    getRequestCount: () => requestCount,
+    /** Sets the system setting and the answer to later requests. */
+    setPermitted(value) {
+      isPermitted = value;
+      isRequestGranted = value;
+    },
+    pressNotification: ({ data }) =>
+      pressListener ? pressListener(data) : bufferedPresses.push(data),
+  };
+}

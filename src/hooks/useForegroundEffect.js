@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls the memoized `callback` on mount and whenever the app returns to the foreground. */
+export function useForegroundEffect(callback) {
+  useEffect(() => {
+    callback();
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        callback();
+      }
+    });
+    return () => subscription.remove();
+  }, [callback]);
+}

@@ -1,0 +1,9 @@
+import { Linking } from 'react-native';
+
+export function createSystem() {
+  return {
+    openUrl: url => Linking.openURL(url),
+    /** Opens the app's page in the system settings. */
+    openSettings: () => Linking.openSettings(),
+  };
+}
