@@ -65,7 +65,12 @@ function MissingMatchHeading({ comparison: { user, commonCount } }) {
       <Button
         variant="outline"
         label="See what they've logged"
-        onPress={() => navigation.push('UserDiary', { user })}
+        onPress={() =>
+          navigation.push('UserDiary', {
+            userId: user.id,
+            displayName: user.displayName,
+          })
+        }
       />
     </>
   );
