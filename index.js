@@ -2,6 +2,7 @@ import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/App';
+import { pollNotifications } from './src/notifications/pollNotifications';
 import { createNativeServices } from './src/services/createNativeServices';
 
 const services = createNativeServices();
@@ -11,3 +12,6 @@ function PhoneApp() {
 }
 
 AppRegistry.registerComponent(appName, () => PhoneApp);
+services.backgroundFetch.registerHeadlessTask(() =>
+  pollNotifications(services),
+);

@@ -1,3 +1,4 @@
+import { createFakeBackgroundFetch } from './fakes/backgroundFetch';
 import { createFakeContacts } from './fakes/contacts';
 import { createFakeDevice } from './fakes/device';
 import { createFakeFilePicker } from './fakes/filePicker';
@@ -14,6 +15,7 @@ import { createFakeSystem } from './fakes/system';
 /** Returns in-memory implementations of the services in src/services/createNativeServices.js. */
 export function createFakeServices() {
   return {
+    backgroundFetch: createFakeBackgroundFetch(),
     contacts: createFakeContacts(),
     device: createFakeDevice(),
     filePicker: createFakeFilePicker(),

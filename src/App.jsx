@@ -4,6 +4,8 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/states/ErrorBoundary';
+import { PendingSubjectProvider } from './navigation/PendingSubjectProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ToastHost } from './overlays/ToastHost';
 import { ServicesContext } from './services/ServicesContext';
@@ -18,12 +20,16 @@ export function App({ services }) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <ThemeProvider>
-              <SessionProvider>
-                <StoreProvider>
-                  <RootNavigator />
-                  <ToastHost />
-                </StoreProvider>
-              </SessionProvider>
+              <PendingSubjectProvider>
+                <ErrorBoundary>
+                  <SessionProvider>
+                    <StoreProvider>
+                      <RootNavigator />
+                      <ToastHost />
+                    </StoreProvider>
+                  </SessionProvider>
+                </ErrorBoundary>
+              </PendingSubjectProvider>
             </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

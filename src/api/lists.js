@@ -11,8 +11,15 @@ const listsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getList: build.query({
       query: listId => ({ url: `/lists/${encodeURIComponent(listId)}` }),
+      providesTags: ['Relationships'],
+    }),
+    getListIdBySlug: build.query({
+      query: slug => ({ url: `/lists/by-slug/${encodeURIComponent(slug)}` }),
+      // Only getList caches the content, so a later 403 leaves no copy.
+      transformResponse: list => list.id,
+      providesTags: ['Relationships'],
     }),
   }),
 });
 
-export const { useGetListQuery } = listsApi;
+export const { useGetListIdBySlugQuery, useGetListQuery } = listsApi;

@@ -3,11 +3,13 @@ import { NotificationsProvider } from '../notifications/NotificationsProvider';
 import { useSyncTriggers } from '../session/useSyncTriggers';
 import { MainTabs } from './MainTabs';
 import { stackRoutes } from './stackRoutes';
+import { useOpenPendingSubject } from './useOpenPendingSubject';
 
 const Stack = createNativeStackNavigator();
 
 export function MainStack() {
   useSyncTriggers();
+  useOpenPendingSubject();
   return (
     <NotificationsProvider>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

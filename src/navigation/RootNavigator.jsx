@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'react-native';
+import { useSignedOutCleanup } from '../notifications/useSignedOutCleanup';
 import { PasswordSetupScreen } from '../screens/Password/PasswordSetupScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetup/ProfileSetupScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
@@ -23,6 +24,7 @@ function buildNavigationTheme({ colors, isDark }) {
 
 function SessionContent() {
   const { session, isPasswordStepDue } = useSession();
+  useSignedOutCleanup();
   if (!session) {
     return <SignInScreen />;
   }

@@ -9,7 +9,10 @@ import { registerDevice } from './registerDevice';
 
 const POLL_INTERVAL_MS = 60_000;
 
-/** Registers the device at launch, and polls at launch, on resume and each minute. A failure waits for the next of these. */
+/**
+ * Registers the device at launch, and polls at launch, on resume, each minute and by
+ * background fetch. A failed request is not reported: the next trigger repeats it.
+ */
 export function NotificationsProvider({ children }) {
   const services = useServices();
   const { token } = useSession().session;
@@ -24,10 +27,15 @@ export function NotificationsProvider({ children }) {
   }, [services, token]);
 
   useForegroundEffect(refreshNotifications);
+
   useEffect(() => {
     const intervalId = setInterval(refreshNotifications, POLL_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [refreshNotifications]);
+
+  useEffect(() => {
+    services.backgroundFetch.scheduleFetch(refreshNotifications).catch(noop);
+  }, [services, refreshNotifications]);
 
   const value = useMemo(
     () => ({ unreadCount, refreshNotifications }),

@@ -1,4 +1,5 @@
 import { getApiUrl } from './apiUrl';
+import { createBackgroundFetch } from './backgroundFetch';
 import { createContacts } from './contacts';
 import { createDevice } from './device';
 import { createFilePicker } from './filePicker';
@@ -16,6 +17,7 @@ export function createNativeServices() {
   const apiUrl = getApiUrl();
   return {
     apiUrl,
+    backgroundFetch: createBackgroundFetch(),
     contacts: createContacts(),
     device: createDevice(),
     filePicker: createFilePicker(),

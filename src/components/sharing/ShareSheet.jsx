@@ -75,12 +75,7 @@ export function ShareSheet({ subjectType, subject, syncState, ...sheetProps }) {
             title="Send to a friend"
             titleVariant="cardTitle"
             subtitle="It shows up in their Earmark"
-            onPress={() =>
-              openScreen('SendList', {
-                listId: subject.id,
-                title: subject.title,
-              })
-            }
+            onPress={() => openScreen('SendList', { listId: subject.id })}
           />
         )}
         <MediaRow

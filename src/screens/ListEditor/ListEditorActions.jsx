@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { ShareButton } from '../../components/sharing/ShareButton';
 import { SyncBadge } from '../../components/sync/SyncBadge';
 import { IconButton } from '../../components/ui/IconButton';
 import { useSheets } from '../../hooks/useSheets';
@@ -50,6 +51,7 @@ export function ListEditorActions({ list }) {
         label="View list"
         onPress={() => navigation.navigate('ListView', { listId: list.id })}
       />
+      <ShareButton subjectType="list" subject={list} />
       <IconButton
         icon={Ellipsis}
         label="More"

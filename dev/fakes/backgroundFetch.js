@@ -1,0 +1,9 @@
+export function createFakeBackgroundFetch() {
+  let scheduledTask = null;
+  return {
+    async scheduleFetch(task) {
+      scheduledTask = task;
+    },
+    runScheduledTask: () => scheduledTask(),
+  };
+}

@@ -1,0 +1,7 @@
+import { createLocale } from './locale';
+
+jest.mock('react-native-localize', () => ({ getCountry: () => 'NL' }));
+
+test('returns the country setting as the region', () => {
+  expect(createLocale().getRegion()).toBe('NL');
+});
