@@ -1,5 +1,5 @@
 import { zipObject } from 'lodash-es';
-import sql, { raw } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './schemas.js';
 
@@ -9,8 +9,8 @@ export const MIN_ID = '00000000-0000-0000-0000-000000000000';
 
 const MAX_CURSOR_LENGTH = 100;
 
-/** With a parameter as the limit, PostgreSQL would plan the statement again for each run. */
-export const pageLimitClause = raw(`LIMIT ${PAGE_SIZE + 1}`);
+/** The extra row shows whether there is a next page. */
+export const pageLimitClause = sql`LIMIT ${PAGE_SIZE + 1}`;
 
 // These sort outside every row, so that the first page needs no separate statement.
 export const EARLIEST_CURSOR = { timestamp: '-infinity', id: MIN_ID };
