@@ -1,4 +1,5 @@
 import { baseApi } from './baseApi';
+import { buildUploadRequest } from './upload';
 
 /** @typedef {import('./generated/api').components['schemas']} Schemas */
 
@@ -26,11 +27,26 @@ const accountApi = baseApi.injectEndpoints({
       query: data => ({ method: 'put', url: '/me/password', data }),
       onQueryStarted: storeAccount,
     }),
+    uploadAvatar: build.mutation({
+      query: file =>
+        buildUploadRequest({ method: 'put', url: '/me/avatar', file }),
+      onQueryStarted: storeAccount,
+    }),
+    removeAvatar: build.mutation({
+      query: () => ({ method: 'delete', url: '/me/avatar' }),
+      onQueryStarted: storeAccount,
+    }),
+    deleteAccount: build.mutation({
+      query: () => ({ method: 'delete', url: '/me' }),
+    }),
   }),
 });
 
 export const {
   useChangePasswordMutation,
+  useDeleteAccountMutation,
   useGetAccountQuery,
+  useRemoveAvatarMutation,
   useUpdateAccountMutation,
+  useUploadAvatarMutation,
 } = accountApi;

@@ -1,5 +1,11 @@
-import { joinDetails } from './format';
+import { formatCount, joinDetails, joinWords } from './format';
 
 export function describeUser({ handle, followsYou }) {
   return joinDetails(`@${handle}`, followsYou && 'follows you');
+}
+
+/** Returns "Followed by Maya and 2 others" for a SuggestedUser. */
+export function describeSuggestion({ followedBy, mutualCount }) {
+  const others = mutualCount > 1 ? [formatCount(mutualCount - 1, 'other')] : [];
+  return `Followed by ${joinWords([followedBy.displayName, ...others])}`;
 }

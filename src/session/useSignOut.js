@@ -6,15 +6,27 @@ import { removeUserKeys } from '../storage/keys';
 import { useSession } from './SessionContext';
 
 /** Returns a function that ends the session and removes the user's data, queue included, from the phone. */
-export function useSignOut() {
-  const services = useServices();
+export function useClearSession() {
+  const { notifications, storage } = useServices();
   const store = useStore();
   const { session, endSession } = useSession();
 
-  return function signOut() {
+  return function clearSession() {
     store.closeStore();
-    removeUserKeys(services.storage, session.user.id);
+    removeUserKeys(storage, session.user.id);
+    notifications.removeDisplayed();
     endSession();
+  };
+}
+
+/** Returns a function that clears the session and revokes its token. */
+export function useSignOut() {
+  const services = useServices();
+  const { session } = useSession();
+  const clearSession = useClearSession();
+
+  return function signOut() {
+    clearSession();
     // Signing out works offline: a token that is not revoked expires unused.
     createApiClient({ services, token: session.token })
       .sendRequest({ method: 'post', url: '/auth/logout' })

@@ -1,4 +1,5 @@
 import { useSetFollowingMutation } from '../../api/users';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { showErrorToast } from '../../overlays/toast';
 import { useAccount } from '../../session/SessionContext';
 import { Button } from '../ui/Button';
@@ -7,6 +8,7 @@ import { Button } from '../ui/Button';
 export function FollowButton({ user, ...buttonProps }) {
   const account = useAccount();
   const [setFollowing, { isLoading }] = useSetFollowingMutation();
+  const { requestPermission } = useNotificationPermission();
   const label = user.isFollowing ? 'Following' : 'Follow';
 
   async function toggleFollow() {
@@ -18,6 +20,8 @@ export function FollowButton({ user, ...buttonProps }) {
     const { error } = await setFollowing({ userId: user.id, isFollowing });
     if (error) {
       showErrorToast(error);
+    } else if (isFollowing) {
+      requestPermission();
     }
   }
 

@@ -1,18 +1,40 @@
+import { useUpdateAccountMutation } from '../../api/account';
+import { zAccountUpdate } from '../../api/generated/schemas';
+import { useForm } from '../../hooks/useForm';
 import { TextField } from '../form/TextField';
 
 const HANDLE_RULE = '3 to 20 letters (a–z), numbers or underscores';
 
-export const PROFILE_MESSAGES = {
+const PROFILE_MESSAGES = {
   displayName: 'Enter a name of up to 50 characters',
   handle: `Use ${HANDLE_RULE}`,
 };
 
-export function normalizeProfile(values) {
+export function normalizeHandle(text) {
+  return text.trim().replace(/^@/, '').toLowerCase();
+}
+
+function normalizeProfile(values) {
   return {
     ...values,
     displayName: values.displayName.trim(),
-    handle: values.handle.trim().replace(/^@/, '').toLowerCase(),
+    handle: normalizeHandle(values.handle),
   };
+}
+
+/** Returns the form of ProfileFields. `initialValues` may have other fields of an AccountUpdate. */
+export function useProfileForm({ initialValues, onSaved }) {
+  const [updateAccount] = useUpdateAccountMutation();
+  return useForm({
+    initialValues,
+    schema: zAccountUpdate,
+    messages: PROFILE_MESSAGES,
+    getPayload: normalizeProfile,
+    async onSubmit(payload) {
+      await updateAccount(payload).unwrap();
+      onSaved?.();
+    },
+  });
 }
 
 export function ProfileFields({ form }) {

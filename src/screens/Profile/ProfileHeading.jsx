@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/ui/Text';
 import { Avatar } from '../../components/users/Avatar';
-import { formatCount, joinDetails } from '../../lib/format';
+import { describeUser } from '../../lib/users';
 
-export function ProfileHeading({ user, logCount }) {
+export function ProfileHeading({ user, action }) {
   return (
     <View style={styles.heading}>
       <Avatar user={user} size={68} />
@@ -12,9 +12,10 @@ export function ProfileHeading({ user, logCount }) {
           {user.displayName}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {joinDetails(`@${user.handle}`, formatCount(logCount, 'log'))}
+          {describeUser(user)}
         </Text>
       </View>
+      {action}
     </View>
   );
 }

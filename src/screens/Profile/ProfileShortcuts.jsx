@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Star from 'lucide-react-native/icons/star';
@@ -13,6 +14,7 @@ const SHORTCUTS = [
   { routeName: 'Ratings', label: 'Ratings', icon: Star },
   { routeName: 'Shows', label: 'Shows', icon: Ticket },
   { routeName: 'Stats', label: 'Stats', icon: ChartColumn },
+  { routeName: 'ListenLater', label: 'Later', icon: Bookmark },
 ];
 
 export function ProfileShortcuts() {
@@ -34,13 +36,13 @@ export function ProfileShortcuts() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     alignItems: 'center',
     flexGrow: 1,
     gap: 5,
-    minWidth: 60,
-    paddingHorizontal: 4,
+    minWidth: 48,
+    paddingHorizontal: 2,
     paddingVertical: 11,
   },
 });

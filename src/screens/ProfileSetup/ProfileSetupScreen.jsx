@@ -1,29 +1,20 @@
-import { useUpdateAccountMutation } from '../../api/account';
-import { zAccountUpdate } from '../../api/generated/schemas';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { VisibilityField } from '../../components/form/VisibilityField';
 import { PageHeading } from '../../components/layout/PageHeading';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import {
-  normalizeProfile,
-  PROFILE_MESSAGES,
   ProfileFields,
+  useProfileForm,
 } from '../../components/users/ProfileFields';
-import { useForm } from '../../hooks/useForm';
 import { useAccount } from '../../session/SessionContext';
 import { useSignOut } from '../../session/useSignOut';
 
 export function ProfileSetupScreen() {
   const { defaultVisibility } = useAccount();
   const signOut = useSignOut();
-  const [updateAccount] = useUpdateAccountMutation();
-  const form = useForm({
+  const form = useProfileForm({
     initialValues: { displayName: '', handle: '', defaultVisibility },
-    schema: zAccountUpdate,
-    messages: PROFILE_MESSAGES,
-    getPayload: normalizeProfile,
-    onSubmit: payload => updateAccount(payload).unwrap(),
   });
 
   return (

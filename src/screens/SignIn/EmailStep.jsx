@@ -1,4 +1,5 @@
 import LogIn from 'lucide-react-native/icons/log-in';
+import { StyleSheet, View } from 'react-native';
 import { useRequestCodeMutation } from '../../api/auth';
 import { zCodeRequest } from '../../api/generated/schemas';
 import { SubmitButton } from '../../components/form/SubmitButton';
@@ -6,6 +7,7 @@ import { PageHeading } from '../../components/layout/PageHeading';
 import { Notice } from '../../components/states/Notice';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
+import { LegalLinks } from '../../components/users/LegalLinks';
 import { useForm } from '../../hooks/useForm';
 import { useSession } from '../../session/SessionContext';
 import { EMAIL_MESSAGE, EmailField, normalizeEmail } from './EmailField';
@@ -56,10 +58,19 @@ export function EmailStep({ step, onStepChange }) {
         }
       />
       {!step.isPasswordReset && (
-        <Text variant="caption" color="textSecondary" align="center">
-          New here? The code creates your account.
-        </Text>
+        <View style={styles.signUpNote}>
+          <Text variant="caption" color="textSecondary" align="center">
+            {
+              'New here? The code creates your account.\nBy continuing, you agree to these:'
+            }
+          </Text>
+          <LegalLinks />
+        </View>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  signUpNote: { gap: 6 },
+});
