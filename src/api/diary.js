@@ -4,12 +4,13 @@ import { definePagedQuery } from './pagination';
 // The user's own diary is computed from the store.
 const diaryApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    getDiary: build.infiniteQuery(
-      definePagedQuery(({ userId, kind }) => ({
+    getDiary: build.infiniteQuery({
+      ...definePagedQuery(({ userId, kind }) => ({
         url: `/users/${encodeURIComponent(userId)}/diary`,
         params: { kind },
       })),
-    ),
+      providesTags: ['Relationships'],
+    }),
   }),
 });
 
