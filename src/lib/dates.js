@@ -2,7 +2,6 @@ import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { setYear } from 'date-fns/setYear';
 import { subDays } from 'date-fns/subDays';
 
 // A calendar date is a YYYY-MM-DD string. parseISO reads it as local midnight,
@@ -27,10 +26,6 @@ export function getYesterday() {
 
 export function getDateYear(isoDate) {
   return Number(isoDate.split('-')[0]);
-}
-
-export function replaceYear(isoDate, year) {
-  return formatIsoDate(setYear(parseISO(isoDate), year));
 }
 
 export function isFutureDate(isoDate) {

@@ -60,7 +60,7 @@ test("tomorrow's date blocks the save", async () => {
   const dayOfMonth = addDays(new Date(), 1).getDate();
   await pressButton('Pick a date');
   if (dayOfMonth === 1) {
-    await pressButton('Next');
+    await pressButton('Next month');
   }
   await pressButton(String(dayOfMonth));
 

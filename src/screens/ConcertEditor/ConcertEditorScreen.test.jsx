@@ -67,7 +67,7 @@ test('reaches a date in 1995 in four taps of the calendar', async () => {
   await renderEditor();
   await pressButton(/^Date/);
 
-  for (const name of [/^Year/, '1995', 'June', '24']) {
+  for (const name of [/^Year/, '1995', 'June 1995', '24']) {
     await pressButton(name);
   }
 
