@@ -1,4 +1,6 @@
 import cloneDeepWith from 'lodash/cloneDeepWith';
+import isEqual from 'lodash/isEqual';
+import without from 'lodash/without';
 import {
   isCreation,
   isDeletion,
@@ -105,6 +107,26 @@ export function appendMutation(mutations, mutation) {
   return isDeletion(mutation)
     ? appendDeletion(mutations, mutation)
     : appendWrite(mutations, mutation);
+}
+
+/**
+ * Returns the queue with `failure` set on one mutation. When the user has changed its
+ * subject again since, that change corrects it, as it would if it were made now.
+ */
+export function recordFailure(mutations, mutationId, failure) {
+  const failed = mutations.find(({ id }) => id === mutationId);
+  if (!failed) {
+    return mutations;
+  }
+  const marked = mutations.map(queued =>
+    queued === failed ? { ...failed, failure } : queued,
+  );
+  const latest = mutations.findLast(
+    ({ subjectId }) => subjectId === failed.subjectId,
+  );
+  return isEqual(latest.values, failed.values)
+    ? marked
+    : appendMutation(without(marked, latest), latest);
 }
 
 /** Returns the queue without the failed mutations of `rowId` and those that need what they create. */

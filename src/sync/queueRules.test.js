@@ -4,6 +4,7 @@ import {
   discardFailedMutations,
   findNextMutation,
   mapFailures,
+  recordFailure,
 } from './queueRules';
 
 const failure = { code: 'validation_failed' };
@@ -93,5 +94,29 @@ describe('appendMutation', () => {
     const deletion = buildMutation('logs/delete', 'log');
 
     expect(appendMutation([creation], deletion)).toEqual([deletion]);
+  });
+});
+
+describe('recordFailure with an edit queued behind the creation', () => {
+  const creation = buildMutation('logs/create', 'log', {
+    values: { rating: 11 },
+  });
+  const edit = buildMutation('logs/update', 'log', { values: { rating: 9 } });
+
+  test('sends the creation again with the edited values', () => {
+    const mutations = recordFailure([creation, edit], creation.id, failure);
+
+    expect(findNextMutation(mutations)).toEqual({
+      ...creation,
+      values: { rating: 9 },
+    });
+  });
+
+  test('stops when the edited values fail too', () => {
+    const corrected = recordFailure([creation, edit], creation.id, failure);
+
+    const mutations = recordFailure(corrected, creation.id, failure);
+
+    expect(findNextMutation(mutations)).toBeUndefined();
   });
 });

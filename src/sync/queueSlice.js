@@ -4,6 +4,7 @@ import {
   appendMutation,
   discardFailedMutations,
   moveToExistingSubject,
+  recordFailure,
   replaceIds,
 } from './queueRules';
 
@@ -54,10 +55,9 @@ export const queueSlice = createSlice({
       state.idAliases[payload.subjectId] = payload.existingId;
     },
     mutationFailed(state, { payload: { mutationId, code } }) {
-      const mutation = state.mutations.find(({ id }) => id === mutationId);
-      if (mutation) {
-        mutation.failure = { code };
-      }
+      state.mutations = recordFailure(original(state).mutations, mutationId, {
+        code,
+      });
     },
     failuresCleared(state) {
       for (const mutation of state.mutations) {
