@@ -1,20 +1,22 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
+import { NETWORK_ERROR } from '../api/errors';
 
 export const connectivitySlice = createSlice({
   name: 'connectivity',
   initialState: {
-    /** Whether the API answered the latest request. It never prevents a request. */
+    /** Whether the API is reachable. It never prevents a request. */
     isOnline: true,
     /** Why the latest sync attempt ended early, or null. */
     syncError: null,
   },
   reducers: {
-    connectivityChanged(state, { payload: isOnline }) {
-      state.isOnline = isOnline;
+    connectionRestored(state) {
+      state.isOnline = true;
     },
     syncEnded(state, { payload: error }) {
       state.syncError = error;
+      state.isOnline = error?.code !== NETWORK_ERROR.code;
     },
   },
   selectors: {
@@ -26,18 +28,16 @@ export const connectivitySlice = createSlice({
 export const { syncEnded } = connectivitySlice.actions;
 export const { selectIsOnline, selectSyncError } = connectivitySlice.selectors;
 
-export function updateConnectivity(isOnline) {
+/** Takes whether the API answered a request. After a failure, a sync attempt decides whether the app is offline. */
+export function updateConnectivity(isReachable) {
   return (dispatch, getState, { syncScheduler }) => {
-    if (isOnline === selectIsOnline(getState())) {
+    if (isReachable === selectIsOnline(getState())) {
       return;
     }
-    dispatch(connectivitySlice.actions.connectivityChanged(isOnline));
-    if (isOnline) {
+    if (isReachable) {
+      dispatch(connectivitySlice.actions.connectionRestored());
       dispatch(baseApi.internalActions.onOnline());
-      syncScheduler.requestRun();
-    } else {
-      // The retries detect when the API is reachable again.
-      syncScheduler.scheduleRetry();
     }
+    syncScheduler.requestRun();
   };
 }

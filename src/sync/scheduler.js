@@ -4,7 +4,7 @@ const JITTER_RATIO = 0.25;
 
 /** Returns an exponential delay. `randomValue` (0 to 1) spreads the retries of many phones. */
 export function getRetryDelayMs(failureCount, randomValue) {
-  const delayMs = MIN_RETRY_DELAY_MS * 2 ** Math.max(failureCount - 1, 0);
+  const delayMs = MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1);
   return Math.min(
     delayMs * (1 + JITTER_RATIO * randomValue),
     MAX_RETRY_DELAY_MS,
@@ -31,14 +31,7 @@ export function createScheduler(runTask) {
       );
     }
     activeLoop = null;
-    if (failureCount > 0) {
-      scheduleRetry();
-    }
-  }
-
-  function scheduleRetry() {
-    clearTimeout(retryTimer);
-    if (isStarted) {
+    if (isStarted && failureCount > 0) {
       retryTimer = setTimeout(
         requestRun,
         getRetryDelayMs(failureCount, Math.random()),
@@ -58,7 +51,6 @@ export function createScheduler(runTask) {
 
   return {
     requestRun,
-    scheduleRetry,
     startScheduler() {
       isStarted = true;
       return requestRun();

@@ -12,7 +12,7 @@ test('doubles the delay with each failure', () => {
 
 test('keeps the delay between 1 and 60 seconds', () => {
   const property = fc.property(
-    fc.nat(5000),
+    fc.integer({ min: 1, max: 5000 }),
     fc.double({ min: 0, max: 1, noNaN: true }),
     (failureCount, randomValue) => {
       const delayMs = getRetryDelayMs(failureCount, randomValue);
