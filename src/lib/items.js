@@ -19,12 +19,16 @@ export function describeItem(item) {
   );
 }
 
+/** The text is repeated without punctuation, so that "acdc" finds AC/DC. */
+function getSearchText(item) {
+  const text = normalizeText(`${item.title} ${item.artistName ?? ''}`);
+  return `${text} ${text.replace(/[.,'/:-]/g, '')}`;
+}
+
 /** Returns the `items` of `kind` whose title and artist contain every word of `query`. */
 export function filterItems(items, { query, kind }) {
   const matchesQuery = createTextMatcher(query);
   return items.filter(
-    item =>
-      item.kind === kind &&
-      matchesQuery(normalizeText(`${item.title} ${item.artistName ?? ''}`)),
+    item => item.kind === kind && matchesQuery(getSearchText(item)),
   );
 }

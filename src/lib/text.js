@@ -5,11 +5,13 @@ export function countCodePoints(text) {
   return [...text].length;
 }
 
-/** Returns `text` without case, accents and extra whitespace, for comparison. */
+/** Returns `text` without case, accents, curly quotes and extra whitespace, for comparison. */
 export function normalizeText(text) {
   return deburr(text.normalize('NFKD'))
     .toLowerCase()
     .normalize('NFC')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
     .replace(/\s+/g, ' ')
     .trim();
 }
