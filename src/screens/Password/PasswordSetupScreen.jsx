@@ -1,11 +1,11 @@
-import { PasswordField } from '../../components/form/PasswordField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { PageHeading } from '../../components/layout/PageHeading';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { Button } from '../../components/ui/Button';
 import { useAccount, useSession } from '../../session/SessionContext';
-import { PASSWORD_HINT, usePasswordForm } from './usePasswordForm';
+import { PasswordFields } from './PasswordFields';
+import { usePasswordForm } from './usePasswordForm';
 
 const FIRST_PASSWORD_HEADING = {
   overline: 'Optional',
@@ -21,7 +21,7 @@ const RESET_HEADING = {
 export function PasswordSetupScreen() {
   const { hasPassword } = useAccount();
   const { finishPasswordStep } = useSession();
-  const form = usePasswordForm({ onSaved: finishPasswordStep });
+  const passwordForm = usePasswordForm({ onSaved: finishPasswordStep });
 
   return (
     <Screen
@@ -29,18 +29,13 @@ export function PasswordSetupScreen() {
       actions={
         <Button variant="text" label="Not now" onPress={finishPasswordStep} />
       }
-      footer={<SubmitButton form={form} label="Save password" />}
+      footer={<SubmitButton form={passwordForm.form} label="Save password" />}
     >
       <ScreenScrollView>
         <PageHeading
           {...(hasPassword ? RESET_HEADING : FIRST_PASSWORD_HEADING)}
         />
-        <PasswordField
-          isNew
-          label="New password"
-          hint={PASSWORD_HINT}
-          {...form.getFieldProps('password')}
-        />
+        <PasswordFields {...passwordForm} />
       </ScreenScrollView>
     </Screen>
   );

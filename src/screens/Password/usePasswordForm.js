@@ -1,17 +1,31 @@
 import pick from 'lodash/pick';
+import { useState } from 'react';
 import { useChangePasswordMutation } from '../../api/account';
 import { zPasswordChange } from '../../api/generated/schemas';
 import { useForm } from '../../hooks/useForm';
+import { useSendCode } from '../../hooks/useSendCode';
 import { showToast } from '../../overlays/toast';
+import { useAccount } from '../../session/SessionContext';
 
 const { minLength, maxLength } = zPasswordChange.shape.password;
 
 export const PASSWORD_HINT = `At least ${minLength} characters`;
 
-/** `credentialField` is the proof that is sent with the new password: `currentPassword`, `code` or none. */
-export function usePasswordForm({ credentialField, onSaved }) {
+/** The credential field is the proof that is sent with the new password: `currentPassword`, `code` or none. */
+export function usePasswordForm({ initialCredentialField, onSaved }) {
   const [changePassword] = useChangePasswordMutation();
-  return useForm({
+  const [credentialField, setCredentialField] = useState(
+    initialCredentialField,
+  );
+  const { sendCode, isSending } = useSendCode(useAccount().email);
+
+  async function switchToCode() {
+    if (await sendCode()) {
+      setCredentialField('code');
+    }
+  }
+
+  const form = useForm({
     initialValues: { password: '', currentPassword: '', code: '' },
     schema: zPasswordChange,
     messages: {
@@ -21,9 +35,19 @@ export function usePasswordForm({ credentialField, onSaved }) {
     },
     getPayload: values => pick(values, 'password', credentialField),
     async onSubmit(payload) {
-      await changePassword(payload).unwrap();
+      const { error } = await changePassword(payload);
+      // The code sign-in is no longer recent enough to serve as the proof.
+      if (error?.code === 'reauthentication_failed' && !credentialField) {
+        await switchToCode();
+        return;
+      }
+      if (error) {
+        throw error;
+      }
       showToast('Password saved');
       onSaved();
     },
   });
+
+  return { form, credentialField, switchToCode, isSending };
 }
