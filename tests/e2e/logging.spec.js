@@ -10,6 +10,7 @@ import {
 } from '../support/browser/test';
 import { dispatchTouchDrag, getCenter } from '../support/browser/touch';
 import {
+  createLog,
   createUser,
   getLatestCode,
   getLogs,
@@ -75,4 +76,21 @@ test('sliding across the rating cells selects the last one', async ({
   });
 
   await expect(lastCell).toBeChecked();
+});
+
+test('a second tap on a closing sheet does nothing', async ({ page }) => {
+  const user = await createUser();
+  await createLog(user, 'Blue', { review: REVIEW });
+  await openApp(page, user);
+  await openAlbum(page);
+  await getVisibleText(page, REVIEW).tap();
+  await tapButton(page, 'More');
+  await tapButton(page, 'Delete log');
+  const deleteButton = getControl(page, 'button', 'Delete');
+  await deleteButton.tap({ trial: true });
+
+  await deleteButton.dblclick({ delay: 30 });
+
+  await expect.poll(() => getLogs(user)).toEqual([]);
+  await expect(page.getByLabel('Plays 0')).toBeVisible();
 });

@@ -3,7 +3,13 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef } from 'react';
+import {
+  createContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -27,16 +33,47 @@ function Backdrop(backdropProps) {
   );
 }
 
-function PresentedSheet({ title, message, onClose, children }) {
+function SheetContent({ ref, title, message, onClose, children }) {
+  const safeArea = useSafeAreaInsets();
+  const [isDisabled, setIsDisabled] = useState(false);
+  useImperativeHandle(ref, () => ({
+    disableTouches: () => setIsDisabled(true),
+  }));
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.content,
+        isDisabled && styles.disabled,
+        { paddingBottom: safeArea.bottom + EDGE_GAP },
+      ]}
+    >
+      <View style={styles.heading}>
+        <Text role="heading" variant="sectionTitle" numberOfLines={3}>
+          {title}
+        </Text>
+        {!!message && <Text color="textSecondary">{message}</Text>}
+      </View>
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </View>
+  );
+}
+
+function PresentedSheet({ onClose, ...contentProps }) {
   const { colors } = useTheme();
   const safeArea = useSafeAreaInsets();
   const modalRef = useRef(null);
+  const contentRef = useRef(null);
   useBackButton(onClose);
 
-  // BottomSheetModal plays its closing animation by itself when it unmounts.
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current.present();
+    // After unmounting, BottomSheetModal keeps the content on screen for its closing animation.
+    const disableContent = () => contentRef.current?.disableTouches();
+    return disableContent;
   }, []);
 
   function handleDismiss() {
@@ -64,23 +101,7 @@ function PresentedSheet({ title, message, onClose, children }) {
       ]}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.content,
-            { paddingBottom: safeArea.bottom + EDGE_GAP },
-          ]}
-        >
-          <View style={styles.heading}>
-            <Text role="heading" variant="sectionTitle" numberOfLines={3}>
-              {title}
-            </Text>
-            {!!message && <Text color="textSecondary">{message}</Text>}
-          </View>
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </View>
+        <SheetContent ref={contentRef} onClose={onClose} {...contentProps} />
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
@@ -98,5 +119,6 @@ const styles = StyleSheet.create({
   background: { borderRadius: radii.sheet },
   handle: { width: 36 },
   content: { gap: 14, paddingHorizontal: PAGE_GUTTER },
+  disabled: { pointerEvents: 'box-only' },
   heading: { gap: 6 },
 });

@@ -2,15 +2,11 @@ import { ConcertDetailScreen } from '../../screens/ConcertDetail/ConcertDetailSc
 import { ConcertEditorScreen } from '../../screens/ConcertEditor/ConcertEditorScreen';
 import { ShowsScreen } from '../../screens/Shows/ShowsScreen';
 import { VenueDetailScreen } from '../../screens/VenueDetail/VenueDetailScreen';
-import { EDITOR_OPTIONS } from '../screenOptions';
+import { defineEditorRoute } from '../defineEditorRoute';
 
 export const concertRoutes = [
   { name: 'ConcertDetail', component: ConcertDetailScreen },
-  {
-    name: 'ConcertEditor',
-    component: ConcertEditorScreen,
-    options: EDITOR_OPTIONS,
-  },
+  defineEditorRoute('ConcertEditor', ConcertEditorScreen),
   { name: 'Shows', component: ShowsScreen },
   { name: 'VenueDetail', component: VenueDetailScreen },
 ];

@@ -5,17 +5,13 @@ import { OnThisDayScreen } from '../../screens/OnThisDay/OnThisDayScreen';
 import { RatingsScreen } from '../../screens/Ratings/RatingsScreen';
 import { StatsScreen } from '../../screens/Stats/StatsScreen';
 import { UserDiaryScreen } from '../../screens/UserDiary/UserDiaryScreen';
-import { EDITOR_OPTIONS } from '../screenOptions';
+import { defineEditorRoute } from '../defineEditorRoute';
 
 export const historyRoutes = [
   { name: 'Diary', component: DiaryScreen },
   { name: 'UserDiary', component: UserDiaryScreen },
   { name: 'Ratings', component: RatingsScreen },
-  {
-    name: 'ListFromRatings',
-    component: ListFromRatingsScreen,
-    options: EDITOR_OPTIONS,
-  },
+  defineEditorRoute('ListFromRatings', ListFromRatingsScreen),
   { name: 'Stats', component: StatsScreen },
   { name: 'OnRepeat', component: OnRepeatScreen },
   { name: 'OnThisDay', component: OnThisDayScreen },

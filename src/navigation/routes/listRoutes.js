@@ -4,22 +4,14 @@ import { ListEditorScreen } from '../../screens/ListEditor/ListEditorScreen';
 import { ListFormScreen } from '../../screens/ListForm/ListFormScreen';
 import { ListViewScreen } from '../../screens/ListView/ListViewScreen';
 import { PairwiseRankingScreen } from '../../screens/PairwiseRanking/PairwiseRankingScreen';
-import { EDITOR_OPTIONS } from '../screenOptions';
+import { defineEditorRoute } from '../defineEditorRoute';
 
 export const listRoutes = [
   { name: 'ListEditor', component: ListEditorScreen },
   { name: 'ListView', component: ListViewScreen },
-  { name: 'NewList', component: ListFormScreen, options: EDITOR_OPTIONS },
-  { name: 'ListDetails', component: ListFormScreen, options: EDITOR_OPTIONS },
-  {
-    name: 'EntryPicker',
-    component: EntryPickerScreen,
-    options: EDITOR_OPTIONS,
-  },
-  { name: 'EntryNote', component: EntryNoteScreen, options: EDITOR_OPTIONS },
-  {
-    name: 'PairwiseRanking',
-    component: PairwiseRankingScreen,
-    options: EDITOR_OPTIONS,
-  },
+  defineEditorRoute('NewList', ListFormScreen),
+  defineEditorRoute('ListDetails', ListFormScreen),
+  defineEditorRoute('EntryPicker', EntryPickerScreen),
+  defineEditorRoute('EntryNote', EntryNoteScreen),
+  defineEditorRoute('PairwiseRanking', PairwiseRankingScreen),
 ];

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, screen } from '@testing-library/react-native';
 import {
   buildAccount,
   buildItem,
@@ -10,6 +11,7 @@ import {
   pressControl,
   renderScreen,
 } from '../../../tests/support/renderApp';
+import { navigationRef } from '../../navigation/navigationRef';
 
 const item = buildItem();
 
@@ -87,4 +89,15 @@ test('stays open with a message when the log cannot be stored', async () => {
     await screen.findByText(/^Couldn't save on this phone/),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Review')).toHaveDisplayValue('Unsaved');
+});
+
+test('opens once when it is pushed twice', async () => {
+  await renderEditor();
+  await act(async () =>
+    navigationRef.dispatch(StackActions.push('LogEditor', { item })),
+  );
+
+  await pressButton('Close');
+
+  expect(screen.queryByText('Log a listen')).toBeNull();
 });

@@ -8,6 +8,7 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useAddEntry } from '../../hooks/useAddEntry';
 import { ITEM_KIND_OPTIONS } from '../../lib/items';
 import { showToast } from '../../overlays/toast';
+import { UnsavedChangesGuard } from '../../overlays/UnsavedChangesGuard';
 import { LikelyMatches } from './LikelyMatches';
 import { useNewItemForm } from './useNewItemForm';
 
@@ -32,6 +33,11 @@ export function NewItemScreen({ navigation, route }) {
   const form = useNewItemForm({ kind, title, onCreated: selectItem });
   const isArtist = form.values.kind === 'artist';
 
+  function selectMatch(item) {
+    form.discardChanges();
+    selectItem(item);
+  }
+
   return (
     <Screen
       title="Add it yourself"
@@ -51,7 +57,7 @@ export function NewItemScreen({ navigation, route }) {
           autoCapitalize="words"
           {...form.getFieldProps('title')}
         />
-        <LikelyMatches values={form.values} onSelect={selectItem} />
+        <LikelyMatches values={form.values} onSelect={selectMatch} />
         {!isArtist && (
           <>
             <TextField
@@ -71,6 +77,7 @@ export function NewItemScreen({ navigation, route }) {
           message="Everyone on Earmark can find what you add. Nobody sees who added it."
         />
       </ScreenScrollView>
+      <UnsavedChangesGuard form={form} />
     </Screen>
   );
 }
