@@ -1,4 +1,5 @@
 import { baseApi } from './baseApi';
+import { definePagedQuery } from './pagination';
 
 /** @typedef {import('./generated/api').components['schemas']} Schemas */
 
@@ -16,8 +17,17 @@ const catalogApi = baseApi.injectEndpoints({
     }),
     getItem: build.query({
       query: itemId => ({ url: `/catalog/${itemId}` }),
+      providesTags: ['Relationships'],
+    }),
+    getFriendReviews: build.infiniteQuery({
+      ...definePagedQuery(itemId => ({ url: `/catalog/${itemId}/reviews` })),
+      providesTags: ['Relationships'],
     }),
   }),
 });
 
-export const { useGetItemQuery, useSearchCatalogQuery } = catalogApi;
+export const {
+  useGetFriendReviewsInfiniteQuery,
+  useGetItemQuery,
+  useSearchCatalogQuery,
+} = catalogApi;

@@ -10,6 +10,7 @@ const venuesApi = baseApi.injectEndpoints({
     }),
     getVenue: build.query({
       query: venueId => ({ url: `/venues/${encodeURIComponent(venueId)}` }),
+      providesTags: ['Relationships'],
     }),
   }),
 });

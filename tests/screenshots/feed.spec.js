@@ -1,8 +1,88 @@
 import { captureScreen } from '../support/browser/captureScreen';
-import { openApp, test } from '../support/browser/test';
-import { createUser } from '../support/testApi';
+import {
+  disconnectApi,
+  failRequests,
+  suspendRequests,
+} from '../support/browser/network';
+import {
+  getVisibleText,
+  navigateTo,
+  openApp,
+  tapButton,
+  test,
+} from '../support/browser/test';
+import { postAlbumList } from '../support/listApi';
+import {
+  createLog,
+  createUser,
+  findItem,
+  signInUser,
+} from '../support/testApi';
+
+const LONG_REVIEW =
+  '雨の日の帰り道にずっと聴いていた。Put it on for the train home and missed my stop. '.repeat(
+    4,
+  );
 
 test('empty feed', async ({ page }) => {
   await openApp(page, await createUser());
   await captureScreen(page, 'feed-empty');
+  await navigateTo(page, 'ListenLater');
+  await captureScreen(page, 'listen-later-empty');
+});
+
+test('feed that is loading or failed', async ({ page }) => {
+  await suspendRequests(page, '/{feed,trending}');
+  await openApp(page, await createUser());
+  await captureScreen(page, 'feed-loading');
+  await failRequests(page, '/{feed,trending}');
+  await page.reload();
+  await captureScreen(page, 'feed-error');
+});
+
+test('feed, online and offline', async ({ page }) => {
+  await openApp(page, await signInUser('noor@example.com'));
+  await captureScreen(page, 'feed');
+  await disconnectApi(page);
+  await captureScreen(page, 'feed-offline');
+});
+
+test('cards with long text', async ({ page }) => {
+  const user = await createUser();
+  const friend = await createUser({
+    displayName: '青葉市子 Wolfeschlegelsteinhausen-Bergerdorff',
+  });
+  await user.put(`/follow/${friend.id}`);
+  await postAlbumList(friend, ['Aja', 'Blue', 'Ziggy Stardust'], {
+    title: 'Records that I would carry up six flights of stairs 名盤',
+  });
+  await createLog(friend, 'Ziggy Stardust', {
+    rating: 10,
+    review: LONG_REVIEW,
+    onRepeat: true,
+  });
+  await openApp(page, user);
+  await getVisibleText(page, 'logged an album').hover();
+  await page.mouse.wheel(0, 240);
+  await captureScreen(page, 'feed-long');
+  await disconnectApi(page);
+  await tapButton(page, /^Save .* to Listen later$/);
+  await tapButton(page, 'View');
+  await captureScreen(page, 'listen-later-pending');
+});
+
+test("friends' ratings and Listen later", async ({ page }) => {
+  const user = await signInUser('noor@example.com');
+  const item = await findItem(user, 'Blue');
+  const [venue] = (await user.get('/venues?q=Paradiso')).body.items;
+  await openApp(page, user);
+  await getVisibleText(page, 'Trending among friends').waitFor();
+  await navigateTo(page, 'ItemDetail', { itemId: item.id });
+  await captureScreen(page, 'friends-item');
+  await navigateTo(page, 'FriendReviews', { item });
+  await captureScreen(page, 'friends-reviews');
+  await navigateTo(page, 'VenueDetail', { venueId: venue.id });
+  await captureScreen(page, 'friends-venue');
+  await navigateTo(page, 'ListenLater');
+  await captureScreen(page, 'listen-later');
 });

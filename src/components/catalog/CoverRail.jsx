@@ -1,19 +1,22 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { HorizontalScroller } from '../ui/HorizontalScroller';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { CoverArt } from './CoverArt';
 
-const TILE_SIZE = 106;
+export const TILE_SIZE = 106;
 
-/** A cover that opens its item. `caption` is a second line and `children` are drawn over the tile. */
-export function CoverTile({ item, caption = item.artistName, children }) {
+/** A cover that opens its item. `caption` is a second line, `tag` is drawn on the cover and `children` are drawn over the tile. */
+export function CoverTile({ item, caption = item.artistName, tag, children }) {
   const openItem = useOpenItem();
   const align = item.kind === 'artist' ? 'center' : undefined;
   return (
     <Touchable onPress={() => openItem(item)} style={styles.tile}>
-      <CoverArt item={item} size={TILE_SIZE} style={styles.cover} />
+      <View style={styles.cover}>
+        <CoverArt item={item} size={TILE_SIZE} />
+        {tag && <View style={styles.tag}>{tag}</View>}
+      </View>
       <Text variant="control" align={align} numberOfLines={1}>
         {item.title}
       </Text>
@@ -38,4 +41,5 @@ export function CoverRail({ children }) {
 const styles = StyleSheet.create({
   tile: { width: TILE_SIZE },
   cover: { marginBottom: 6, marginTop: 2 },
+  tag: { bottom: 6, left: 6, position: 'absolute' },
 });

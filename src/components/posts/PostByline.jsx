@@ -1,34 +1,32 @@
-import { StyleSheet, View } from 'react-native';
-import { formatElapsedTime } from '../../lib/dates';
-import { fonts } from '../../theme/typography';
+import { StyleSheet } from 'react-native';
+import { useOpenUser } from '../../hooks/useOpenUser';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { Avatar } from '../users/Avatar';
+import { AuthorLine } from './AuthorLine';
 
-/** Says who posted what and when: "Maya logged an album, 12m". */
-export function PostByline({ user, description, timestamp }) {
+/** Says who posted what and when, "Maya logged an album, 12m", and opens their profile. */
+export function PostByline({ user, description, elapsedTime }) {
+  const openUser = useOpenUser();
   return (
-    <View style={styles.byline}>
+    <Touchable role="link" onPress={() => openUser(user)} style={styles.byline}>
       <Avatar user={user} size={28} />
-      <Text
-        variant="caption"
-        color="textSecondary"
-        numberOfLines={2}
-        style={styles.text}
-      >
-        <Text variant="caption" style={styles.name}>
-          {user.displayName}
-        </Text>{' '}
-        {description}
-      </Text>
+      <AuthorLine user={user} suffix={description} style={styles.text} />
       <Text variant="caption" color="textSecondary">
-        {formatElapsedTime(timestamp)}
+        {elapsedTime}
       </Text>
-    </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  byline: { alignItems: 'center', flexDirection: 'row', gap: 8 },
+  // The touch target extends beyond the layout box.
+  byline: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 8,
+    marginVertical: -8,
+    paddingVertical: 8,
+  },
   text: { flex: 1 },
-  name: { fontFamily: fonts.semiBold },
 });

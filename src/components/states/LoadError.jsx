@@ -1,11 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import { isAccessError } from '../../api/errors';
+import { useOpenUser } from '../../hooks/useOpenUser';
 import { getErrorMessage } from '../../lib/errorMessages';
 import { Button } from '../ui/Button';
+import { FollowButton } from '../users/FollowButton';
 import { EmptyState } from './EmptyState';
 
 function describeError(error, subject) {
@@ -32,7 +35,7 @@ function describeError(error, subject) {
       return {
         icon: Users,
         title: `This ${subject} is for followers`,
-        message: 'Follow the person who made it to see it.',
+        message: `Follow ${error.owner.displayName} (@${error.owner.handle}) to see it.`,
       };
     default:
       return {
@@ -43,13 +46,39 @@ function describeError(error, subject) {
   }
 }
 
+function NextStep({ error, onRetry }) {
+  const navigation = useNavigation();
+  const openUser = useOpenUser();
+  if (error.code === 'followers_only') {
+    // The follow invalidates the failed query, which then loads.
+    return (
+      <>
+        <FollowButton user={error.owner} isCompact={false} />
+        <Button
+          variant="text"
+          label="View profile"
+          onPress={() => openUser(error.owner)}
+        />
+      </>
+    );
+  }
+  if (isAccessError(error)) {
+    return (
+      <Button
+        variant="outline"
+        label="Back to your feed"
+        onPress={() => navigation.popTo('Tabs', { screen: 'Feed' })}
+      />
+    );
+  }
+  return <Button variant="outline" label="Retry" onPress={() => onRetry()} />;
+}
+
 /** Explains a failed read. `subject` is the user's word for the content, such as "log". */
 export function LoadError({ error, subject = 'page', onRetry }) {
   return (
     <EmptyState {...describeError(error, subject)}>
-      {!isAccessError(error) && (
-        <Button variant="outline" label="Retry" onPress={() => onRetry()} />
-      )}
+      <NextStep error={error} onRetry={onRetry} />
     </EmptyState>
   );
 }

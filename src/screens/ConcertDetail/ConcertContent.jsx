@@ -15,7 +15,7 @@ import { useOpenVenue } from '../../hooks/useOpenVenue';
 import { formatVenue } from '../../lib/venues';
 import { Performers } from './Performers';
 
-export function ConcertContent({ concert, isOwn }) {
+export function ConcertContent({ concert, isOwn, engagementBar }) {
   const openItem = useOpenItem();
   const openVenue = useOpenVenue();
   const { headliner, venue, venueRating } = concert;
@@ -27,6 +27,7 @@ export function ConcertContent({ concert, isOwn }) {
           {concert.notes}
         </Text>
       )}
+      {engagementBar}
       <Performers names={concert.performers} />
       <RowGroup>
         <ActionRow

@@ -1,9 +1,7 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { useGetConcertQuery } from '../../api/concerts';
 import { TicketsSkeleton } from '../../components/concerts/TicketsSkeleton';
 import { QueryFallbackScreen } from '../../components/states/QueryFallback';
 import { useSheets } from '../../hooks/useSheets';
-import { describeAttendance, getConcertTitle } from '../../lib/concerts';
 import { AddToListSheet } from '../../overlays/AddToListSheet';
 import { selectConcert } from '../../store/concerts';
 import { PostDetailScreen } from '../Post/PostDetailScreen';
@@ -12,10 +10,10 @@ import { ConcertContent } from './ConcertContent';
 
 /** Params: `concertId`. */
 export function ConcertDetailScreen({ navigation, route }) {
-  const { concertId } = route.params;
-  const detail = usePostDetail(concertId, selectConcert, useGetConcertQuery);
+  const postKey = { type: 'concert', id: route.params.concertId };
+  const detail = usePostDetail(postKey, selectConcert);
   const { openSheet, getSheetProps } = useSheets();
-  const concert = detail.post;
+  const { post: concert, isOwn } = detail;
 
   if (!concert) {
     return (
@@ -26,27 +24,31 @@ export function ConcertDetailScreen({ navigation, route }) {
       />
     );
   }
+
+  const addToListAction = {
+    icon: ListPlus,
+    label: 'Add to list',
+    onPress: () => openSheet('addToList'),
+  };
   return (
-    <PostDetailScreen
-      postType="concert"
-      detail={detail}
-      title={getConcertTitle(concert)}
-      bylineDescription={describeAttendance(concert)}
-      menuActions={[
-        {
-          icon: ListPlus,
-          label: 'Add to list',
-          onPress: () => openSheet('addToList'),
-        },
-      ]}
-      onEdit={() => navigation.push('ConcertEditor', { concert })}
-    >
-      <ConcertContent concert={concert} isOwn={detail.isOwn} />
+    <>
+      <PostDetailScreen
+        detail={detail}
+        menuActions={isOwn ? [addToListAction] : []}
+        onEdit={() => navigation.push('ConcertEditor', { concert })}
+        renderContent={engagementBar => (
+          <ConcertContent
+            concert={concert}
+            isOwn={isOwn}
+            engagementBar={engagementBar}
+          />
+        )}
+      />
       <AddToListSheet
         {...getSheetProps('addToList')}
         kind="concert"
         concert={concert}
       />
-    </PostDetailScreen>
+    </>
   );
 }

@@ -1,28 +1,54 @@
-import { CoverFan } from '../../components/catalog/CoverFan';
-import { DECORATIVE_COVERS } from '../../components/catalog/decorativeCovers';
-import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useGetFeedInfiniteQuery, useGetTrendingQuery } from '../../api/feed';
+import { PagedList } from '../../components/layout/PagedList';
 import { TabScreen } from '../../components/layout/TabScreen';
-import { EmptyState } from '../../components/states/EmptyState';
-import { OfflineNotice } from '../../components/states/OfflineNotice';
-import { Button } from '../../components/ui/Button';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { IconButton } from '../../components/ui/IconButton';
+import { formatElapsedTime } from '../../lib/dates';
+import { EmptyFeed } from './EmptyFeed';
+import { FeedCard } from './FeedCard';
+import { FeedCardsSkeleton } from './FeedSkeletons';
+import { Trending } from './Trending';
+
+function renderCard({ item: card }) {
+  return (
+    <FeedCard card={card} elapsedTime={formatElapsedTime(card.postedAt)} />
+  );
+}
+
+function getCardType(card) {
+  return card.type;
+}
 
 export function FeedScreen({ navigation }) {
+  const feedQuery = useGetFeedInfiniteQuery();
+  const trendingQuery = useGetTrendingQuery();
   return (
-    <TabScreen>
-      <ScreenScrollView>
-        <OfflineNotice />
-        <EmptyState
-          illustration={<CoverFan items={DECORATIVE_COVERS} />}
-          title="Follow friends to fill your feed"
-          message="See what they have on repeat, which shows they caught and what to skip."
-        >
-          <Button
-            variant="text"
-            label="Log an album"
-            onPress={() => navigation.navigate('Search')}
+    <TabScreen
+      actions={
+        <>
+          <IconButton
+            icon={UserPlus}
+            label="Find friends"
+            onPress={() => navigation.navigate('FindFriends')}
           />
-        </EmptyState>
-      </ScreenScrollView>
+          <NotificationBell />
+        </>
+      }
+    >
+      <PagedList
+        query={feedQuery}
+        renderItem={renderCard}
+        getItemType={getCardType}
+        // Each response updates the elapsed time of cards that are otherwise unchanged.
+        extraData={feedQuery.fulfilledTimeStamp}
+        onRefresh={() =>
+          Promise.all([feedQuery.refetch(), trendingQuery.refetch()])
+        }
+        header={<Trending query={trendingQuery} />}
+        skeleton={<FeedCardsSkeleton />}
+        empty={<EmptyFeed />}
+      />
     </TabScreen>
   );
 }

@@ -1,5 +1,7 @@
+import { BookmarkButton } from '../../components/bookmarks/BookmarkButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { ReportMenuButton } from '../../components/reports/ReportMenuButton';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import {
   QueryFallbackScreen,
@@ -8,6 +10,7 @@ import {
 import { SyncFailureCard } from '../../components/sync/SyncFailureCard';
 import { getItemPalette } from '../../lib/coverDesign';
 import { ArtistShows } from './ArtistShows';
+import { FriendReviews } from './FriendReviews';
 import { ItemActions } from './ItemActions';
 import { ItemHero, ItemHeroSkeleton } from './ItemHero';
 import { ItemStats } from './ItemStats';
@@ -25,14 +28,29 @@ export function ItemDetailScreen({ navigation, route }) {
     );
   }
   return (
-    <Screen tintColor={getItemPalette(item).background}>
+    <Screen
+      tintColor={getItemPalette(item).background}
+      actions={
+        <>
+          <BookmarkButton item={item} />
+          {detail?.source === 'manual' && (
+            <ReportMenuButton
+              subjectType="item"
+              subjectId={item.id}
+              title={item.title}
+            />
+          )}
+        </>
+      }
+    >
       <ScreenScrollView>
         <ItemHero item={item} />
         <ItemActions item={item} />
         <SyncFailureCard rowId={item.id} onDiscarded={navigation.goBack} />
-        <ItemStats item={item} />
+        <ItemStats item={item} detail={detail} />
         <OfflineNotice />
         {item.kind === 'artist' && <ArtistShows artist={item} />}
+        {detail && <FriendReviews item={item} />}
         <OwnLogs itemId={item.id} />
         {detail ? (
           <RelatedItems detail={detail} />

@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { FriendsRatingStat } from '../../components/ratings/FriendsRatingStat';
 import { CountStat, RatingStat, StatCard } from '../../components/ui/StatCard';
 import { selectArtistConcerts } from '../../store/concerts';
 import { selectItemSummary } from '../../store/logs';
@@ -8,11 +9,12 @@ function ConcertCountStat({ artist }) {
   return <CountStat label="Times seen" count={concerts.length} />;
 }
 
-export function ItemStats({ item }) {
+export function ItemStats({ item, detail }) {
   const summary = useSelector(state => selectItemSummary(state, item.id));
   return (
     <StatCard>
       <RatingStat label="Your rating" rating={summary?.rating} />
+      <FriendsRatingStat detail={detail} />
       <CountStat label="Plays" count={summary?.playCount ?? 0} />
       {item.kind === 'artist' && <ConcertCountStat artist={item} />}
     </StatCard>

@@ -3,7 +3,9 @@ import { useSelector } from 'react-redux';
 import { CoverFan } from '../../components/catalog/CoverFan';
 import { PageHeading } from '../../components/layout/PageHeading';
 import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
 import { Avatar } from '../../components/users/Avatar';
+import { useOpenUser } from '../../hooks/useOpenUser';
 import { formatIsoDate, formatRelativeDate } from '../../lib/dates';
 import { joinDetails } from '../../lib/format';
 import { describeList, summarizeList } from '../../lib/lists';
@@ -19,6 +21,7 @@ function describeProgress(entries, itemSummaries) {
 }
 
 export function ListHero({ list, author, covers }) {
+  const openUser = useOpenUser();
   const itemSummaries = useSelector(selectItemSummaries);
   const updateDate = formatRelativeDate(formatIsoDate(list.updatedAt));
   return (
@@ -32,7 +35,11 @@ export function ListHero({ list, author, covers }) {
         )}
         title={list.title}
       />
-      <View style={styles.byline}>
+      <Touchable
+        role="link"
+        onPress={() => openUser(author)}
+        style={styles.byline}
+      >
         <Avatar user={author} size={24} />
         <Text variant="caption" color="textSecondary" style={styles.author}>
           {joinDetails(
@@ -40,7 +47,7 @@ export function ListHero({ list, author, covers }) {
             describeProgress(list.entries, itemSummaries),
           )}
         </Text>
-      </View>
+      </Touchable>
     </View>
   );
 }
@@ -52,6 +59,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: 8,
     justifyContent: 'center',
+    marginVertical: -10,
+    paddingVertical: 10,
   },
   author: { flexShrink: 1 },
 });

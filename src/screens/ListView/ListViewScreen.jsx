@@ -1,64 +1,72 @@
-import { useSelector } from 'react-redux';
-import { useGetListQuery } from '../../api/lists';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/ScreenList';
+import { CompareListButton } from '../../components/lists/CompareListButton';
 import { LIST_KIND_ICONS } from '../../components/lists/listKindIcons';
+import { ReportMenuButton } from '../../components/reports/ReportMenuButton';
+import { ShareButton } from '../../components/sharing/ShareButton';
 import { EmptyState } from '../../components/states/EmptyState';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { QueryFallbackScreen } from '../../components/states/QueryFallback';
-import { Text } from '../../components/ui/Text';
 import { getItemPalette } from '../../lib/coverDesign';
 import { getEntryCovers } from '../../lib/entryDisplay';
 import { summarizeList } from '../../lib/lists';
 import { selectList } from '../../store/lists';
+import { PostEngagement } from '../Post/PostEngagement';
 import { usePostDetail } from '../Post/usePostDetail';
 import { EditListButton } from './EditListButton';
 import { ListHero } from './ListHero';
-import { selectViewerRating, ViewedEntryRow } from './ViewedEntryRow';
-
-/** Says whose ratings the rings show. Renders nothing when the viewer rated no entry. */
-function RatingColumnLabel({ entries }) {
-  const hasRating = useSelector(state =>
-    entries.some(entry => selectViewerRating(state, entry)),
-  );
-  return (
-    hasRating && (
-      <Text variant="label" color="textSecondary" align="right">
-        Your rating
-      </Text>
-    )
-  );
-}
+import { ViewedEntryRow } from './ViewedEntryRow';
 
 /** Params: `listId`. */
-export function ListViewScreen({ route }) {
-  const {
-    post: list,
-    author,
-    isOwn,
-    query,
-  } = usePostDetail(route.params.listId, selectList, useGetListQuery);
+export function ListViewScreen({ navigation, route }) {
+  const postKey = { type: 'list', id: route.params.listId };
+  const detail = usePostDetail(postKey, selectList);
+  const { post: list, author, isOwn, query } = detail;
 
   if (!list) {
     return <QueryFallbackScreen query={query} subject="list" />;
   }
 
   const covers = getEntryCovers(summarizeList(list).coverEntries);
+  const header = (
+    <View style={styles.header}>
+      <ListHero list={list} author={author} covers={covers} />
+      {!isOwn && <CompareListButton list={list} />}
+      <OfflineNotice message="You're offline. This is the copy on your phone." />
+      <PostEngagement
+        detail={detail}
+        onOpenComments={() =>
+          navigation.push('Comments', { postKey, title: list.title })
+        }
+      />
+    </View>
+  );
+
   return (
     <Screen
       tintColor={covers[0] && getItemPalette(covers[0]).background}
-      actions={isOwn && <EditListButton listId={list.id} />}
+      actions={
+        <>
+          <ShareButton subjectType="list" subject={list} />
+          {isOwn ? (
+            <EditListButton listId={list.id} />
+          ) : (
+            <ReportMenuButton
+              subjectType="list"
+              subjectId={list.id}
+              title={list.title}
+            />
+          )}
+        </>
+      }
     >
       <ScreenList
         data={list.entries}
-        header={
-          <>
-            <ListHero list={list} author={author} covers={covers} />
-            <OfflineNotice message="You're offline. This is the copy on your phone." />
-            {!isOwn && <RatingColumnLabel entries={list.entries} />}
-          </>
-        }
-        renderItem={({ item: entry }) => <ViewedEntryRow entry={entry} />}
+        header={header}
+        renderItem={({ item: entry }) => (
+          <ViewedEntryRow entry={entry} ownerRatings={list.ownerRatings} />
+        )}
         empty={
           <EmptyState
             icon={LIST_KIND_ICONS[list.kind]}
@@ -69,3 +77,7 @@ export function ListViewScreen({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: 16, paddingBottom: 2 },
+});

@@ -8,16 +8,19 @@ import { selectVenueConcerts } from '../../store/concerts';
 import { selectItemSummary } from '../../store/logs';
 
 /** Returns the viewer's rating of the item or venue of `entry`. */
-export function selectViewerRating(state, { refId, venue }) {
+function selectViewerRating(state, { refId, venue }) {
   return venue
     ? calculateVenueAverage(selectVenueConcerts(state, refId))
     : selectItemSummary(state, refId)?.rating;
 }
 
-export function ViewedEntryRow({ entry }) {
+/** Shows the rating of the list's owner. The user's own list has no `ownerRatings`. */
+export function ViewedEntryRow({ entry, ownerRatings }) {
   const openEntry = useOpenEntry();
-  const viewerRating = useSelector(state => selectViewerRating(state, entry));
-  const rating = entry.concert?.experienceRating ?? viewerRating;
+  const ownerRating = useSelector(state =>
+    ownerRatings ? ownerRatings[entry.refId] : selectViewerRating(state, entry),
+  );
+  const rating = entry.concert?.experienceRating ?? ownerRating;
 
   if (entry.refId === null) {
     return <EntryRow entry={entry} />;

@@ -1,60 +1,65 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-import { Screen } from '../../components/layout/Screen';
-import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { PostByline } from '../../components/posts/PostByline';
+import { ReportMenuButton } from '../../components/reports/ReportMenuButton';
+import { ShareButton } from '../../components/sharing/ShareButton';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { SyncFailureCard } from '../../components/sync/SyncFailureCard';
-import { IconButton } from '../../components/ui/IconButton';
-import { useSheets } from '../../hooks/useSheets';
-import { POST_NOUNS } from '../../lib/posts';
-import { DeletePostSheet } from '../../overlays/DeletePostSheet';
-import { MenuSheet } from '../../overlays/MenuSheet';
+import { Text } from '../../components/ui/Text';
+import { formatElapsedTime } from '../../lib/dates';
+import { POST_TYPES } from '../../lib/postTypes';
+import { SECTION_GAP } from '../../theme/metrics';
+import { CommentThread } from '../Comments/CommentThread';
+import { OwnPostMenuButton } from './OwnPostMenuButton';
+import { PostEngagement } from './PostEngagement';
 
 /**
  * The frame of a log's or a concert's screen. `detail` is the result of usePostDetail.
- * The author's menu lists `menuActions` between Edit and Delete.
+ * `renderContent(engagementBar)` returns what is between the byline and the comments.
  */
 export function PostDetailScreen({
-  postType,
-  detail: { post, author, isOwn },
-  title,
-  bylineDescription,
+  detail,
   tintColor,
   menuActions,
   onEdit,
-  children,
+  renderContent,
 }) {
   const navigation = useNavigation();
-  const { openSheet, getSheetProps } = useSheets();
-  const noun = POST_NOUNS[postType];
-  const allMenuActions = [
-    { icon: Pencil, label: `Edit ${noun}`, onPress: onEdit },
-    ...menuActions,
-    {
-      icon: Trash,
-      label: `Delete ${noun}`,
-      color: 'danger',
-      onPress: () => openSheet('delete'),
-    },
-  ];
+  const inputRef = useRef(null);
+  const { postKey, post, author, isOwn, isOnServer } = detail;
+  const { describePost, getTitle } = POST_TYPES[postKey.type];
+  const menuProps = { title: getTitle(post), actions: menuActions };
+
+  const menuButton = isOwn ? (
+    <OwnPostMenuButton
+      postType={postKey.type}
+      post={post}
+      onEdit={onEdit}
+      {...menuProps}
+    />
+  ) : (
+    <ReportMenuButton
+      subjectType={postKey.type}
+      subjectId={post.id}
+      {...menuProps}
+    />
+  );
 
   return (
-    <Screen
+    <CommentThread
+      postKey={postKey}
+      isOnServer={isOnServer}
+      inputRef={inputRef}
       tintColor={tintColor}
       actions={
-        isOwn && (
-          <IconButton
-            icon={Ellipsis}
-            label="More"
-            onPress={() => openSheet('menu')}
-          />
-        )
+        <>
+          <ShareButton subjectType={postKey.type} subject={post} />
+          {menuButton}
+        </>
       }
     >
-      <ScreenScrollView>
+      <View style={styles.content}>
         <OfflineNotice />
         <SyncFailureCard
           rowId={post.id}
@@ -63,22 +68,25 @@ export function PostDetailScreen({
         />
         <PostByline
           user={author}
-          description={bylineDescription}
-          timestamp={post.createdAt}
+          description={describePost(post)}
+          elapsedTime={formatElapsedTime(post.createdAt)}
         />
-        {children}
-      </ScreenScrollView>
-      <MenuSheet
-        {...getSheetProps('menu')}
-        title={title}
-        actions={allMenuActions}
-      />
-      <DeletePostSheet
-        {...getSheetProps('delete')}
-        postType={postType}
-        post={post}
-        onDeleted={navigation.goBack}
-      />
-    </Screen>
+        {renderContent(
+          <PostEngagement
+            detail={detail}
+            onOpenComments={() => inputRef.current.focus()}
+          />,
+        )}
+        {isOnServer && (
+          <Text role="heading" variant="sectionTitle">
+            Comments
+          </Text>
+        )}
+      </View>
+    </CommentThread>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SECTION_GAP, paddingTop: 4 },
+});

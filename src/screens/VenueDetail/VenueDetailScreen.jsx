@@ -7,6 +7,8 @@ import { PageHeading } from '../../components/layout/PageHeading';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/ScreenList';
 import { Section } from '../../components/layout/Section';
+import { FriendsRatingStat } from '../../components/ratings/FriendsRatingStat';
+import { ReportMenuButton } from '../../components/reports/ReportMenuButton';
 import { EmptyState } from '../../components/states/EmptyState';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { OwnRowsFallback } from '../../components/states/OwnRowsFallback';
@@ -57,6 +59,7 @@ export function VenueDetailScreen({ navigation, route }) {
           label="Your average"
           rating={calculateVenueAverage(concerts)}
         />
+        <FriendsRatingStat detail={query.currentData} />
         <CountStat label="Visits" count={concerts.length} />
       </StatCard>
       <Button
@@ -79,11 +82,20 @@ export function VenueDetailScreen({ navigation, route }) {
   return (
     <Screen
       actions={
-        <IconButton
-          icon={ListPlus}
-          label="Add to list"
-          onPress={() => openSheet('addToList')}
-        />
+        <>
+          <IconButton
+            icon={ListPlus}
+            label="Add to list"
+            onPress={() => openSheet('addToList')}
+          />
+          {query.currentData && (
+            <ReportMenuButton
+              subjectType="venue"
+              subjectId={venue.id}
+              title={venue.name}
+            />
+          )}
+        </>
       }
     >
       <ScreenList

@@ -32,3 +32,15 @@ test('presets a venue from the API in the Concert Editor', async () => {
 
   expect(screen.getByRole('button', { name: 'Paradiso' })).toBeOnTheScreen();
 });
+
+test("shows the friends' average of a venue that the user visited", async () => {
+  const detail = { ...venue, friendsAverageRating: 7.5, friendsRatingCount: 4 };
+
+  await renderScreen('VenueDetail', {
+    params,
+    rows: { concerts: [buildConcert({ venue })] },
+    handlers: { [`GET /venues/${venue.id}`]: () => buildResponse(detail) },
+  });
+
+  expect(await screen.findByLabelText('4 friends 7.5')).toBeOnTheScreen();
+});

@@ -4,14 +4,18 @@ import { useGetVenueQuery } from '../../api/venues';
 import { useResolvedId } from '../../hooks/useResolvedId';
 import { selectVenueConcerts } from '../../store/concerts';
 import { selectLocalVenue } from '../../store/venues';
+import { selectSyncState } from '../../sync/selectors';
 
-/** Returns the venue and the user's concerts there. It requests only a venue that the phone lacks. */
+/** Returns the venue, the user's concerts there, and the query that loads the friends' average. */
 export function useVenueDetail(params) {
   const venueId = useResolvedId(params.venueId);
   const concerts = useSelector(state => selectVenueConcerts(state, venueId));
   const knownVenue =
     useSelector(state => selectLocalVenue(state, venueId)) ?? params.venue;
-  const query = useGetVenueQuery(venueId, { skip: knownVenue !== undefined });
+  const isOnServer = useSelector(
+    state => selectSyncState(state, venueId) === 'synced',
+  );
+  const query = useGetVenueQuery(venueId, { skip: !isOnServer });
   // Parsing removes the concerts, which a concert or a list entry must not embed.
   const venue =
     knownVenue ?? (query.currentData && zVenue.parse(query.currentData));

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { CoverFan } from '../../components/catalog/CoverFan';
+import { DECORATIVE_COVERS } from '../../components/catalog/decorativeCovers';
+import { EmptyState } from '../../components/states/EmptyState';
+import { Button } from '../../components/ui/Button';
+import { selectLogs } from '../../store/logs';
+
+const WINDOW_HEIGHT_RATIO = 0.68;
+
+export function EmptyFeed() {
+  const navigation = useNavigation();
+  const { height } = useWindowDimensions();
+  const hasLogs = useSelector(state => selectLogs(state).length > 0);
+  return (
+    <View style={{ minHeight: height * WINDOW_HEIGHT_RATIO }}>
+      <EmptyState
+        illustration={<CoverFan items={DECORATIVE_COVERS} />}
+        title="Follow friends to fill your feed"
+        message="See what they have on repeat, which shows they caught and what to skip."
+      >
+        <Button
+          icon={UserPlus}
+          label="Find Friends"
+          onPress={() => navigation.navigate('FindFriends')}
+        />
+        <Button
+          variant="text"
+          label={hasLogs ? 'Log an album' : 'Log your first album'}
+          onPress={() => navigation.navigate('Search')}
+        />
+      </EmptyState>
+    </View>
+  );
+}

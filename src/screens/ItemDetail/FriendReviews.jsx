@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { useGetFriendReviewsInfiniteQuery } from '../../api/catalog';
+import { getPagedItems } from '../../api/pagination';
+import { Section } from '../../components/layout/Section';
+import { ReviewRow } from '../../components/logs/ReviewRow';
+import { SectionFallback } from '../../components/states/QueryFallback';
+import { Divider } from '../../components/ui/Divider';
+
+const PREVIEW_COUNT = 3;
+
+/** The newest reviews by friends. Most items have none, so it has no skeleton. */
+export function FriendReviews({ item }) {
+  const navigation = useNavigation();
+  const query = useGetFriendReviewsInfiniteQuery(item.id);
+  const logs = getPagedItems(query.currentData);
+  if (logs.length === 0) {
+    return query.isError ? <SectionFallback query={query} /> : null;
+  }
+  return (
+    <Section
+      title="From friends"
+      link={
+        logs.length > PREVIEW_COUNT && {
+          label: 'See all',
+          onPress: () => navigation.push('FriendReviews', { item }),
+        }
+      }
+    >
+      {logs.slice(0, PREVIEW_COUNT).map(log => (
+        <Fragment key={log.id}>
+          <Divider />
+          <ReviewRow log={log} />
+        </Fragment>
+      ))}
+    </Section>
+  );
+}
