@@ -24,6 +24,12 @@ const LONG_REVIEW =
     4,
   );
 
+function scrollToText(page, text) {
+  return getVisibleText(page, text).evaluate(element =>
+    element.scrollIntoView({ block: 'center', inline: 'center' }),
+  );
+}
+
 test('empty feed', async ({ page }) => {
   await openApp(page, await createUser());
   await captureScreen(page, 'feed-empty');
@@ -47,6 +53,15 @@ test('feed, online and offline', async ({ page }) => {
   await captureScreen(page, 'feed-offline');
 });
 
+test('skip tag and concert card', async ({ page }) => {
+  await openApp(page, await signInUser('noor@example.com'));
+  await scrollToText(page, /^Skip$/);
+  await captureScreen(page, 'feed-skip');
+  await scrollToText(page, 'logged an album');
+  await scrollToText(page, 'went to a show');
+  await captureScreen(page, 'feed-concert');
+});
+
 test('cards with long text', async ({ page }) => {
   const user = await createUser();
   const friend = await createUser({
@@ -62,8 +77,7 @@ test('cards with long text', async ({ page }) => {
     onRepeat: true,
   });
   await openApp(page, user);
-  await getVisibleText(page, 'logged an album').hover();
-  await page.mouse.wheel(0, 240);
+  await scrollToText(page, 'updated a list');
   await captureScreen(page, 'feed-long');
   await disconnectApi(page);
   await tapButton(page, /^Save .* to Listen later$/);
@@ -74,6 +88,7 @@ test('cards with long text', async ({ page }) => {
 test("friends' ratings and Listen later", async ({ page }) => {
   const user = await signInUser('noor@example.com');
   const item = await findItem(user, 'Blue');
+  const artist = await findItem(user, 'Big Thief', 'artist');
   const [venue] = (await user.get('/venues?q=Paradiso')).body.items;
   await openApp(page, user);
   await getVisibleText(page, 'Trending among friends').waitFor();
@@ -81,6 +96,8 @@ test("friends' ratings and Listen later", async ({ page }) => {
   await captureScreen(page, 'friends-item');
   await navigateTo(page, 'FriendReviews', { item });
   await captureScreen(page, 'friends-reviews');
+  await navigateTo(page, 'ItemDetail', { itemId: artist.id });
+  await captureScreen(page, 'friends-artist');
   await navigateTo(page, 'VenueDetail', { venueId: venue.id });
   await captureScreen(page, 'friends-venue');
   await navigateTo(page, 'ListenLater');

@@ -23,6 +23,11 @@ function getCardType(card) {
 export function FeedScreen({ navigation }) {
   const feedQuery = useGetFeedInfiniteQuery();
   const trendingQuery = useGetTrendingQuery();
+
+  function refetchQueries() {
+    return Promise.all([feedQuery.refetch(), trendingQuery.refetch()]);
+  }
+
   return (
     <TabScreen
       actions={
@@ -37,14 +42,11 @@ export function FeedScreen({ navigation }) {
       }
     >
       <PagedList
-        query={feedQuery}
+        query={{ ...feedQuery, refetch: refetchQueries }}
         renderItem={renderCard}
         getItemType={getCardType}
         // Each response updates the elapsed time of cards that are otherwise unchanged.
         extraData={feedQuery.fulfilledTimeStamp}
-        onRefresh={() =>
-          Promise.all([feedQuery.refetch(), trendingQuery.refetch()])
-        }
         header={<Trending query={trendingQuery} />}
         skeleton={<FeedCardsSkeleton />}
         empty={<EmptyFeed />}

@@ -17,7 +17,7 @@ export function LogContent({ log, isOwn }) {
       <Card onPress={() => openItem(log.item)}>
         <ItemHeading
           item={log.item}
-          coverSize={84}
+          coverSize={72}
           titleVariant="cardTitle"
           trailing={
             log.rating && (
