@@ -22,7 +22,12 @@ export function RatingPairRow({ pair, user, children }) {
     </View>
   );
   return (
-    <ItemRow item={item} trailing={ratings} onPress={() => openItem(item)} />
+    <ItemRow
+      item={item}
+      subtitle={item.artistName}
+      trailing={ratings}
+      onPress={() => openItem(item)}
+    />
   );
 }
 

@@ -3,16 +3,18 @@ import { FormField } from '../../components/form/FormField';
 import { PageHeading } from '../../components/layout/PageHeading';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
-import { LIST_KIND_ICONS } from '../../components/lists/listKindIcons';
-import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { RowGroup } from '../../components/ui/RowGroup';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { joinWords } from '../../lib/format';
 import { FIELD_LABELS } from '../../lib/imports';
 import { LIST_KIND_LABELS } from '../../lib/lists';
 import { ColumnRow } from './ColumnRow';
 import { StepButton } from './StepButton';
 
-const KINDS = ['album', 'song', 'artist', 'concert'];
+const KIND_OPTIONS = ['album', 'song', 'artist', 'concert'].map(value => ({
+  value,
+  label: LIST_KIND_LABELS[value],
+}));
 
 function describeMissingFields(missingFields, mapping) {
   const labels = missingFields
@@ -24,6 +26,14 @@ function describeMissingFields(missingFields, mapping) {
 export function MappingStep({ flow }) {
   const { columns, fields, missingFields } = flow.preview;
   const { kind, mapping } = flow.columnOptions;
+
+  // A change of kind resets the mapping.
+  function selectKind(selectedKind) {
+    if (selectedKind !== kind) {
+      flow.changeKind(selectedKind);
+    }
+  }
+
   return (
     <Screen
       footer={
@@ -47,18 +57,12 @@ export function MappingStep({ flow }) {
           description="We filled these in from the column names. Change any that are wrong."
         />
         <FormField label="This file lists">
-          <ChipGroup>
-            {KINDS.map(choice => (
-              <Chip
-                key={choice}
-                icon={LIST_KIND_ICONS[choice]}
-                label={LIST_KIND_LABELS[choice]}
-                isSelected={choice === kind}
-                disabled={choice === kind}
-                onPress={() => flow.changeKind(choice)}
-              />
-            ))}
-          </ChipGroup>
+          <SegmentedControl
+            label="This file lists"
+            options={KIND_OPTIONS}
+            value={kind}
+            onChange={selectKind}
+          />
         </FormField>
         <FormField label="Columns">
           <RowGroup>

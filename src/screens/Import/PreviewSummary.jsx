@@ -50,6 +50,7 @@ function describeOptions(options) {
 
 export function PreviewSummary({ preview, fileName }) {
   const { format, counts, options, notices } = preview;
+  const newCount = counts.newItems + counts.newVenues;
   return (
     <View style={styles.summary}>
       <PageHeading
@@ -58,14 +59,16 @@ export function PreviewSummary({ preview, fileName }) {
       />
       <Card style={styles.counts}>
         <Count label="Matched" count={counts.matched} color="success" />
-        <Count
-          label="New"
-          count={counts.newItems + counts.newVenues}
-          color="accent"
-        />
+        <Count label="New" count={newCount} color="accent" />
         <Count label="Already there" count={counts.alreadyThere} />
         <Count label="Skipped" count={counts.skipped} color="danger" />
       </Card>
+      {newCount > 0 && (
+        <Text variant="caption" color="textSecondary">
+          New music and venues join Earmark's catalog, where everyone can find
+          them. Who added them is never shown.
+        </Text>
+      )}
       <TagGroup>
         {describeOptions(options).map(label => (
           <Tag key={label} label={label} />

@@ -1,9 +1,11 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { ActivityIndicator } from 'react-native';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { PageHeading } from '../../components/layout/PageHeading';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { ProgressRing } from '../../components/ratings/ProgressRing';
 import { RowsSkeleton } from '../../components/states/Skeleton';
 import { Icon } from '../../components/ui/Icon';
 import { MediaRow } from '../../components/ui/MediaRow';
@@ -63,12 +65,26 @@ function StageIndicator({ isDone, isActive }) {
 
 export function ImportingStep({ flow }) {
   const stages = listStages(flow);
-  const activeStage = stages.find(stage => !stage.isDone);
+  const activeIndex = stages.findIndex(stage => !stage.isDone);
+  const activeStage = stages[activeIndex];
   useAnnouncement(activeStage.title);
   return (
     <Screen dismissal={flow.status === 'importing' ? 'none' : 'back'}>
       <ScreenScrollView>
+        <View style={styles.ring}>
+          <ProgressRing
+            label={`Step ${activeIndex + 1} of ${stages.length}`}
+            progress={(activeIndex + 0.5) / stages.length}
+            size={120}
+            strokeWidth={8}
+            color="accent"
+            isAnimated
+          >
+            <Icon icon={FileUp} size={44} color="accent" />
+          </ProgressRing>
+        </View>
         <PageHeading
+          align="center"
           overline={flow.file.name}
           title="Importing"
           description="Keep Earmark open. A long history can take a minute."
@@ -92,3 +108,7 @@ export function ImportingStep({ flow }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', paddingTop: 16 },
+});

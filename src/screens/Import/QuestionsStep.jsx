@@ -9,7 +9,7 @@ import { Card } from '../../components/ui/Card';
 import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { Text } from '../../components/ui/Text';
 import { formatCount } from '../../lib/format';
-import { selectHasAllAnswers } from './importReducer';
+import { selectUnansweredCount } from './importReducer';
 import { QUESTION_TEXTS } from './questionTexts';
 import { StepButton } from './StepButton';
 
@@ -55,13 +55,18 @@ function QuestionCard({ question, answer, onChange }) {
 
 export function QuestionsStep({ flow }) {
   const { questions, answers } = flow;
+  const unansweredCount = selectUnansweredCount(flow);
   return (
     <Screen
       footer={
         <StepButton
           flow={flow}
-          label="See the preview"
-          isDisabled={!selectHasAllAnswers(flow)}
+          label={
+            unansweredCount > 0
+              ? `${unansweredCount} left to answer`
+              : 'See the preview'
+          }
+          isDisabled={unansweredCount > 0}
           onPress={flow.submitAnswers}
         />
       }

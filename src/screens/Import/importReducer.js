@@ -133,8 +133,8 @@ export function selectOptions({ columnOptions, questions, answers }) {
   return { ...columnOptions, ...pick(answers, optionNames) };
 }
 
-export function selectHasAllAnswers({ questions, answers }) {
-  return questions.every(
-    ({ option }) => String(answers[option] ?? '').trim() !== '',
-  );
+export function selectUnansweredCount({ questions, answers }) {
+  return questions.filter(
+    ({ option }) => String(answers[option] ?? '').trim() === '',
+  ).length;
 }

@@ -2,7 +2,7 @@ import { NETWORK_ERROR } from '../../api/errors';
 import {
   importReducer,
   INITIAL_STATE,
-  selectHasAllAnswers,
+  selectUnansweredCount,
   selectOptions,
 } from './importReducer';
 
@@ -98,13 +98,13 @@ describe('after a question is answered', () => {
 });
 
 test.each([
-  ['splitsAtCommas', false, true],
-  ['splitsAtCommas', undefined, false],
-  ['defaultCity', '  ', false],
-])('selectHasAllAnswers for %s = %j is %s', (option, value, expected) => {
+  ['splitsAtCommas', false, 0],
+  ['splitsAtCommas', undefined, 1],
+  ['defaultCity', '  ', 1],
+])('selectUnansweredCount for %s = %j is %s', (option, value, expected) => {
   const state = { questions: [{ option }], answers: { [option]: value } };
 
-  expect(selectHasAllAnswers(state)).toBe(expected);
+  expect(selectUnansweredCount(state)).toBe(expected);
 });
 
 test.each([
