@@ -33,6 +33,13 @@ test('settings', async ({ page }) => {
   await captureScreen(page, 'settings-sign-out-rose');
 });
 
+test('denied notification permission', async ({ page }) => {
+  await openSettings(page, await createUser());
+  await page.evaluate(() => window.services.notifications.setPermitted(false));
+  await tapButton(page, 'Allow alerts on this phone');
+  await captureScreen(page, 'settings-notifications-denied');
+});
+
 test('contact matching', async ({ page }) => {
   await openSettings(page, await createUser());
   await tapControl(page, 'switch', 'Let contacts find me');

@@ -19,7 +19,7 @@ export function FailedChangesNotice() {
         icon={TriangleAlert}
         color="danger"
         label={`${formatCount(failedCount, 'change')} didn't sync`}
-        description="Nothing is lost. See what to do."
+        description="Still safe on this phone"
         onPress={() => navigation.push('UnsyncedChanges')}
       />
     </RowGroup>

@@ -61,5 +61,5 @@ export function OtherProfile({ profile }) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  button: { flexGrow: 1, minWidth: 130 },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
-    minWidth: MIN_TOUCH_SIZE,
+    minWidth: '19%',
   },
 });

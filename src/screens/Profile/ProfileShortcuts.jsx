@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexGrow: 1,
     gap: 5,
-    minWidth: 48,
+    minWidth: '17.5%',
     paddingHorizontal: 2,
     paddingVertical: 11,
   },

@@ -1,3 +1,5 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useGetProfileQuery } from '../../api/users';
 import { summarizeList } from '../../lib/lists';
@@ -22,6 +24,13 @@ export function useOwnProfile() {
   const concerts = useSelector(selectConcerts);
   const lists = useSelector(selectLists);
   const onRepeatItems = useSelector(selectOnRepeatItems);
+
+  // The tab stays mounted, and other people change the follower count.
+  useFocusEffect(
+    useCallback(() => {
+      refetch();
+    }, [refetch]),
+  );
 
   return {
     profile: {

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Heart from 'lucide-react-native/icons/heart';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
@@ -39,10 +40,19 @@ function NotificationSwitch({ field, onEnable, ...rowProps }) {
 
 export function NotificationSettings() {
   const { system } = useServices();
-  const { isDenied, requestPermission } = useNotificationPermission();
+  const { isDenied, isUndetermined, requestPermission } =
+    useNotificationPermission();
   return (
     <FormField label="Notifications">
       <RowGroup>
+        {isUndetermined && (
+          <ActionRow
+            icon={Bell}
+            color="accent"
+            label="Allow alerts on this phone"
+            onPress={requestPermission}
+          />
+        )}
         {isDenied && (
           <ActionRow
             icon={BellOff}
