@@ -7,14 +7,13 @@ import { useSession } from './SessionContext';
 
 /** Returns a function that ends the session and removes the user's data, queue included, from the phone. */
 export function useClearSession() {
-  const { notifications, storage } = useServices();
+  const { storage } = useServices();
   const store = useStore();
   const { session, endSession } = useSession();
 
   return function clearSession() {
     store.closeStore();
     removeUserKeys(storage, session.user.id);
-    notifications.removeDisplayed();
     endSession();
   };
 }
