@@ -10,7 +10,11 @@ import {
   visibilitySchema,
 } from '../http/schemas.js';
 import { createFields, updateFields } from '../sync/writeSchemas.js';
-import { entrySchema, MAX_ENTRY_COUNT } from './entries/schemas.js';
+import {
+  entryCreateSchema,
+  entrySchema,
+  MAX_ENTRY_COUNT,
+} from './entries/schemas.js';
 
 export const COVER_ENTRY_COUNT = 3;
 const MAX_TITLE_LENGTH = 80;
@@ -23,17 +27,29 @@ function hasNoDuplicates(values) {
   return new Set(values).size === values.length;
 }
 
+const initialEntriesSchema = z
+  .array(entryCreateSchema.pick({ id: true, refId: true, note: true }))
+  .max(MAX_ENTRY_COUNT)
+  .refine(
+    entries => hasNoDuplicates(entries.flatMap(({ id }) => id ?? [])),
+    'must not contain an id twice',
+  )
+  .describe(
+    'In order of position. An entry that repeats a `refId` is ignored.',
+  );
+
 export const listCreateSchema = z
   .object({
     ...createFields,
     title: createTextSchema(MAX_TITLE_LENGTH).min(1),
     kind: listKindSchema,
     visibility: visibilitySchema.optional(),
+    entries: initialEntriesSchema.optional(),
   })
   .meta({ id: 'ListCreate' });
 
 export const listUpdateSchema = listCreateSchema
-  .omit({ id: true, kind: true })
+  .omit({ id: true, kind: true, entries: true })
   .partial()
   .meta({ id: 'ListUpdate', description: 'Omitted fields keep their value.' });
 

@@ -6,6 +6,7 @@ import { findRowDetail } from '../sync/rowQueries.js';
 import { createRow, deleteRow } from '../sync/rows.js';
 import { requireVisibleRow } from '../users/visibility.js';
 import { beginListWrite } from './beginListWrite.js';
+import { createInitialEntries } from './entries/createInitialEntries.js';
 import {
   deleteListRow,
   embedEntries,
@@ -18,10 +19,10 @@ import {
 
 const SHARE_SLUG_BYTE_COUNT = 10;
 
-async function storeNewList(db, values) {
+async function storeNewList(db, { entries = [], ...values }) {
   const shareSlug = randomBytes(SHARE_SLUG_BYTE_COUNT).toString('hex');
   const list = await insertList(db, { ...values, shareSlug });
-  return { ...list, entries: [] };
+  return { ...list, entries: await createInitialEntries(db, list, entries) };
 }
 
 const listRepository = {

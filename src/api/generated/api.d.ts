@@ -5202,6 +5202,17 @@ export interface components {
             title: string;
             kind: components["schemas"]["ListKind"];
             visibility?: components["schemas"]["Visibility"];
+            /** @description In order of position. An entry that repeats a `refId` is ignored. */
+            entries?: {
+                /**
+                 * Format: uuid
+                 * @description A client-generated id, which makes the request idempotent.
+                 */
+                id?: string;
+                /** Format: uuid */
+                refId: string;
+                note?: string | null;
+            }[];
         };
         ListDetail: {
             /** Format: uuid */
