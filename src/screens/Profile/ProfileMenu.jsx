@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Flag from 'lucide-react-native/icons/flag';
 import { useSetBlockedMutation } from '../../api/users';
-import { IconButton } from '../../components/ui/IconButton';
+import { ReportMenuButton } from '../../components/reports/ReportMenuButton';
 import { useSheets } from '../../hooks/useSheets';
 import { ConfirmationSheet } from '../../overlays/ConfirmationSheet';
-import { MenuSheet } from '../../overlays/MenuSheet';
-import { ReportSheet } from '../../overlays/ReportSheet';
 import { showErrorToast, showToast } from '../../overlays/toast';
 
 export function ProfileMenu({ user }) {
@@ -29,16 +25,11 @@ export function ProfileMenu({ user }) {
 
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label="More"
-        onPress={() => openSheet('menu')}
-      />
-      <MenuSheet
-        {...getSheetProps('menu')}
+      <ReportMenuButton
+        subjectType="user"
+        subjectId={user.id}
         title={user.displayName}
         actions={[
-          { icon: Flag, label: 'Report', onPress: () => openSheet('report') },
           {
             icon: Ban,
             label: 'Block',
@@ -46,11 +37,6 @@ export function ProfileMenu({ user }) {
             onPress: () => openSheet('block'),
           },
         ]}
-      />
-      <ReportSheet
-        {...getSheetProps('report')}
-        subjectType="user"
-        subjectId={user.id}
       />
       <ConfirmationSheet
         {...getSheetProps('block')}
