@@ -1,12 +1,10 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import { useSheets } from '../../hooks/useSheets';
 import { REPORT_NOUNS } from '../../lib/reports';
-import { MenuSheet } from '../../overlays/MenuSheet';
 import { ReportSheet } from '../../overlays/ReportSheet';
-import { IconButton } from '../ui/IconButton';
+import { MenuButton } from '../ui/MenuButton';
 
-/** A header's More button. Its menu lists `actions`, then Report. */
+/** A MenuButton that lists `actions`, then Report. */
 export function ReportMenuButton({
   subjectType,
   subjectId,
@@ -21,16 +19,7 @@ export function ReportMenuButton({
   };
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label="More"
-        onPress={() => openSheet('menu')}
-      />
-      <MenuSheet
-        {...getSheetProps('menu')}
-        title={title}
-        actions={[...actions, reportAction]}
-      />
+      <MenuButton title={title} actions={[...actions, reportAction]} />
       <ReportSheet
         {...getSheetProps('report')}
         subjectType={subjectType}

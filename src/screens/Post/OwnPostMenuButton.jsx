@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { IconButton } from '../../components/ui/IconButton';
+import { MenuButton } from '../../components/ui/MenuButton';
 import { useSheets } from '../../hooks/useSheets';
 import { POST_NOUNS } from '../../lib/posts';
 import { DeletePostSheet } from '../../overlays/DeletePostSheet';
-import { MenuSheet } from '../../overlays/MenuSheet';
 
 /** The More button of the user's own log or concert. Its menu lists `actions` between Edit and Delete. */
 export function OwnPostMenuButton({ postType, post, title, actions, onEdit }) {
@@ -25,16 +23,7 @@ export function OwnPostMenuButton({ postType, post, title, actions, onEdit }) {
   ];
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label="More"
-        onPress={() => openSheet('menu')}
-      />
-      <MenuSheet
-        {...getSheetProps('menu')}
-        title={title}
-        actions={allActions}
-      />
+      <MenuButton title={title} actions={allActions} />
       <DeletePostSheet
         {...getSheetProps('delete')}
         postType={postType}
