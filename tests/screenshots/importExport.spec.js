@@ -16,13 +16,14 @@ import {
   getVisibleText,
   navigateTo,
   tapButton,
+  tapControl,
   test,
 } from '../support/browser/test';
 
 test('importing a spreadsheet', async ({ page }) => {
   await openScreen(page, 'Import');
   await chooseFile(page, CONCERT_SPREADSHEET);
-  await tapButton(page, 'Concerts');
+  await tapControl(page, 'radio', 'Concerts');
   await captureScreen(page, 'import-mapping');
   await tapButton(page, 'Room: Leave out');
   await captureScreen(page, 'import-mapping-field');

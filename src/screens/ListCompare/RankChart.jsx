@@ -11,7 +11,7 @@ import { useAccount } from '../../session/SessionContext';
 import { useTheme } from '../../theme/ThemeProvider';
 
 /** More lines than this cannot be told apart. */
-export const MAX_CHART_PAIR_COUNT = 10;
+export const MAX_CHART_PAIR_COUNT = 6;
 
 const ROW_HEIGHT = 58;
 const LINE_INSET = 4;
