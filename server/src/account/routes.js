@@ -26,6 +26,10 @@ export const accountRoutes = [
     path: '/me',
     summary: 'Delete the account and all of its rows',
     access: 'session',
-    handler: ({ db, user }) => deleteAccount(db, user.id),
+    isTransactional: false,
+    handler: ({ db, user }) =>
+      db.runQueuedTransaction(transaction =>
+        deleteAccount(transaction, user.id),
+      ),
   },
 ];

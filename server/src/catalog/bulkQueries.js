@@ -11,7 +11,8 @@ const entryColumns = sql`
 
 /**
  * Serializes the transactions that create items, until the current one ends.
- * A unique index cannot express the matching rule.
+ * A unique index cannot express the matching rule. A request must call it within
+ * `runQueuedTransaction`, or the requests that wait for it exhaust the pool.
  */
 export function lockCatalog(db) {
   return db.execute(

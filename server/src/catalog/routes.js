@@ -22,7 +22,11 @@ export const catalogRoutes = [
     response: catalogItemSchema,
     status: 201,
     rateLimit: ITEM_LIMIT,
-    handler: ({ db, user, body }) => createManualItem(db, user, body),
+    isTransactional: false,
+    handler: ({ db, user, body }) =>
+      db.runQueuedTransaction(transaction =>
+        createManualItem(transaction, user, body),
+      ),
   },
   {
     method: 'get',

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { camelCase, memoize } from 'lodash-es';
+import { camelCase, memoize, noop } from 'lodash-es';
 
 const getPropertyName = memoize(camelCase);
 const getStatementName = memoize(text => hash('sha1', text));
@@ -56,5 +56,14 @@ export function createDatabase(pool) {
     }
   }
 
-  return { ...createExecutor(pool), runTransaction };
+  let queueTail = Promise.resolve();
+
+  /** Calls `runTransaction` after the earlier queued transactions end. It holds no connection until then. */
+  function runQueuedTransaction(callback) {
+    const result = queueTail.then(() => runTransaction(callback));
+    queueTail = result.then(noop, noop);
+    return result;
+  }
+
+  return { ...createExecutor(pool), runQueuedTransaction, runTransaction };
 }

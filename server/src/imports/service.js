@@ -71,7 +71,7 @@ export async function createImport(db, user, file, optionsJson) {
   if (!history) {
     throw createOptionsProblem(description);
   }
-  return db.runTransaction(async transaction => {
+  return db.runQueuedTransaction(async transaction => {
     await forceIndexScans(transaction);
     // Imports run one at a time, so the second of two concurrent uploads finds the rows of the first.
     await lockCatalog(transaction);
