@@ -31,11 +31,11 @@ export async function resolveLinks(db, entries) {
   );
 
   await assignLinks(db, creditedEntries, 'artistId', describeArtist);
-  await assignLinks(db, songs, 'albumId', describeAlbum);
-  // A song can be older than its album, so its year only decides between albums of one title.
   await assignLinks(db, songs, 'albumId', song => ({
     ...describeAlbum(song),
     year: song.year,
   }));
+  // A song can be older than its album.
+  await assignLinks(db, songs, 'albumId', describeAlbum);
   return copies;
 }

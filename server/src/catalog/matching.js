@@ -16,6 +16,23 @@ import { computeMatchKey } from './keys.js';
  * @property {?object} storedItem The item as it is in the database, or null for a new item.
  */
 
+function getOnlyElement(values) {
+  return values.length === 1 ? values[0] : undefined;
+}
+
+/**
+ * `candidates` are indistinguishable by the matching rule. A manual item among several was
+ * created by an earlier entry with this ambiguity, so later manual entries reuse it.
+ */
+function selectAmongEqual(entry, candidates) {
+  return (
+    getOnlyElement(candidates) ??
+    getOnlyElement(
+      candidates.filter(({ item }) => item.source === entry.source),
+    )
+  );
+}
+
 /**
  * The matching rule. `candidates` have the kind, title and artist of `entry`.
  * Returns the only one that `entry` may merge with, or undefined.
@@ -24,14 +41,21 @@ function selectCandidate(entry, candidates) {
   if (entry.kind !== 'artist' && entry.artistName === null) {
     return undefined;
   }
-  const matches = candidates.filter(({ item }) => {
-    const hasTwoDiscogsIds =
-      entry.source === 'discogs' && item.source === 'discogs';
-    const comparesYears =
-      entry.kind === 'album' && entry.year !== null && item.year !== null;
-    return !hasTwoDiscogsIds && (!comparesYears || entry.year === item.year);
-  });
-  return matches.length === 1 ? matches[0] : undefined;
+  const matches = candidates.filter(
+    ({ item }) => entry.source !== 'discogs' || item.source !== 'discogs',
+  );
+  if (entry.kind !== 'album') {
+    return selectAmongEqual(entry, matches);
+  }
+  const sameYearMatches = matches.filter(
+    ({ item }) => item.year === entry.year,
+  );
+  if (sameYearMatches.length > 0) {
+    return selectAmongEqual(entry, sameYearMatches);
+  }
+  return getOnlyElement(
+    matches.filter(({ item }) => entry.year === null || item.year === null),
+  );
 }
 
 /** Returns the value, if any, that identifies the item of `entry` without the matching rule. */

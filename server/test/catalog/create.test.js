@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { times } from 'lodash-es';
 import { beforeEach, expect, test } from 'vitest';
-import { createUser } from '../support/api.js';
+import { findOrCreateItems } from '../../src/catalog/storage.js';
+import { createUser, server } from '../support/api.js';
 import { createItem } from '../support/factories.js';
 import {
   clearCatalog,
@@ -49,6 +50,44 @@ test('creates an item when two candidates match', async () => {
   await createItem(user, { title: 'Weezer', artistName: 'Weezer' });
 
   expect(await listItems()).toHaveLength(3);
+});
+
+test.each([1994, null])(
+  'returns the album with the year %s when another has no year',
+  async year => {
+    const album = { title: 'Weezer', artistName: 'Weezer' };
+    await importCsv('album,Weezer,Weezer,,1994', 'album,Weezer,Weezer,,2001');
+    await createItem(user, album);
+
+    const item = await createItem(user, { ...album, year });
+
+    expect(item.year).toBe(year);
+    expect(await listItems()).toHaveLength(3);
+  },
+);
+
+test('creates one manual artist for a name that two Discogs artists have', async () => {
+  const artist = { kind: 'artist', title: 'Nirvana' };
+  const entries = ['artist:1', 'artist:2'].map(sourceId => ({
+    ...artist,
+    source: 'discogs',
+    sourceId,
+  }));
+  await server.db.runTransaction(db => findOrCreateItems(db, entries));
+  const manualArtist = await createItem(user, artist);
+
+  expect(await createItem(await createUser(), artist)).toEqual(manualArtist);
+});
+
+test('links a song to the album of its year when another has no year', async () => {
+  const album = { title: 'Weezer', artistName: 'Weezer' };
+  const { id: albumId } = await createItem(user, { ...album, year: 1994 });
+  await createItem(user, { ...album, year: 2001 });
+  await createItem(user, album);
+
+  await importCsv('song,Buddy Holly,Weezer,Weezer,1994');
+
+  expect(await listItems('song')).toMatchObject([{ albumId }]);
 });
 
 test('creates one item when requests race', async () => {
