@@ -1,21 +1,32 @@
 import sql, { raw } from 'sql-template-tag';
 import { buildUserVisibilityCondition } from '../users/visibility.js';
 
-function buildCount(tableName, postId, viewerId) {
+/**
+ * Returns the condition under which a like or comment by the user in `authorIdColumn`
+ * is shown. What the owner of the post cannot see, and so cannot delete, is hidden from everyone.
+ */
+export function buildAuthorCondition(authorIdColumn, { ownerId, viewerId }) {
+  return sql`
+    ${buildUserVisibilityCondition(authorIdColumn, viewerId)}
+    AND ${buildUserVisibilityCondition(authorIdColumn, ownerId)}
+  `;
+}
+
+function buildCount(tableName, postId, userIds) {
   const table = raw(tableName);
   return sql`(
     SELECT count(*)
     FROM ${table}
     WHERE ${table}.activity_id = ${postId}
-      AND ${buildUserVisibilityCondition(sql`${table}.user_id`, viewerId)}
+      AND ${buildAuthorCondition(sql`${table}.user_id`, userIds)}
   )`;
 }
 
-/** Returns the columns of an Engagement. `postId` is a value or a column. */
-export function buildEngagementColumns(postId, viewerId) {
+/** Returns the columns of an Engagement. `postId` and `ownerId` are values or columns. */
+export function buildEngagementColumns(postId, { ownerId, viewerId }) {
   return sql`
-    ${buildCount('likes', postId, viewerId)} AS like_count,
-    ${buildCount('comments', postId, viewerId)} AS comment_count,
+    ${buildCount('likes', postId, { ownerId, viewerId })} AS like_count,
+    ${buildCount('comments', postId, { ownerId, viewerId })} AS comment_count,
     (
       SELECT count(*) > 0
       FROM likes
@@ -25,6 +36,7 @@ export function buildEngagementColumns(postId, viewerId) {
   `;
 }
 
-export function findEngagement(db, postId, viewerId) {
-  return db.getRow(sql`SELECT ${buildEngagementColumns(postId, viewerId)}`);
+export function findEngagement(db, post, viewerId) {
+  const userIds = { ownerId: post.user.id, viewerId };
+  return db.getRow(sql`SELECT ${buildEngagementColumns(post.id, userIds)}`);
 }

@@ -1,10 +1,8 @@
 import sql from 'sql-template-tag';
+import { buildAuthorCondition } from '../activities/engagement.js';
 import { buildCursorColumn, pageLimitClause } from '../http/pagination.js';
 import { buildUserJson } from '../users/queries.js';
-import {
-  buildUserVisibilityCondition,
-  buildVisibilityCondition,
-} from '../users/visibility.js';
+import { buildVisibilityCondition } from '../users/visibility.js';
 
 function buildDeletableCondition(viewerId) {
   return sql`${viewerId}::uuid IN (comments.user_id, activities.user_id)`;
@@ -23,10 +21,11 @@ function buildCommentColumns(viewerId) {
 
 /** Returns the comments whose author and post `viewerId` may see, for a FROM clause. */
 function buildVisibleSource(viewerId) {
+  const userIds = { ownerId: sql`activities.user_id`, viewerId };
   return sql`
     comments
     JOIN activities ON activities.id = comments.activity_id
-      AND ${buildUserVisibilityCondition(sql`comments.user_id`, viewerId)}
+      AND ${buildAuthorCondition(sql`comments.user_id`, userIds)}
       AND ${buildVisibilityCondition('activities', viewerId)}
   `;
 }

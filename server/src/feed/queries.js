@@ -37,12 +37,13 @@ function buildActivityPageQuery(viewerId, cursor) {
 /** Returns FeedCards for `buildPage`. Their lists have no `coverEntries`. */
 export function findFeedPage(db, viewerId, cursor) {
   const id = sql`cards.id`;
+  const ownerId = sql`cards.user_id`;
   return db.getRows(sql`
     SELECT ${id},
            cards.type,
            cards.posted_at,
-           ${buildUserJson(sql`cards.user_id`)} AS user,
-           ${buildEngagementColumns(id, viewerId)},
+           ${buildUserJson(ownerId)} AS user,
+           ${buildEngagementColumns(id, { ownerId, viewerId })},
            CASE cards.type WHEN 'log' THEN ${buildRowJson(logTable, id)} END AS log,
            CASE cards.type WHEN 'concert' THEN ${buildRowJson(concertTable, id)} END AS concert,
            CASE cards.type WHEN 'list' THEN ${buildRowJson(listSummaryTable, id)} END AS list,

@@ -1,9 +1,7 @@
 import sql from 'sql-template-tag';
+import { buildAuthorCondition } from '../activities/engagement.js';
 import { buildPageQuery } from '../http/pagination.js';
-import {
-  buildProfileCondition,
-  buildRelatedUserColumns,
-} from '../users/queries.js';
+import { buildRelatedUserColumns } from '../users/queries.js';
 
 export function insertLike(db, postId, userId) {
   return db.execute(sql`
@@ -21,12 +19,12 @@ export function deleteLike(db, postId, userId) {
   `);
 }
 
-export function findLikerPage(db, { postId, viewerId, cursor }) {
+export function findLikerPage(db, { postId, ownerId, viewerId, cursor }) {
   return db.getRows(
     buildPageQuery({
       columns: buildRelatedUserColumns(viewerId),
       from: sql`likes JOIN users ON users.id = likes.user_id`,
-      where: sql`likes.activity_id = ${postId} AND ${buildProfileCondition(viewerId)}`,
+      where: sql`likes.activity_id = ${postId} AND ${buildAuthorCondition(sql`likes.user_id`, { ownerId, viewerId })}`,
       sortKey: [sql`likes.created_at`, sql`likes.user_id`],
       cursor,
     }),

@@ -56,7 +56,8 @@ export function findRowWithOwner(db, table, rowId, viewerId) {
  * @param {Table} table
  */
 export function findRowDetail(db, table, rowId, viewerId) {
-  const columns = sql`${table.columns}, ${buildEngagementColumns(rowId, viewerId)}`;
+  const userIds = { ownerId: sql`users.id`, viewerId };
+  const columns = sql`${table.columns}, ${buildEngagementColumns(rowId, userIds)}`;
   return findRowWithOwner(db, { ...table, columns }, rowId, viewerId);
 }
 

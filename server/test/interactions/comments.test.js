@@ -10,6 +10,7 @@ import {
   createFollowPair,
   createList,
   createLog,
+  followUser,
 } from '../support/factories.js';
 import { getBody, getIds, getItems } from '../support/reads.js';
 import { repeatRequest } from '../support/signIn.js';
@@ -114,17 +115,25 @@ test.each(['author', 'owner'])(
   },
 );
 
-test("hides a blocked user's like and comment on the post of a third user", async () => {
-  const viewer = await createUser();
-  await users.author.put(`${logPath}/like`).expect(200);
-  await createComment(users.author, logPath);
+test.each([
+  ['viewer', 'author'],
+  ['owner', 'author'],
+  ['author', 'owner'],
+])(
+  'hides a like and a comment from the viewer when the %s blocks the %s',
+  async (blockerRole, blockedRole) => {
+    const viewer = await createUser();
+    const usersByRole = { ...users, viewer };
+    await followUser(viewer, users.owner);
+    await users.author.put(`${logPath}/like`).expect(200);
+    await createComment(users.author, logPath);
 
-  await blockUser(viewer, users.author);
+    await blockUser(usersByRole[blockerRole], usersByRole[blockedRole]);
 
-  expect(await getBody(viewer, logPath)).toMatchObject({
-    likeCount: 0,
-    commentCount: 0,
-  });
-  expect(await getIds(viewer, `${logPath}/comments`)).toEqual([]);
-  expect(await getIds(viewer, `${logPath}/likes`)).toEqual([]);
-});
+    const counts = { likeCount: 0, commentCount: 0 };
+    expect(await getBody(viewer, logPath)).toMatchObject(counts);
+    expect(await getItems(viewer, '/feed')).toMatchObject([counts]);
+    expect(await getIds(viewer, `${logPath}/comments`)).toEqual([]);
+    expect(await getIds(viewer, `${logPath}/likes`)).toEqual([]);
+  },
+);
