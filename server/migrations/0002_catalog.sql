@@ -35,6 +35,8 @@ CREATE TABLE catalog_items (
   title_key uuid NOT NULL,
   search_vector tsvector NOT NULL,
   created_by uuid REFERENCES users ON DELETE SET NULL,
+  -- A catalog file created or matched the item. created_by is also null after an account deletion.
+  is_operator_supplied boolean NOT NULL DEFAULT false,
   cached_at timestamptz NOT NULL DEFAULT now(),
   UNIQUE (source_id, source)
 );

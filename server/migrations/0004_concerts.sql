@@ -12,6 +12,8 @@ CREATE TABLE venues (
   sort_name text COLLATE "C" NOT NULL,
   search_vector tsvector NOT NULL,
   created_by uuid REFERENCES users ON DELETE SET NULL,
+  -- A venue file created the venue. created_by is also null after an account deletion.
+  is_operator_supplied boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX venues_name_index ON venues (sort_name, id);

@@ -70,9 +70,13 @@ CREATE TABLE reports (
   reporter_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   target_type report_target_type NOT NULL,
   target_id uuid NOT NULL,
+  -- The target at the time of the report. Its author can edit or delete it afterwards.
+  author_id uuid REFERENCES users ON DELETE CASCADE,
+  content text,
   reason report_reason NOT NULL,
   details text CHECK (char_length(details) BETWEEN 1 AND 500),
   created_at timestamptz NOT NULL DEFAULT now(),
   UNIQUE (target_id, target_type, reporter_id)
 );
 CREATE INDEX reports_reporter_index ON reports (reporter_id);
+CREATE INDEX reports_author_index ON reports (author_id);

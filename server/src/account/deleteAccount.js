@@ -1,4 +1,4 @@
-import { detachFriend } from '../bookmarks/service.js';
+import { clearBookmarkSources } from '../bookmarks/service.js';
 import { lockCatalog } from '../catalog/bulkQueries.js';
 import { deleteTargetReports } from '../reports/queries.js';
 import {
@@ -16,7 +16,7 @@ export async function deleteAccount(db, userId) {
   await lockCatalog(db);
   const itemIds = await lockCreatedRows(db, 'catalog_items', userId);
   const venueIds = await lockCreatedRows(db, 'venues', userId);
-  await detachFriend(db, { friendId: userId });
+  await clearBookmarkSources(db, { friendId: userId });
   await deleteTargetReports(db, { targetType: 'user', targetId: userId });
   await deleteUserRow(db, userId);
   await deleteUnusedVenues(db, venueIds);

@@ -1,4 +1,4 @@
-import { detachFriend } from '../bookmarks/service.js';
+import { clearBookmarkSources } from '../bookmarks/service.js';
 import { deleteFollow, lockUserPair } from '../follows/queries.js';
 import { buildPage } from '../http/pagination.js';
 import { createNotFoundProblem } from '../http/problems.js';
@@ -7,7 +7,7 @@ import { findBlockedUserPage, upsertBlock } from './queries.js';
 
 async function removeRelation(db, ownerId, friendId) {
   await deleteFollow(db, ownerId, friendId);
-  await detachFriend(db, { friendId, ownerId });
+  await clearBookmarkSources(db, { friendId, ownerId });
 }
 
 /** A user who is blocked can block in return, so that the other cannot end the block alone. */

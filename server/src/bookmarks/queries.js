@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { buildItemJson } from '../catalog/queries.js';
 import { findRowsByIds } from '../sync/rowQueries.js';
-import { buildProfileCondition, buildUserJson } from '../users/queries.js';
+import { buildProfileCondition, userSummaryJson } from '../users/queries.js';
 
 const bookmarkColumns = sql`
   bookmarks.id,
@@ -9,7 +9,12 @@ const bookmarkColumns = sql`
   bookmarks.item_id,
   ${buildItemJson(sql`bookmarks.item_id`)} AS item,
   bookmarks.from_user_id,
-  ${buildUserJson(sql`bookmarks.from_user_id`)} AS from_user,
+  (
+    SELECT ${userSummaryJson}
+    FROM users
+    WHERE users.id = bookmarks.from_user_id
+      AND ${buildProfileCondition(sql`bookmarks.user_id`)}
+  ) AS from_user,
   bookmarks.created_at,
   bookmarks.updated_at
 `;
@@ -75,5 +80,14 @@ export function clearFromUser(db, { friendId, ownerId }) {
     WHERE from_user_id = ${friendId}
       AND user_id = coalesce(${ownerId}, user_id)
     RETURNING id AS row_id, user_id
+  `);
+}
+
+/** Returns `{ rowId, userId }` for each bookmark that came from `friendId`. */
+export function findBookmarksFromUser(db, friendId) {
+  return db.getRows(sql`
+    SELECT id AS row_id, user_id
+    FROM bookmarks
+    WHERE from_user_id = ${friendId}
   `);
 }

@@ -11,6 +11,7 @@ import {
 import {
   clearFromUser,
   deleteBookmarkRow,
+  findBookmarksFromUser,
   findItemBookmark,
   findLoggedBookmarkId,
   upsertBookmark,
@@ -67,9 +68,21 @@ export async function createBookmark(db, user, input) {
   return bookmark;
 }
 
-/** Removes `friendId` from the bookmarks of `ownerId`, or of every user, and makes the next pull send them. */
-export async function detachFriend(db, { friendId, ownerId }) {
-  for (const change of await clearFromUser(db, { friendId, ownerId })) {
+async function recordEmbeddedChanges(db, changes) {
+  for (const change of changes) {
     await recordEmbeddedChange(db, { entity: ENTITY, ...change });
   }
+}
+
+/** Removes `friendId` from the bookmarks of `ownerId`, or of every user, and makes the next pull send them. */
+export async function clearBookmarkSources(db, { friendId, ownerId }) {
+  await recordEmbeddedChanges(
+    db,
+    await clearFromUser(db, { friendId, ownerId }),
+  );
+}
+
+/** Makes the next pull send the bookmarks that embed the profile of `friendId`. */
+export async function recordBookmarkSourceChange(db, friendId) {
+  await recordEmbeddedChanges(db, await findBookmarksFromUser(db, friendId));
 }

@@ -6,7 +6,7 @@ import { buildSearchVector, computeTitleKey } from './search/tokens.js';
 /** The columns that an entry supplies. */
 const entryColumns = sql`
   id, kind, source, source_id, source_rank, title, artist_name, album_title, year, art_url,
-  artist_id, other_artist_ids, album_id, release_count, popularity, created_by
+  artist_id, other_artist_ids, album_id, release_count, popularity, created_by, is_operator_supplied
 `;
 
 /**
@@ -76,6 +76,7 @@ function convertToRow(item) {
     release_count: item.releaseCount,
     popularity: Math.max(item.popularity, item.releaseCount),
     created_by: item.createdBy,
+    is_operator_supplied: item.isOperatorSupplied,
     match_key: computeMatchKey(item),
     title_key: computeTitleKey(item.kind, item.title),
     search_vector: buildSearchVector(item),

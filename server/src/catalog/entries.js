@@ -36,5 +36,6 @@ export function completeEntry(entry) {
     releaseCount: entry.releaseCount ?? 0,
     popularity: entry.popularity ?? 0,
     createdBy: entry.createdBy ?? null,
+    isOperatorSupplied: !entry.createdBy,
   };
 }

@@ -60,6 +60,17 @@ export async function insertComment(db, { id, postId, userId, text }) {
   return rowCount > 0;
 }
 
+/** Returns whether the comment is on a post of `userId`, also when a block hides it. */
+export async function isCommentOnOwnPost(db, commentId, userId) {
+  const row = await db.getRow(sql`
+    SELECT activities.user_id
+    FROM comments
+    JOIN activities ON activities.id = comments.activity_id
+    WHERE comments.id = ${commentId}
+  `);
+  return row?.userId === userId;
+}
+
 /** Deletes the comment when `userId` wrote it or owns its post. */
 export function deleteCommentRow(db, commentId, userId) {
   return db.execute(sql`

@@ -1,5 +1,8 @@
 import { inspect } from 'node:util';
+import { uniqBy } from 'lodash-es';
 import { deleteAccount } from '../account/deleteAccount.js';
+import { recordBookmarkSourceChange } from '../bookmarks/service.js';
+import { findTargetContent } from '../reports/findTargetContent.js';
 import {
   deleteTargetReports,
   findReports,
@@ -7,7 +10,7 @@ import {
 } from '../reports/queries.js';
 import {
   deleteSuspension,
-  findTargetContent,
+  findEmbeddingRows,
   findUserId,
   insertSuspension,
 } from './queries.js';
@@ -33,15 +36,27 @@ async function requireUserId(db, account) {
   return userId;
 }
 
+/** Adds the `currentContent` of a target that has changed, and the number of users that a redaction affects. */
+async function describeReport(db, report) {
+  const description = { ...report };
+  const { content = '(deleted)' } = (await findTargetContent(db, report)) ?? {};
+  if (content !== report.content) {
+    description.currentContent = content;
+  }
+  if (['item', 'venue'].includes(report.targetType)) {
+    const rows = await findEmbeddingRows(db, report.targetId);
+    description.referencingUserCount = uniqBy(rows, 'userId').length;
+  }
+  return description;
+}
+
 async function listReports(db) {
   const lines = [];
   const reports = await findReports(db);
   for (const report of reports) {
-    const { author = null, content = '(deleted)' } =
-      (await findTargetContent(db, report)) ?? {};
     // inspect escapes the control characters in user text, which a terminal would execute.
     lines.push(
-      inspect({ ...report, author, content }, { maxStringLength: null }),
+      inspect(await describeReport(db, report), { maxStringLength: null }),
     );
   }
   return [...lines, `Open reports: ${reports.length}`].join('\n');
@@ -60,12 +75,16 @@ async function removeReportedContent(db, reportId) {
 }
 
 async function suspendAccount(db, account) {
-  await insertSuspension(db, await requireUserId(db, account));
+  const userId = await requireUserId(db, account);
+  await insertSuspension(db, userId);
+  await recordBookmarkSourceChange(db, userId);
   return `Suspended ${account}`;
 }
 
 async function restoreAccount(db, account) {
-  await deleteSuspension(db, await requireUserId(db, account));
+  const userId = await requireUserId(db, account);
+  await deleteSuspension(db, userId);
+  await recordBookmarkSourceChange(db, userId);
   return `Restored ${account}`;
 }
 

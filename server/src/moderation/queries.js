@@ -1,33 +1,15 @@
-import sql from 'sql-template-tag';
-import { userSummaryJson } from '../users/queries.js';
+import sql, { raw } from 'sql-template-tag';
 
 const REDACTED_TEXT = 'Removed';
 
-/** Each query selects `id`, `author_id` and the text that the author wrote. */
-const CONTENT_QUERY_BY_TYPE = {
-  log: sql`SELECT id, user_id, review FROM logs`,
-  concert: sql`
-    SELECT id, user_id, concat_ws(' | ', headliner_text, event_name, nullif(performers, '{}'), notes)
-    FROM concerts
-  `,
-  list: sql`
-    SELECT id, user_id, concat_ws(' | ', title, (SELECT string_agg(note, ' | ') FROM list_entries WHERE list_id = lists.id))
-    FROM lists
-  `,
-  comment: sql`SELECT id, user_id, text FROM comments`,
-  user: sql`SELECT id, id, ${userSummaryJson}::text FROM users`,
-  venue: sql`SELECT id, created_by, concat_ws(' | ', name, city) FROM venues`,
-  item: sql`SELECT id, created_by, concat_ws(' | ', title, artist_name) FROM catalog_items`,
-};
-
-/** Returns `{ authorId, author, content }`, or undefined when the target was deleted. */
-export function findTargetContent(db, { targetType, targetId }) {
-  return db.getRow(sql`
-    SELECT targets.author_id, authors.handle AS author, targets.content
-    FROM (${CONTENT_QUERY_BY_TYPE[targetType]}) AS targets (id, author_id, content)
-    LEFT JOIN users AS authors ON authors.id = targets.author_id
-    WHERE targets.id = ${targetId}
+/** `refId` is the id of an item or a venue. */
+export async function isOperatorSupplied(db, tableName, refId) {
+  const row = await db.getRow(sql`
+    SELECT is_operator_supplied
+    FROM ${raw(tableName)}
+    WHERE id = ${refId}
   `);
+  return row.isOperatorSupplied;
 }
 
 export async function findUserId(db, handleOrEmail) {

@@ -1,15 +1,17 @@
 import { randomBytes } from 'node:crypto';
 import { updateUser } from '../account/queries.js';
 import { deleteAvatar } from '../avatars/queries.js';
+import { recordBookmarkSourceChange } from '../bookmarks/service.js';
 import { deleteComment } from '../comments/service.js';
 import { deleteConcert } from '../concerts/service.js';
 import { deleteList } from '../lists/service.js';
 import { deleteLog } from '../logs/service.js';
 import { deleteActorNotifications } from '../notifications/queries.js';
+import { findTargetContent } from '../reports/findTargetContent.js';
 import { recordEmbeddedChange } from '../sync/writes.js';
 import {
   findEmbeddingRows,
-  findTargetContent,
+  isOperatorSupplied,
   redactItemRow,
   redactVenueRow,
 } from './queries.js';
@@ -22,6 +24,15 @@ async function resetProfile(db, author) {
   await deleteAvatar(db, author.id);
   // The text of a notification contains the name of its actor.
   await deleteActorNotifications(db, author.id);
+  await recordBookmarkSourceChange(db, author.id);
+}
+
+async function assertRedactable(db, tableName, refId) {
+  if (await isOperatorSupplied(db, tableName, refId)) {
+    throw new Error(
+      `${tableName} row ${refId} was imported by the operator and cannot be removed; dismiss the report`,
+    );
+  }
 }
 
 async function recordRedaction(db, refId) {
@@ -32,11 +43,13 @@ async function recordRedaction(db, refId) {
 
 // An item or venue is redacted, not deleted, because other users' rows can reference it.
 async function redactItem(db, author, itemId) {
+  await assertRedactable(db, 'catalog_items', itemId);
   await redactItemRow(db, itemId);
   await recordRedaction(db, itemId);
 }
 
 async function redactVenue(db, author, venueId) {
+  await assertRedactable(db, 'venues', venueId);
   await redactVenueRow(db, venueId);
   await recordRedaction(db, venueId);
 }

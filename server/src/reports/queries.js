@@ -1,9 +1,13 @@
 import sql from 'sql-template-tag';
 
+/** A repeated report keeps the `content` of the first. */
 export function upsertReport(db, reporterId, report) {
   return db.execute(sql`
-    INSERT INTO reports (reporter_id, target_type, target_id, reason, details)
-    VALUES (${reporterId}, ${report.targetType}, ${report.targetId}, ${report.reason}, nullif(${report.details}, ''))
+    INSERT INTO reports (reporter_id, target_type, target_id, author_id, content, reason, details)
+    VALUES (
+      ${reporterId}, ${report.targetType}, ${report.targetId}, ${report.authorId},
+      ${report.content}, ${report.reason}, nullif(${report.details}, '')
+    )
     ON CONFLICT (target_id, target_type, reporter_id) DO UPDATE
     SET reason = excluded.reason,
         details = coalesce(excluded.details, reports.details)
@@ -14,13 +18,16 @@ export function findReports(db) {
   return db.getRows(sql`
     SELECT reports.id,
            reports.created_at,
-           users.handle AS reporter,
+           reporters.handle AS reporter,
            reports.reason,
            reports.details,
            reports.target_type,
-           reports.target_id
+           reports.target_id,
+           authors.handle AS author,
+           reports.content
     FROM reports
-    JOIN users ON users.id = reports.reporter_id
+    JOIN users AS reporters ON reporters.id = reports.reporter_id
+    LEFT JOIN users AS authors ON authors.id = reports.author_id
     ORDER BY reports.id
   `);
 }

@@ -1,35 +1,34 @@
 import { requireVisiblePost } from '../activities/posts.js';
 import { findItem } from '../catalog/queries.js';
-import { findComment } from '../comments/queries.js';
+import { findComment, isCommentOnOwnPost } from '../comments/queries.js';
 import { createNotFoundProblem } from '../http/problems.js';
-import { findRelatedUser } from '../users/queries.js';
-import { findVenue } from '../venues/queries.js';
+import { findTargetContent } from './findTargetContent.js';
 import { upsertReport } from './queries.js';
 
-async function findManualItem(db, itemId) {
-  const item = await findItem(db, itemId);
-  return item?.source === 'manual' ? item : undefined;
-}
-
-function findVisibleTarget(db, viewer, { targetType, targetId }) {
+/** The target must exist. A block does not prevent the report of a profile, or of a comment on the user's own post. */
+async function isReportable(db, user, { targetType, targetId }) {
   switch (targetType) {
-    case 'comment':
-      return findComment(db, targetId, viewer.id);
     case 'user':
-      return findRelatedUser(db, targetId, viewer.id);
     case 'venue':
-      return findVenue(db, targetId);
+      return true;
     case 'item':
-      return findManualItem(db, targetId);
+      return (await findItem(db, targetId))?.source === 'manual';
+    case 'comment':
+      return (
+        (await isCommentOnOwnPost(db, targetId, user.id)) ||
+        (await findComment(db, targetId, user.id)) !== undefined
+      );
     default:
-      return requireVisiblePost(db, viewer, { type: targetType, id: targetId });
+      await requireVisiblePost(db, user, { type: targetType, id: targetId });
+      return true;
   }
 }
 
 export async function createReport(db, user, report) {
-  if (!(await findVisibleTarget(db, user, report))) {
+  const target = await findTargetContent(db, report);
+  if (!target || !(await isReportable(db, user, report))) {
     const resourceName = `reportable ${report.targetType}`;
     throw createNotFoundProblem(resourceName, report.targetId);
   }
-  await upsertReport(db, user.id, report);
+  await upsertReport(db, user.id, { ...report, ...target });
 }

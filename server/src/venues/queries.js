@@ -76,8 +76,8 @@ export function insertMissingVenues(db, venues) {
     created_by: venue.createdBy,
   }));
   return db.execute(sql`
-    INSERT INTO venues (id, name, city, match_key, sort_name, search_vector, created_by)
-    SELECT coalesce(id, gen_random_uuid()), name, city, match_key, sort_name, search_vector, created_by
+    INSERT INTO venues (id, name, city, match_key, sort_name, search_vector, created_by, is_operator_supplied)
+    SELECT coalesce(id, gen_random_uuid()), name, city, match_key, sort_name, search_vector, created_by, created_by IS NULL
     FROM json_populate_recordset(NULL::venues, ${JSON.stringify(records)})
     ON CONFLICT DO NOTHING
   `);

@@ -4,8 +4,15 @@ import { map } from 'lodash-es';
 import { beforeEach, expect, test } from 'vitest';
 import { moderationCommands } from '../../src/moderation/commands.js';
 import { findReports } from '../../src/reports/queries.js';
+import {
+  findMatchingVenue,
+  insertMissingVenues,
+} from '../../src/venues/queries.js';
+import { importCsv, searchItems } from '../catalog/support.js';
 import { createUser, server } from '../support/api.js';
 import {
+  blockUser,
+  createBookmark,
   createComment,
   createConcert,
   createEntry,
@@ -95,6 +102,105 @@ test('keeps the content of a dismissed report', async () => {
 
   expect(await runModeration('list')).not.toContain(log.id);
   await reporter.get(`/logs/${log.id}`).expect(200);
+});
+
+test('lists the author and text of a reported comment that was deleted', async () => {
+  const { id } = await createLog(reporter);
+  const comment = await createComment(author, `/logs/${id}`, {
+    text: 'An insult',
+  });
+  await createReport('comment', comment);
+
+  await reporter.delete(`/comments/${comment.id}`).expect(204);
+
+  const output = await runModeration('list');
+  expect(output).toContain(author.handle);
+  expect(output).toContain('An insult');
+});
+
+test.each(['user', 'comment'])(
+  'accepts the report of a %s after a block',
+  async targetType => {
+    const { id } = await createLog(reporter);
+    const targets = {
+      user: author,
+      comment: await createComment(author, `/logs/${id}`),
+    };
+    await blockUser(author, reporter);
+
+    await createReport(targetType, targets[targetType]);
+
+    expect(await runModeration('list')).toContain(targets[targetType].id);
+  },
+);
+
+test.each([
+  [
+    'an item of a catalog file',
+    'item',
+    async () => {
+      await importCsv('album,Blue,Joni Mitchell');
+      return (await searchItems('Blue'))[0];
+    },
+  ],
+  [
+    'an item that a catalog file matched',
+    'item',
+    async () => {
+      const item = await createItem(author, { title: 'Hejira' });
+      await importCsv('album,Hejira,Joni Mitchell');
+      return item;
+    },
+  ],
+  [
+    'a venue of a venue file',
+    'venue',
+    async () => {
+      const venue = { name: 'Metro', city: 'Chicago' };
+      await insertMissingVenues(server.db, [venue]);
+      return findMatchingVenue(server.db, venue);
+    },
+  ],
+])('refuses to remove %s', async (name, targetType, createTarget) => {
+  const reportId = await createReport(targetType, await createTarget());
+
+  await expect(runModeration('remove', reportId)).rejects.toThrow(
+    'was imported by the operator',
+  );
+});
+
+test('lists how many users reference a reported item', async () => {
+  const { item } = await createLog(author);
+  await createLog(author, { itemId: item.id });
+  await createLog(reporter, { itemId: item.id });
+
+  await createReport('item', item);
+
+  expect(await runModeration('list')).toContain('referencingUserCount: 2');
+});
+
+test('sends a bookmark without its source only while that user is suspended', async () => {
+  await createBookmark(reporter, { fromUserId: author.id });
+  const pullAfter = commandName =>
+    pullChangesOf(reporter, () => runModeration(commandName, author.handle));
+
+  expect(await pullAfter('suspend')).toMatchObject([
+    { row: { fromUser: null } },
+  ]);
+  expect(await pullAfter('restore')).toMatchObject([
+    { row: { fromUser: { id: author.id } } },
+  ]);
+});
+
+test('makes devices pull the bookmarks that embed a reset profile', async () => {
+  await createBookmark(reporter, { fromUserId: author.id });
+  const reportId = await createReport('user', author);
+
+  const changes = await pullChangesOf(reporter, () =>
+    runModeration('remove', reportId),
+  );
+
+  expect(map(changes, 'entity')).toEqual(['bookmarks']);
 });
 
 test('prints reported text with its control characters escaped', async () => {

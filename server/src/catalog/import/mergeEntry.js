@@ -48,5 +48,6 @@ export function mergeEntry(item, entry) {
     artUrl: item.artUrl ?? entry.artUrl,
     releaseCount: item.releaseCount + entry.releaseCount,
     popularity: Math.max(item.popularity, entry.popularity),
+    isOperatorSupplied: true,
   };
 }
