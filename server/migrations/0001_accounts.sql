@@ -54,6 +54,8 @@ CREATE TABLE sync_records (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   version integer NOT NULL,
   updated_at timestamptz NOT NULL,
-  is_deleted boolean NOT NULL
+  is_deleted boolean NOT NULL,
+  -- Outlives the row, so that an update after a deletion recreates it as imported.
+  is_imported boolean NOT NULL DEFAULT false
 );
 CREATE INDEX sync_records_version_index ON sync_records (user_id, version);

@@ -64,9 +64,7 @@ async function writeConcertRows(db, concert) {
 }
 
 async function storeConcert(db, values) {
-  // A tombstone has no content, so only a null rating shows that a recreated concert was imported.
-  const isImported = values.isImported ?? Boolean(findNullRatingField(values));
-  const concert = { ...values, isImported };
+  const concert = { isImported: false, ...values };
   assertRatedOrImported(concert);
   await assertHeadlinerIsArtist(db, concert);
   await writeConcertRows(db, concert);

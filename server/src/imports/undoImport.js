@@ -1,6 +1,6 @@
 import { groupBy, partition } from 'lodash-es';
 import { createNotFoundProblem } from '../http/problems.js';
-import { lockSyncVersion, upsertSyncRecords } from '../sync/bulkQueries.js';
+import { lockSyncVersion, upsertImportedRecords } from '../sync/bulkQueries.js';
 import { flatMapBatches } from './batches.js';
 import {
   deleteRows,
@@ -14,7 +14,7 @@ import {
  * an offline phone made before the undo still wins and recreates its row.
  */
 async function deleteRecords(db, userId, records) {
-  await upsertSyncRecords(db, { userId, records, isDeleted: true });
+  await upsertImportedRecords(db, { userId, records, isDeleted: true });
   for (const [entity, group] of Object.entries(groupBy(records, 'entity'))) {
     await deleteRows(
       db,

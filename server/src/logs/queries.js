@@ -78,7 +78,7 @@ export function upsertLog(db, log) {
       )
       VALUES (
         ${log.id}, ${log.userId}, ${log.itemId}, ${log.listenedOn}, ${log.rating}, nullif(${log.review}, ''),
-        ${log.onRepeat ?? false}, ${log.visibility}, ${log.listenedOn === null}, ${log.updatedAt}, ${log.updatedAt}
+        ${log.onRepeat ?? false}, ${log.visibility}, ${log.isImported ?? false}, ${log.updatedAt}, ${log.updatedAt}
       )
       ON CONFLICT (id) DO UPDATE
       SET listened_on = excluded.listened_on,

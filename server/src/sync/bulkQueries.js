@@ -11,12 +11,12 @@ export function lockSyncVersion(db, userId) {
 }
 
 /**
- * Assigns the user's next versions to `records`, in order. Unlike `upsertSyncRecord`
- * it resolves no conflict, so each row must be new or known to be the user's.
+ * Assigns the user's next versions to the `records` of an import, in order. Unlike
+ * `upsertSyncRecord` it resolves no conflict, so each row must be new or known to be the user's.
  *
  * @param {{ rowId: string, entity: string, updatedAt: Date }[]} records
  */
-export function upsertSyncRecords(db, { userId, records, isDeleted }) {
+export function upsertImportedRecords(db, { userId, records, isDeleted }) {
   return db.execute(sql`
     WITH owner AS (
       UPDATE users
@@ -24,8 +24,8 @@ export function upsertSyncRecords(db, { userId, records, isDeleted }) {
       WHERE id = ${userId}
       RETURNING id, sync_version - ${records.length} AS previous_version
     )
-    INSERT INTO sync_records (row_id, entity, user_id, version, updated_at, is_deleted)
-    SELECT row_id, entity, owner.id, owner.previous_version + record_number, updated_at, ${isDeleted}
+    INSERT INTO sync_records (row_id, entity, user_id, version, updated_at, is_deleted, is_imported)
+    SELECT row_id, entity, owner.id, owner.previous_version + record_number, updated_at, ${isDeleted}, true
     FROM owner
     CROSS JOIN unnest(
       ${records.map(record => record.rowId)}::uuid[],

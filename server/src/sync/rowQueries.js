@@ -83,3 +83,10 @@ export function findRowPage(db, table, { ownerId, ...page }) {
   const condition = sql`user_id = ${ownerId}`;
   return findRowPageWhere(db, table, { ...page, condition });
 }
+
+/** Returns `{ isImported }`, the only field that the record of a deleted row keeps. */
+export function findDeletedRowFields(db, rowId) {
+  return db.getRow(
+    sql`SELECT is_imported FROM sync_records WHERE row_id = ${rowId}`,
+  );
+}

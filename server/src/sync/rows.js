@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { parseInput } from '../http/validation.js';
 import { resolveUpdate } from './resolveUpdate.js';
+import { findDeletedRowFields } from './rowQueries.js';
 import { recordCreation, recordDeletion, recordUpdate } from './writes.js';
 
 /**
@@ -43,7 +44,10 @@ export async function updateRow(db, repository, { user, rowId, input }) {
   const storedRow = await repository.findRow(db, rowId, user.id);
   const update = storedRow
     ? input
-    : parseInput(repository.recreateSchema, input, 'body');
+    : {
+        ...parseInput(repository.recreateSchema, input, 'body'),
+        ...(await findDeletedRowFields(db, rowId)),
+      };
   const values = resolveUpdate(storedRow, update, record);
   return repository.storeRow(db, { ...values, id: rowId, userId: user.id });
 }

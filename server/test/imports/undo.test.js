@@ -47,6 +47,18 @@ test('accepts an edit that an offline phone made before the undo', async () => {
   expect(response.body.review).toBe('Edited offline');
 });
 
+test('recreates a dated log as imported', async () => {
+  const { user, id, logs } = await importIntoNewAccount(buildAlbumFile(1));
+  await user.delete(`/imports/${id}`);
+
+  const response = await user.put(`/logs/${logs[0].id}`, {
+    ...logs[0],
+    updatedAt: new Date(),
+  });
+
+  expect(response.body.isImported).toBe(true);
+});
+
 test('keeps a concert that the user added to a list', async () => {
   const { user, id, concerts } = await importIntoNewAccount(
     readFixture('concert-archives.csv'),

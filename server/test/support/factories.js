@@ -57,6 +57,9 @@ export async function createImportedConcert(user, fields) {
   await server.db.execute(
     sql`UPDATE concerts SET is_imported = true WHERE id = ${id}`,
   );
+  await server.db.execute(
+    sql`UPDATE sync_records SET is_imported = true WHERE row_id = ${id}`,
+  );
   const response = await user
     .put(`/concerts/${id}`, { experienceRating: null, venueRating: null })
     .expect(200);

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { findOrCreateItems } from '../../catalog/storage.js';
 import { visibilitySchema } from '../../http/schemas.js';
-import { upsertSyncRecords } from '../../sync/bulkQueries.js';
+import { upsertImportedRecords } from '../../sync/bulkQueries.js';
 import { computeVenueKey } from '../../venues/keys.js';
 import { insertMissingVenues } from '../../venues/queries.js';
 import { flatMapBatches, mapInBatches } from '../batches.js';
@@ -78,7 +78,7 @@ async function saveRows(db, entity, rows, context) {
       entity,
       updatedAt,
     }));
-    await upsertSyncRecords(db, { userId, records, isDeleted: false });
+    await upsertImportedRecords(db, { userId, records, isDeleted: false });
     await INSERT_BY_ENTITY[entity](db, userId, batch);
   });
 }
