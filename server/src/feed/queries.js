@@ -4,7 +4,8 @@ import { buildItemJson } from '../catalog/queries.js';
 import { concertTable } from '../concerts/queries.js';
 import { buildCursorColumn, pageLimitClause } from '../http/pagination.js';
 import { listSummaryTable } from '../lists/queries.js';
-import { latestLogOrder, logTable } from '../logs/queries.js';
+import { logTable } from '../logs/queries.js';
+import { buildLatestRatingsQuery } from '../ratings/queries.js';
 import { buildRowJson } from '../sync/rowQueries.js';
 import { buildUserJson } from '../users/queries.js';
 import { buildVisibilityCondition } from '../users/visibility.js';
@@ -53,15 +54,20 @@ export function findFeedPage(db, viewerId, cursor) {
   `);
 }
 
+/**
+ * Counts the recent logs, and averages the latest rating of each friend who has one of
+ * them. Ratings only break ties, so they are read only for the most logged items.
+ */
 export function findTrendingItems(db, viewerId) {
+  const ratingCondition = sql`logs.item_id = candidates.item_id AND logs.user_id = ANY(candidates.friend_ids)`;
   return db.getRows(sql`
-    WITH friend_items AS (
-      SELECT recent.*
+    WITH candidates AS (
+      SELECT recent.item_id,
+             sum(recent.log_count) AS log_count,
+             array_agg(follows.followee_id) AS friend_ids
       FROM follows
       CROSS JOIN LATERAL (
-        SELECT logs.item_id,
-               count(*) AS log_count,
-               (array_agg(logs.rating ORDER BY ${latestLogOrder}) FILTER (WHERE logs.rating IS NOT NULL))[1] AS rating
+        SELECT logs.item_id, count(*) AS log_count
         FROM logs
         WHERE logs.user_id = follows.followee_id
           AND logs.created_at > now() - make_interval(days => ${TRENDING_DAYS})
@@ -70,13 +76,16 @@ export function findTrendingItems(db, viewerId) {
         GROUP BY logs.item_id
       ) AS recent
       WHERE follows.follower_id = ${viewerId}
+      GROUP BY recent.item_id
+      ORDER BY log_count DESC
+      FETCH FIRST ${TRENDING_ITEM_COUNT} ROWS WITH TIES
     ), trending AS (
-      SELECT item_id,
-             sum(log_count) AS log_count,
-             avg(rating) AS average_rating,
-             count(rating) AS rating_count
-      FROM friend_items
-      GROUP BY item_id
+      SELECT item_id, log_count, average_rating, rating_count
+      FROM candidates
+      CROSS JOIN LATERAL (
+        SELECT avg(rating) AS average_rating, count(*) AS rating_count
+        FROM (${buildLatestRatingsQuery(ratingCondition, viewerId)}) AS latest
+      ) AS ratings
       ORDER BY log_count DESC, average_rating DESC NULLS LAST, item_id
       LIMIT ${TRENDING_ITEM_COUNT}
     )

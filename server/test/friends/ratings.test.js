@@ -111,6 +111,18 @@ describe('trending', () => {
     },
   );
 
+  test("uses a friend's latest rating when they add an earlier listen", async () => {
+    const friend = await createFollowee(viewer);
+    const updatedAt = new Date(Date.now() - EIGHT_DAYS_MS);
+    const { itemId } = await createLog(friend, { rating: 9, updatedAt });
+
+    await createLog(friend, { itemId, rating: 3, listenedOn: '2010-01-01' });
+
+    expect(await getItems(viewer, '/trending')).toMatchObject([
+      { logCount: 1, averageRating: 9 },
+    ]);
+  });
+
   test('omits a log that was created 8 days ago', async () => {
     const updatedAt = new Date(Date.now() - EIGHT_DAYS_MS);
     await createLog(await createFollowee(viewer), { updatedAt });
