@@ -57,16 +57,30 @@ async function consumeRateLimit(route, { rateLimiter, user, inputs }) {
   }
 }
 
+/** Returns the inputs of a request that is within its rate limit. An upload is counted before it is buffered. */
+async function readInputs(route, { request, response, rateLimiter, user }) {
+  if (route.upload) {
+    await consumeRateLimit(route, { rateLimiter, user });
+    const file = await readUpload(request, response, route.upload);
+    return { ...parseInputs(route, request), file };
+  }
+  const inputs = parseInputs(route, request);
+  await consumeRateLimit(route, { rateLimiter, user, inputs });
+  return inputs;
+}
+
 function createRequestHandler(route, dependencies) {
   const { access = 'member', isTransactional = route.method !== 'get' } = route;
 
   return async (request, response) => {
     const user = await authenticateRequest(dependencies.db, request, access);
-    const file =
-      route.upload && (await readUpload(request, response, route.upload));
-    const inputs = parseInputs(route, request);
     // The limiter takes its own connection, so inside the transaction it could exhaust the pool.
-    await consumeRateLimit(route, { ...dependencies, user, inputs });
+    const inputs = await readInputs(route, {
+      ...dependencies,
+      request,
+      response,
+      user,
+    });
     const tasks = [];
     const runAfterCommit = task => tasks.push(task);
     const runHandler = db =>
@@ -74,7 +88,6 @@ function createRequestHandler(route, dependencies) {
         ...dependencies,
         ...inputs,
         db,
-        file,
         request,
         runAfterCommit,
         user,

@@ -2,6 +2,7 @@ import { times } from 'lodash-es';
 import { expect, test } from 'vitest';
 import * as limits from '../../src/http/accountLimits.js';
 import { createRateLimiter } from '../../src/http/rateLimiter.js';
+import { IMPORT_LIMIT } from '../../src/imports/limits.js';
 import { createUser, server } from '../support/api.js';
 import { createComment, createLog } from '../support/factories.js';
 
@@ -36,6 +37,15 @@ test.each([
 
   expect(lastResponse.ok).toBe(true);
   expect(refusedResponse.body.detail).toContain(limit.name);
+});
+
+test('refuses an upload past its limit before it reads the body', async () => {
+  const user = await createUser();
+  await rateLimiter.consumePoints([
+    { limit: IMPORT_LIMIT, key: user.id, cost: IMPORT_LIMIT.points },
+  ]);
+
+  await user.post('/imports', 'not multipart').expect(429);
 });
 
 test('serves more concurrent limited writes than the pool has connections', async () => {
