@@ -1,9 +1,26 @@
 import { createAction } from '@reduxjs/toolkit';
 import { createApi } from '@reduxjs/toolkit/query/react';
+import mapValues from 'lodash/mapValues';
+import pickBy from 'lodash/pickBy';
 
 const SECONDS_PER_WEEK = 7 * 24 * 60 * 60;
 
 export const responsesRestored = createAction('responses/restored');
+
+/** Returns the payload of `responsesRestored` for `queries`, with their tags in `apiState`. */
+export function buildRehydrationInfo(queries, apiState) {
+  const { tags, keys } = apiState.provided;
+  const filterCacheKeys = cacheKeys =>
+    cacheKeys.filter(cacheKey => cacheKey in queries);
+  return {
+    queries,
+    mutations: {},
+    provided: {
+      tags: mapValues(tags, keysById => mapValues(keysById, filterCacheKeys)),
+      keys: pickBy(keys, (providedTags, cacheKey) => cacheKey in queries),
+    },
+  };
+}
 
 async function sendQuery(axiosConfig, { extra }) {
   try {
@@ -23,7 +40,6 @@ export const baseApi = createApi({
   keepUnusedDataFor: SECONDS_PER_WEEK,
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
-  refetchOnReconnect: true,
   extractRehydrationInfo: action =>
     responsesRestored.match(action) ? action.payload : undefined,
 });

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'react-redux';
 import { useGetAccountQuery } from '../api/account';
-import { baseApi } from '../api/baseApi';
+import { refetchActiveQueries } from '../api/refetchActiveQueries';
 import { useServices } from '../services/ServicesContext';
 import { requestSync, startSync } from '../sync/requestSync';
 
@@ -22,7 +22,7 @@ export function useSyncTriggers() {
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         store.dispatch(requestSync());
-        store.dispatch(baseApi.internalActions.onFocus());
+        store.dispatch(refetchActiveQueries());
       } else {
         store.flushState();
       }

@@ -1,6 +1,6 @@
 import orderBy from 'lodash/orderBy';
 import { z } from 'zod';
-import { responsesRestored } from '../api/baseApi';
+import { buildRehydrationInfo, responsesRestored } from '../api/baseApi';
 import { readJson, tryWriteJson } from './json';
 
 const CACHE_VERSION = 1;
@@ -10,7 +10,11 @@ const STORED_ENDPOINT_PREFIX = 'get';
 
 const cacheSchema = z.object({
   version: z.literal(CACHE_VERSION),
-  queries: z.record(z.string(), z.object({ endpointName: z.string() })),
+  responses: z.object({
+    queries: z.record(z.string(), z.object({ endpointName: z.string() })),
+    mutations: z.object({}),
+    provided: z.object({ tags: z.object({}), keys: z.object({}) }),
+  }),
 });
 
 function isStorable([, { endpointName, data }]) {
@@ -37,19 +41,14 @@ function pickRecentQueries(queries) {
 }
 
 export function writeResponseCache(storage, keys, store) {
-  const queries = pickRecentQueries(store.getState().api.queries);
-  tryWriteJson(storage, keys.responses, { version: CACHE_VERSION, queries });
+  const { api } = store.getState();
+  const responses = buildRehydrationInfo(pickRecentQueries(api.queries), api);
+  tryWriteJson(storage, keys.responses, { version: CACHE_VERSION, responses });
 }
 
 export function restoreResponseCache(storage, keys, store) {
   const cache = readJson(storage, keys.responses, cacheSchema);
   if (cache) {
-    store.dispatch(
-      responsesRestored({
-        queries: cache.queries,
-        mutations: {},
-        provided: { tags: {}, keys: {} },
-      }),
-    );
+    store.dispatch(responsesRestored(cache.responses));
   }
 }

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { baseApi } from '../api/baseApi';
+import { refetchActiveQueries } from '../api/refetchActiveQueries';
 import { NETWORK_ERROR } from '../api/errors';
 
 export const connectivitySlice = createSlice({
@@ -36,7 +36,7 @@ export function updateConnectivity(isReachable) {
     }
     if (isReachable) {
       dispatch(connectivitySlice.actions.connectionRestored());
-      dispatch(baseApi.internalActions.onOnline());
+      dispatch(refetchActiveQueries());
     }
     syncScheduler.requestRun();
   };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   launchApp,
   navigateTo,
@@ -41,4 +41,16 @@ test('a 403 removes the cached copy', async () => {
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(screen.queryByText('Every winter.')).toBeNull();
+});
+
+test('reconnecting keeps the cached copy of a screen that is closed', async () => {
+  await setConnected(services, false);
+  await restartApp(services);
+  await screen.findByText(/^You're offline/);
+  await setConnected(services, true);
+  await waitFor(() => expect(screen.queryByText(/^You're offline/)).toBeNull());
+
+  await reopenLog({ isConnected: false });
+
+  expect(await screen.findByText('Every winter.')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { hashPhoneNumbers } from '../../lib/phoneNumbers';
 import { useServices } from '../../services/ServicesContext';
 
 // Each hash counts toward a daily limit, so only the user starts a request.
-const QUERY_OPTIONS = { refetchOnFocus: false, refetchOnReconnect: false };
+const QUERY_OPTIONS = { refetchOnFocus: false };
 
 const STATUSES_BY_ERROR_CODE = {
   network_unavailable: 'offline',
