@@ -2,14 +2,22 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { ConfirmationSheet } from './ConfirmationSheet';
 
-/** Asks before the screen closes while `form` has changes. Closing from `onSubmit` does not ask. */
-export function UnsavedChangesGuard({ form }) {
+/**
+ * Asks before the screen closes while `form` has changes. Closing from `onSubmit` does not ask.
+ * `onLeave` is called when a form with changes closes.
+ */
+export function UnsavedChangesGuard({ form, onLeave }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
+  function leaveScreen(action) {
+    onLeave?.();
+    navigation.dispatch(action);
+  }
+
   usePreventRemove(form.isDirty, ({ data: { action } }) => {
     if (form.canSkipConfirmation()) {
-      navigation.dispatch(action);
+      leaveScreen(action);
     } else {
       setBlockedAction(action);
     }
@@ -22,7 +30,7 @@ export function UnsavedChangesGuard({ form }) {
       message="What you entered here hasn't been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => leaveScreen(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
   );

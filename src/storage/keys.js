@@ -17,6 +17,7 @@ export function getUserKeys(userId) {
     queue: `${prefix}queue`,
     confirmed: `${prefix}confirmed`,
     responses: `${prefix}responses`,
+    drafts: `${prefix}drafts`,
     recentSearches: `${prefix}recentSearches`,
     notificationCursor: `${prefix}notificationCursor`,
   };

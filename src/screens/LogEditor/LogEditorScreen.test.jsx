@@ -7,9 +7,11 @@ import {
 } from '../../../tests/support/fixtures';
 import {
   fillField,
+  navigateTo,
   pressButton,
   pressControl,
   renderScreen,
+  restartApp,
 } from '../../../tests/support/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
@@ -100,4 +102,36 @@ test('opens once when it is pushed twice', async () => {
   await pressButton('Close');
 
   expect(screen.queryByText('Log a listen')).toBeNull();
+});
+
+describe('a review that is being typed', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderEditor();
+    await fillField('Review', 'Half a thought');
+  });
+
+  test('is restored after a restart', async () => {
+    await restartApp(services);
+
+    await navigateTo('LogEditor', { item });
+
+    expect(screen.getByLabelText('Review')).toHaveDisplayValue(
+      'Half a thought',
+    );
+  });
+
+  test.each([
+    ['saved', ['Save log']],
+    ['discarded', ['Close', 'Discard']],
+  ])('is not restored once it is %s', async (description, buttonNames) => {
+    for (const name of buttonNames) {
+      await pressButton(name);
+    }
+
+    await navigateTo('LogEditor', { item });
+
+    expect(screen.getByLabelText('Review')).toHaveDisplayValue('');
+  });
 });

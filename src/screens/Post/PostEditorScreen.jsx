@@ -10,14 +10,21 @@ import { useSheets } from '../../hooks/useSheets';
 import { POST_NOUNS } from '../../lib/posts';
 import { DeletePostSheet } from '../../overlays/DeletePostSheet';
 import { UnsavedChangesGuard } from '../../overlays/UnsavedChangesGuard';
+import { useDraft } from './useDraft';
 
 // An existing post is edited from its detail screen, which closes together with the editor.
 const DELETED_POST_SCREEN_COUNT = 2;
 
-/** The frame of a log's or a concert's editor. `post` is undefined for a new one. */
+/** A draft of an edit belongs to one version of the post, so it cannot undo a later change. */
+function getDraftId({ postType, post, itemId }) {
+  return post ? `${post.id}:${post.updatedAt}` : (itemId ?? postType);
+}
+
+/** The frame of a log's or a concert's editor. `post` is undefined for a new one; `itemId` is a log's item. */
 export function PostEditorScreen({
   postType,
   post,
+  itemId,
   title,
   form,
   fieldNames,
@@ -25,6 +32,7 @@ export function PostEditorScreen({
 }) {
   const navigation = useNavigation();
   const { openSheet, getSheetProps } = useSheets();
+  const removeDraft = useDraft(form, getDraftId({ postType, post, itemId }));
   const noun = POST_NOUNS[postType];
 
   function closeDeletedPost() {
@@ -62,7 +70,7 @@ export function PostEditorScreen({
         post={post}
         onDeleted={closeDeletedPost}
       />
-      <UnsavedChangesGuard form={form} />
+      <UnsavedChangesGuard form={form} onLeave={removeDraft} />
     </Screen>
   );
 }
