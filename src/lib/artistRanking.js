@@ -3,26 +3,28 @@ import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import { normalizeText } from './text';
 
+const VARIOUS_ARTISTS_PATTERN = /^various( artists)?$/i;
+
 /** Returns the fields that CoverArt needs. `id` is null for a name that is not linked to the catalog. */
 function createArtist(title, id = null) {
   return { id, kind: 'artist', title };
 }
 
 /**
- * Sums `credits`, each `{ artist, count }`, by artist, highest first. Two artists can have
+ * Sums `artistCounts`, each `{ artist, count }`, by artist, highest first. Two artists can have
  * one name, so ids decide; a name without an id counts for the first artist of that name.
  */
-function rankCredits(credits) {
+export function rankArtists(artistCounts) {
   const normalizeName = memoize(normalizeText);
   const linkedArtists = new Map();
-  for (const { artist } of credits) {
+  for (const { artist } of artistCounts) {
     const name = normalizeName(artist.title);
     if (artist.id && !linkedArtists.has(name)) {
       linkedArtists.set(name, artist);
     }
   }
   const totals = new Map();
-  for (const { artist, count } of credits) {
+  for (const { artist, count } of artistCounts) {
     const name = normalizeName(artist.title);
     const linkedArtist = artist.id ? artist : linkedArtists.get(name);
     const key = linkedArtist?.id ?? name;
@@ -34,16 +36,19 @@ function rankCredits(credits) {
   return orderBy([...totals.values()], 'count', 'desc');
 }
 
-/** Ranks artists by the logs of their albums, their songs and themselves in the item `summaries`. */
-export function rankLoggedArtists(summaries) {
-  const credits = summaries.map(({ item, playCount }) => ({
-    artist:
-      item.kind === 'artist'
-        ? item
-        : createArtist(item.artistName, item.artistId),
-    count: playCount,
-  }));
-  return rankCredits(credits.filter(({ artist }) => artist.title));
+function countLoggedArtists(summaries) {
+  return summaries
+    .map(({ item, playCount }) => ({
+      artist:
+        item.kind === 'artist'
+          ? item
+          : createArtist(item.artistName, item.artistId),
+      count: playCount,
+    }))
+    .filter(
+      ({ artist }) =>
+        artist.title && !VARIOUS_ARTISTS_PATTERN.test(artist.title),
+    );
 }
 
 function getConcertArtists({ headliner, headlinerText, performers }) {
@@ -54,9 +59,18 @@ function getConcertArtists({ headliner, headlinerText, performers }) {
   return uniqBy(artists, artist => normalizeText(artist.title));
 }
 
+function countSeenArtists(concerts) {
+  return concerts
+    .flatMap(getConcertArtists)
+    .map(artist => ({ artist, count: 1 }));
+}
+
+/** Ranks artists by the logs of their albums, their songs and themselves in the item `summaries`. */
+export function rankLoggedArtists(summaries) {
+  return rankArtists(countLoggedArtists(summaries));
+}
+
 /** Ranks artists by the `concerts` at which they played, as headliner or not. */
 export function rankSeenArtists(concerts) {
-  return rankCredits(
-    concerts.flatMap(getConcertArtists).map(artist => ({ artist, count: 1 })),
-  );
+  return rankArtists(countSeenArtists(concerts));
 }

@@ -48,3 +48,7 @@ test('counts an artist once for each concert, as headliner or not', () => {
     { artist: { title: 'Big Thief' }, count: 1 },
   ]);
 });
+
+test.each(['Various', 'Various Artists'])('does not rank %s', artistName => {
+  expect(rankItems([buildItem({ artistName })])).toEqual([]);
+});

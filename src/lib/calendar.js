@@ -1,6 +1,15 @@
+import { addMonths } from 'date-fns/addMonths';
 import { monthsInYear } from 'date-fns/constants';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+import rangeRight from 'lodash/rangeRight';
 import times from 'lodash/times';
-import { formatDate } from './dates';
+import { formatDate, formatIsoDate, getDateMonth } from './dates';
+
+// A month is a YYYY-MM string.
+
+const MIN_YEAR = 1930;
 
 /** `{ digits: '01', name: 'January', shortName: 'Jan' }` for each month. */
 export const MONTHS = times(monthsInYear, index => {
@@ -13,16 +22,32 @@ export const MONTHS = times(monthsInYear, index => {
   };
 });
 
-// These slice a YYYY-MM-DD string, because parsing every date of a history is slow.
-
-export function getYear(isoDate) {
-  return isoDate.slice(0, 'YYYY'.length);
+/** Returns `prefix`-01, `prefix`-02 and so on, `count` in all. */
+function listNumbered(prefix, count) {
+  return times(
+    count,
+    index => `${prefix}-${String(index + 1).padStart(2, '0')}`,
+  );
 }
 
-export function getMonthDigits(isoDate) {
-  return isoDate.slice('YYYY-'.length, 'YYYY-MM'.length);
+export function shiftMonth(month, monthCount) {
+  return getDateMonth(formatIsoDate(addMonths(parseISO(month), monthCount)));
 }
 
-export function getMonthAndDay(isoDate) {
-  return isoDate.slice('YYYY-'.length);
+/** Returns the years from MIN_YEAR to `maxYear`, latest first. */
+export function listYearsUntil(maxYear) {
+  return rangeRight(MIN_YEAR, Number(maxYear) + 1).map(String);
+}
+
+export function listMonths(year) {
+  return listNumbered(year, monthsInYear);
+}
+
+export function listDates(month) {
+  return listNumbered(month, getDaysInMonth(parseISO(month)));
+}
+
+/** Returns the column of the first day of `month` in a week that starts on Monday. */
+export function getFirstColumnIndex(month) {
+  return getISODay(parseISO(month)) - 1;
 }

@@ -3,7 +3,7 @@ import { getItemPalette } from './coverDesign';
 import { getDateYear } from './dates';
 import { joinDetails } from './format';
 import { compareByCreation, compareDescending } from './ordering';
-import { normalizeText } from './text';
+import { buildSearchText, createTextMatcher, normalizeText } from './text';
 import { formatVenue } from './venues';
 
 export const CONCERT_TYPE_OPTIONS = [
@@ -29,6 +29,11 @@ export function compareConcerts(first, second) {
 /** Returns null for a festival that has only an event name. */
 export function getHeadlinerName({ headliner, headlinerText }) {
   return headliner?.title ?? headlinerText;
+}
+
+export function hasHeadlinerOrFestivalName(concert) {
+  const hasFestivalName = concert.type === 'festival' && !!concert.eventName;
+  return hasFestivalName || !!getHeadlinerName(concert);
 }
 
 /** Returns the event name of a festival that has one, and otherwise the headliner. */
@@ -64,7 +69,7 @@ export function describeVisit(concert) {
   return joinDetails(
     getConcertSubtitle(concert),
     performers.length > 0 && describePerformers(performers),
-    venueRating && `Venue ${venueRating}`,
+    venueRating && `Venue ${venueRating}/10`,
   );
 }
 
@@ -99,6 +104,20 @@ export function hasPerformer(concert, artist) {
     [concert.headlinerText, ...concert.performers].some(
       name => name !== null && normalizeText(name) === artistName,
     )
+  );
+}
+
+/** Returns the `concerts` whose names, venue and date contain every word of `query`. */
+export function filterConcerts(concerts, query) {
+  const matchesQuery = createTextMatcher(query);
+  return concerts.filter(concert =>
+    matchesQuery(
+      buildSearchText([
+        getConcertTitle(concert),
+        describeConcert(concert),
+        concert.attendedOn,
+      ]),
+    ),
   );
 }
 

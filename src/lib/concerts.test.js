@@ -21,8 +21,8 @@ test("describeConcert names a festival's headliner and venue", () => {
 });
 
 test.each([
-  [{ performers: ['A'] }, 'with A · Venue 6'],
-  [{ performers: ['A', 'B', 'C'] }, 'with A +2 · Venue 6'],
+  [{ performers: ['A'] }, 'with A · Venue 6/10'],
+  [{ performers: ['A', 'B', 'C'] }, 'with A +2 · Venue 6/10'],
   [{ venueRating: null }, ''],
 ])('describeVisit of %j is "%s"', (fields, expected) => {
   expect(describeVisit(buildConcert(fields))).toBe(expected);

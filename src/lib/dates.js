@@ -24,8 +24,27 @@ export function getYesterday() {
   return formatIsoDate(subDays(Date.now(), 1));
 }
 
+// These slice the string, because parsing every date of a history is slow.
+
 export function getDateYear(isoDate) {
-  return Number(isoDate.split('-')[0]);
+  return isoDate.slice(0, 'YYYY'.length);
+}
+
+export function getDateMonth(isoDate) {
+  return isoDate.slice(0, 'YYYY-MM'.length);
+}
+
+export function getMonthDigits(isoDate) {
+  return isoDate.slice('YYYY-'.length, 'YYYY-MM'.length);
+}
+
+export function getMonthAndDay(isoDate) {
+  return isoDate.slice('YYYY-'.length);
+}
+
+/** A null `year` means all time, which alone includes a null `isoDate`. */
+export function isInYear(isoDate, year) {
+  return year === null || (isoDate !== null && getDateYear(isoDate) === year);
 }
 
 export function isFutureDate(isoDate) {
@@ -51,8 +70,7 @@ export function formatRelativeDate(isoDate) {
   if (isoDate === getYesterday()) {
     return 'Yesterday';
   }
-  const [currentYear] = today.split('-');
-  return isoDate?.startsWith(currentYear)
+  return isoDate?.startsWith(getDateYear(today))
     ? formatDate(isoDate, 'd MMM')
     : formatDate(isoDate);
 }

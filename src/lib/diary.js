@@ -1,4 +1,4 @@
-import { formatDate } from './dates';
+import { formatDate, getDateMonth } from './dates';
 import { formatCount } from './format';
 import { compareByCreation, compareDescending } from './ordering';
 
@@ -55,11 +55,6 @@ export function buildDiaryEntries(logs, concerts) {
   return entries.concat(concertStack.reverse());
 }
 
-/** Returns YYYY-MM, or UNDATED_MONTH when `isoDate` is null. */
-function getMonth(isoDate) {
-  return isoDate?.slice(0, 'YYYY-MM'.length) ?? UNDATED_MONTH;
-}
-
 export function formatMonth(month) {
   return month === UNDATED_MONTH
     ? 'Undated'
@@ -72,7 +67,7 @@ export function buildDiaryRows(entries) {
   let monthRow;
   let previousDate;
   for (const entry of entries) {
-    const month = getMonth(entry.date);
+    const month = entry.date ? getDateMonth(entry.date) : UNDATED_MONTH;
     if (month !== monthRow?.month) {
       monthRow = { type: 'month', id: month, month, entryCount: 0 };
       rows.push(monthRow);
@@ -90,6 +85,14 @@ export function buildDiaryRows(entries) {
   return rows;
 }
 
+/** Returns the index in `rows` of `month`, else of the next earlier month, else of the last month. */
+export function findMonthIndex(rows, month) {
+  const monthRows = rows.filter(row => row.type === 'month');
+  const datedRow =
+    month !== UNDATED_MONTH && monthRows.find(row => row.month <= month);
+  return rows.indexOf(datedRow || monthRows.at(-1));
+}
+
 export function formatEntryCount(entryCount) {
   return formatCount(entryCount, 'entry', 'entries');
 }
@@ -101,5 +104,5 @@ export function formatPlayNumber(playNumber = 1) {
   }
   const tensDigit = Math.floor(playNumber / 10) % 10;
   const suffix = (tensDigit !== 1 && ORDINAL_SUFFIXES[playNumber % 10]) || 'th';
-  return `${playNumber}${suffix} listen`;
+  return `${playNumber}${suffix}\u00a0listen`;
 }

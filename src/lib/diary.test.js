@@ -1,6 +1,11 @@
 import { buildConcert } from '../../tests/support/concertFixtures';
 import { buildItem, buildLog } from '../../tests/support/fixtures';
-import { buildDiaryEntries, buildDiaryRows, formatPlayNumber } from './diary';
+import {
+  buildDiaryEntries,
+  buildDiaryRows,
+  findMonthIndex,
+  formatPlayNumber,
+} from './diary';
 
 function buildLogs(...dates) {
   return dates.map(listenedOn => buildLog({ listenedOn }));
@@ -57,11 +62,25 @@ test('marks only the first entry of each day', () => {
 test.each([
   [undefined, null],
   [1, null],
-  [2, '2nd listen'],
-  [4, '4th listen'],
-  [11, '11th listen'],
-  [21, '21st listen'],
-  [113, '113th listen'],
+  [2, '2nd\u00a0listen'],
+  [4, '4th\u00a0listen'],
+  [11, '11th\u00a0listen'],
+  [21, '21st\u00a0listen'],
+  [113, '113th\u00a0listen'],
 ])('formats play number %s as %s', (playNumber, expected) => {
   expect(formatPlayNumber(playNumber)).toBe(expected);
+});
+
+test.each([
+  ['2026-06', '2026-06'],
+  ['2026-05', '2026-03'],
+  ['2019-01', '2026-01'],
+  ['undated', '2026-01'],
+])('findMonthIndex of %s is the index of %s', (month, expectedMonth) => {
+  const rows = ['2026-06', '2026-03', '2026-01'].map(rowMonth => ({
+    type: 'month',
+    month: rowMonth,
+  }));
+
+  expect(rows[findMonthIndex(rows, month)].month).toBe(expectedMonth);
 });

@@ -1,5 +1,6 @@
 import { getHeadlinerName } from './concerts';
-import { createTextMatcher, normalizeText } from './text';
+import { isInYear } from './dates';
+import { buildSearchText, createTextMatcher, isSameText } from './text';
 import { formatVenue } from './venues';
 
 // A post is immutable, so its text is normalized once and released with it.
@@ -21,7 +22,7 @@ function getSearchFields({ kind, post }) {
 function getSearchText(entry) {
   let searchText = searchTextByPost.get(entry.post);
   if (searchText === undefined) {
-    searchText = normalizeText(getSearchFields(entry).join(' '));
+    searchText = buildSearchText(getSearchFields(entry));
     searchTextByPost.set(entry.post, searchText);
   }
   return searchText;
@@ -42,4 +43,22 @@ export function filterDiaryEntries(entries, { kind, query }) {
   }
   const matchesQuery = createTextMatcher(query);
   return entriesOfKind.filter(entry => matchesQuery(getSearchText(entry)));
+}
+
+function getArtistNames({ kind, post }) {
+  if (kind === 'concert') {
+    return [getHeadlinerName(post), ...post.performers];
+  }
+  return [kind === 'artist' ? post.item.title : post.item.artistName];
+}
+
+/** Returns the `entries` in `year`, null for any, that have an artist with exactly this `name`. */
+export function filterArtistEntries(entries, { name, year }) {
+  return entries.filter(
+    entry =>
+      isInYear(entry.date, year) &&
+      getArtistNames(entry).some(
+        artistName => artistName && isSameText(artistName, name),
+      ),
+  );
 }

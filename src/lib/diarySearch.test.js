@@ -9,7 +9,10 @@ const entries = [
   createLogEntry(albumLog),
   createLogEntry(buildLog({ item: song })),
   createConcertEntry(
-    buildConcert({ performers: ['宇多田ヒカル'], notes: 'Unplugged encore' }),
+    buildConcert({
+      performers: ['宇多田ヒカル', 'AC/DC'],
+      notes: 'Unplugged encore',
+    }),
   ),
 ];
 
@@ -20,6 +23,7 @@ test.each([
   ['big thief', null, ['concert']],
   ['paradiso', null, ['concert']],
   ['ヒカル', null, ['concert']],
+  ['acdc', null, ['concert']],
   ['encore', null, ['concert']],
   ['null', null, []],
   ['.*', null, []],

@@ -1,5 +1,5 @@
 import { joinDetails } from './format';
-import { createTextMatcher, normalizeText } from './text';
+import { buildSearchText, createTextMatcher } from './text';
 
 export const ITEM_KIND_LABELS = {
   album: 'Album',
@@ -19,16 +19,12 @@ export function describeItem(item) {
   );
 }
 
-/** The text is repeated without punctuation, so that "acdc" finds AC/DC. */
-function getSearchText(item) {
-  const text = normalizeText(`${item.title} ${item.artistName ?? ''}`);
-  return `${text} ${text.replace(/[.,'/:-]/g, '')}`;
-}
-
 /** Returns the `items` of `kind` whose title and artist contain every word of `query`. */
 export function filterItems(items, { query, kind }) {
   const matchesQuery = createTextMatcher(query);
   return items.filter(
-    item => item.kind === kind && matchesQuery(getSearchText(item)),
+    item =>
+      item.kind === kind &&
+      matchesQuery(buildSearchText([item.title, item.artistName])),
   );
 }

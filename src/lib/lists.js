@@ -6,9 +6,14 @@ export const LIST_KIND_LABELS = {
   album: 'Albums',
   song: 'Songs',
   artist: 'Artists',
-  concert: 'Concerts',
+  concert: 'Shows',
   venue: 'Venues',
 };
+
+/** Returns the user's word for one entry of a list of `kind`. */
+export function getKindNoun(kind) {
+  return kind === 'concert' ? 'show' : kind;
+}
 
 /** Converts a list with its entries to the API's ListSummary. */
 export function summarizeList({ entries, ...fields }) {

@@ -1,5 +1,5 @@
 import orderBy from 'lodash/orderBy';
-import { getMonthAndDay, getYear } from './calendar';
+import { getDateYear, getMonthAndDay } from './dates';
 import { compareEntries, createConcertEntry, createLogEntry } from './diary';
 
 /** Returns the diary entries that have the month and day of `today` in an earlier year. */
@@ -32,6 +32,6 @@ export function pickFeaturedEntry(entries) {
 
 /** Returns "A year ago today" or "3 years ago today". */
 export function formatAnniversary(isoDate, today) {
-  const yearCount = Number(getYear(today)) - Number(getYear(isoDate));
+  const yearCount = Number(getDateYear(today)) - Number(getDateYear(isoDate));
   return yearCount === 1 ? 'A year ago today' : `${yearCount} years ago today`;
 }

@@ -6,18 +6,21 @@ export function getMaxQuestionCount(otherCount) {
 /**
  * Runs a binary search for the index of one entry among `otherCount` ranked others.
  * Returns `{ isComplete, index }`: the result when it is complete, and otherwise the
- * index of the entry to compare with next. A tie ranks it directly after that entry.
+ * index of the entry to compare with next. A tie ranks it beside that entry, on the side
+ * where it was at `initialIndex`.
  *
  * @param {Array<'higher' | 'lower' | 'tie'>} answers How the entry ranked in each comparison.
  */
-export function getRankingStep(otherCount, answers) {
+export function getRankingStep(otherCount, answers, initialIndex) {
   let lowerBound = 0;
   let upperBound = otherCount;
   const getMiddleIndex = () => Math.floor((lowerBound + upperBound) / 2);
 
   for (const answer of answers) {
     if (answer === 'tie') {
-      return { isComplete: true, index: getMiddleIndex() + 1 };
+      const tiedIndex = getMiddleIndex();
+      const index = initialIndex <= tiedIndex ? tiedIndex : tiedIndex + 1;
+      return { isComplete: true, index };
     }
     if (answer === 'higher') {
       upperBound = getMiddleIndex();

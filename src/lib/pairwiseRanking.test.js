@@ -32,11 +32,16 @@ test('asks at most 9 questions for 500 entries', () => {
   expect(getMaxQuestionCount(499)).toBe(9);
 });
 
-test('a tie ranks the entry directly after the compared one', () => {
-  const { index } = getRankingStep(10, ['higher']);
-
-  expect(getRankingStep(10, ['higher', 'tie'])).toEqual({
-    isComplete: true,
-    index: index + 1,
-  });
-});
+test.each([
+  ['before', 2, 2],
+  ['after', 3, 3],
+  ['after', 10, 3],
+])(
+  'a tie with index 2 ranks the entry %s it when initialIndex is %i',
+  (description, initialIndex, expectedIndex) => {
+    expect(getRankingStep(10, ['higher', 'tie'], initialIndex)).toEqual({
+      isComplete: true,
+      index: expectedIndex,
+    });
+  },
+);

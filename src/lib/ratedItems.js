@@ -20,7 +20,7 @@ export const DEFAULT_VIEW = {
 
 const LIST_SIZES = [10, 25, 50, 100];
 
-export function describePlayCount({ item, playCount }) {
+function describePlayCount({ item, playCount }) {
   return joinDetails(item.artistName, formatCount(playCount, 'play'));
 }
 
@@ -28,37 +28,37 @@ function describeLatestLog({ item, latestLog }) {
   return joinDetails(item.artistName, formatDate(latestLog.listenedOn));
 }
 
-/** `getRank` ascends, and is Infinity without a value. */
+/** `getSortKey` ascends, and is Infinity without a value. */
 export const SORT_ORDERS = {
-  highestRated: { label: 'Highest rated', getRank: ({ rating }) => -rating },
-  lowestRated: { label: 'Lowest rated', getRank: ({ rating }) => rating },
+  highestRated: { label: 'Highest rated', getSortKey: ({ rating }) => -rating },
+  lowestRated: { label: 'Lowest rated', getSortKey: ({ rating }) => rating },
   mostPlayed: {
     label: 'Most played',
-    getRank: ({ playCount }) => -playCount,
+    getSortKey: ({ playCount }) => -playCount,
     describeSummary: describePlayCount,
   },
   newestRelease: {
     label: 'Newest release',
-    getRank: ({ item }) => (item.year ? -item.year : Infinity),
+    getSortKey: ({ item }) => (item.year ? -item.year : Infinity),
   },
   oldestRelease: {
     label: 'Oldest release',
-    getRank: ({ item }) => item.year ?? Infinity,
+    getSortKey: ({ item }) => item.year ?? Infinity,
   },
   recentlyLogged: {
     label: 'Recently logged',
     // The summaries are in this order already.
-    getRank: () => 0,
+    getSortKey: () => 0,
     describeSummary: describeLatestLog,
   },
 };
 
-/** A stable bucket sort. There are few distinct ranks, so it takes linear time. */
-function sortByRank(summaries, getRank) {
-  const buckets = groupBy(summaries, getRank);
+/** A stable bucket sort. There are few distinct keys, so it takes linear time. */
+function sortByKey(summaries, getSortKey) {
+  const buckets = groupBy(summaries, getSortKey);
   return Object.keys(buckets)
     .sort((first, second) => Number(first) - Number(second))
-    .flatMap(rank => buckets[rank]);
+    .flatMap(key => buckets[key]);
 }
 
 /** Returns the rated items of the Map `summaries`, from summarizeLogsByItem, in a RatingsView. */
@@ -69,7 +69,7 @@ export function listRatedItems(summaries, { kind, ratings, sortOrder }) {
       (kind === null || item.kind === kind) &&
       (ratings.length === 0 || ratings.includes(rating)),
   );
-  return sortByRank(ratedItems, SORT_ORDERS[sortOrder].getRank);
+  return sortByKey(ratedItems, SORT_ORDERS[sortOrder].getSortKey);
 }
 
 /** Returns the line beneath the title, which has the value that `sortOrder` sorts by. */

@@ -5,8 +5,13 @@ import mean from 'lodash/mean';
 import orderBy from 'lodash/orderBy';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
-import { rankLoggedArtists, rankSeenArtists } from './artistRanking';
-import { getMonthDigits, getYear, MONTHS } from './calendar';
+import {
+  rankArtists,
+  rankLoggedArtists,
+  rankSeenArtists,
+} from './artistRanking';
+import { MONTHS } from './calendar';
+import { getDateYear, getMonthDigits, isInYear } from './dates';
 import { formatCount } from './format';
 import { findTopItems, TOP_COUNT } from './itemRanking';
 import { summarizeLogsByItem } from './logs';
@@ -16,20 +21,41 @@ import { calculateVenueAverage } from './venues';
 
 /** @typedef {{ name: string, label: string, count: number }} Bar `label` is the short form of `name`. */
 
+const MIN_DEFAULT_YEAR_POST_COUNT = 20;
+
+function getConcertDates(concerts) {
+  return concerts.map(concert => concert.attendedOn);
+}
+
 function getListenDates(logs) {
   return logs.map(log => log.listenedOn).filter(Boolean);
 }
 
-/** Returns the years that have a log or a concert, latest first. */
-export function listYears(logs, concerts) {
-  const dates = getListenDates(logs).concat(
-    concerts.map(concert => concert.attendedOn),
+function countPostsByYear(logs, concerts) {
+  return countBy(
+    [...getListenDates(logs), ...getConcertDates(concerts)],
+    getDateYear,
   );
-  return [...new Set(dates.map(getYear))].sort(compareDescending);
 }
 
-function buildMonthBars(listenDates) {
-  const counts = countBy(listenDates, getMonthDigits);
+/** Returns the years that have a log or a concert, latest first. */
+export function listYears(logs, concerts) {
+  return Object.keys(countPostsByYear(logs, concerts)).sort(compareDescending);
+}
+
+/** Returns the latest year with MIN_DEFAULT_YEAR_POST_COUNT posts, else the latest year, else null. */
+export function findDefaultYear(logs, concerts) {
+  const postCounts = countPostsByYear(logs, concerts);
+  const years = listYears(logs, concerts);
+  return (
+    years.find(year => postCounts[year] >= MIN_DEFAULT_YEAR_POST_COUNT) ??
+    years[0] ??
+    null
+  );
+}
+
+function buildMonthBars(dates) {
+  const counts = countBy(dates, getMonthDigits);
   return MONTHS.map(({ digits, name }) => ({
     name,
     label: name[0],
@@ -62,10 +88,10 @@ function buildDecadeBars(summaries) {
 /** Returns `{ venue, averageRating, visitCount }`, or undefined when no venue is rated. */
 function findBestVenue(concerts) {
   const ratedVenues = Object.values(groupBy(concerts, 'venueId'))
-    .map(visits => ({
-      venue: visits[0].venue,
-      averageRating: calculateVenueAverage(visits),
-      visitCount: visits.length,
+    .map(venueConcerts => ({
+      venue: venueConcerts[0].venue,
+      averageRating: calculateVenueAverage(venueConcerts),
+      visitCount: venueConcerts.length,
     }))
     .filter(({ averageRating }) => averageRating !== null);
   const [bestVenue] = orderBy(
@@ -80,19 +106,17 @@ function findBestVenue(concerts) {
 function calculateLogStats(logs) {
   const summaries = [...summarizeLogsByItem(logs).values()];
   const ratings = summaries.map(summary => summary.rating).filter(Boolean);
-  const artists = rankLoggedArtists(summaries);
   const listenDates = getListenDates(logs);
   const findTopItemsOfKind = kind =>
     findTopItems(summaries.filter(({ item }) => item.kind === kind));
   return {
     logCount: logs.length,
     undatedLogCount: logs.length - listenDates.length,
-    artistCount: artists.length,
+    loggedArtists: rankLoggedArtists(summaries),
     averageRating: ratings.length > 0 ? mean(ratings) : null,
     monthBars: buildMonthBars(listenDates),
     ratingBars: buildRatingBars(ratings),
     decadeBars: buildDecadeBars(summaries),
-    topArtists: artists.slice(0, TOP_COUNT),
     topAlbums: findTopItemsOfKind('album'),
     topSongs: findTopItemsOfKind('song'),
   };
@@ -101,7 +125,8 @@ function calculateLogStats(logs) {
 function calculateConcertStats(concerts) {
   return {
     concertCount: concerts.length,
-    mostSeenArtists: rankSeenArtists(concerts).slice(0, TOP_COUNT),
+    concertMonthBars: buildMonthBars(getConcertDates(concerts)),
+    seenArtists: rankSeenArtists(concerts),
     bestConcert: maxBy(concerts, 'experienceRating'),
     bestVenue: findBestVenue(concerts),
   };
@@ -109,12 +134,18 @@ function calculateConcertStats(concerts) {
 
 /** `year` is YYYY, or null for all time, which alone includes undated logs. */
 export function calculateStats(logs, concerts, year) {
-  const isInPeriod = date => year === null || date?.startsWith(year);
+  const { loggedArtists, ...logStats } = calculateLogStats(
+    logs.filter(log => isInYear(log.listenedOn, year)),
+  );
+  const { seenArtists, ...concertStats } = calculateConcertStats(
+    concerts.filter(concert => isInYear(concert.attendedOn, year)),
+  );
   return {
-    ...calculateLogStats(logs.filter(log => isInPeriod(log.listenedOn))),
-    ...calculateConcertStats(
-      concerts.filter(concert => isInPeriod(concert.attendedOn)),
-    ),
+    ...logStats,
+    ...concertStats,
+    artistCount: rankArtists([...loggedArtists, ...seenArtists]).length,
+    topArtists: loggedArtists.slice(0, TOP_COUNT),
+    mostSeenArtists: seenArtists.slice(0, TOP_COUNT),
   };
 }
 

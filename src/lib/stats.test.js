@@ -1,6 +1,12 @@
+import times from 'lodash/times';
 import { buildConcert, buildVenue } from '../../tests/support/concertFixtures';
 import { buildItem, buildLog } from '../../tests/support/fixtures';
-import { calculateStats, describeBars, listYears } from './stats';
+import {
+  calculateStats,
+  describeBars,
+  findDefaultYear,
+  listYears,
+} from './stats';
 
 const album = buildItem({ year: 1971 });
 const song = buildItem({ kind: 'song', artistName: 'SZA', year: 2020 });
@@ -25,7 +31,7 @@ test.each([
   ['2025', { logCount: 1, artistCount: 1, concertCount: 0, averageRating: 2 }],
   [
     '2019',
-    { logCount: 0, artistCount: 0, concertCount: 1, averageRating: null },
+    { logCount: 0, artistCount: 1, concertCount: 1, averageRating: null },
   ],
   [
     null,
@@ -44,6 +50,25 @@ test.each([
     expected,
   );
 });
+
+test('counts concerts by month', () => {
+  const { concertMonthBars } = calculateStats([], concerts, '2019');
+
+  expect(describeBars(concertMonthBars, 'show')).toBe('February: 1 show');
+});
+
+test.each([
+  [19, '2027'],
+  [20, '2026'],
+])(
+  'with 1 log in 2027 and %i in 2026 the default year is %s',
+  (logCount, expectedYear) => {
+    const dates = ['2027-01-02', ...times(logCount, () => '2026-05-01')];
+    const datedLogs = dates.map(listenedOn => buildLog({ listenedOn }));
+
+    expect(findDefaultYear(datedLogs, [])).toBe(expectedYear);
+  },
+);
 
 test('ranks albums and songs separately', () => {
   expect(calculateStats(logs, [], '2026')).toMatchObject({
@@ -64,12 +89,12 @@ test('picks the most recent of the best rated concerts', () => {
 
 test('picks the venue with the best average, then the most visits', () => {
   const venue = buildVenue({ name: 'Roundhouse' });
-  const visits = [
+  const venueConcerts = [
     buildConcert({ venueRating: 8 }),
     ...[7, 9, null].map(venueRating => buildConcert({ venue, venueRating })),
   ];
 
-  expect(calculateStats([], visits, null).bestVenue).toEqual({
+  expect(calculateStats([], venueConcerts, null).bestVenue).toEqual({
     venue,
     averageRating: 8,
     visitCount: 3,

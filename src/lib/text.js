@@ -20,6 +20,12 @@ export function isSameText(first, second) {
   return normalizeText(first) === normalizeText(second);
 }
 
+/** Returns the normalized `fields`, repeated without punctuation so that "acdc" finds AC/DC. */
+export function buildSearchText(fields) {
+  const text = normalizeText(fields.join(' '));
+  return `${text} ${text.replace(/[.,'/:-]/g, '')}`;
+}
+
 /** Returns a predicate that is true for normalized text that contains every word of `query`. */
 export function createTextMatcher(query) {
   const words = normalizeText(query).split(' ');

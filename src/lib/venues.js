@@ -1,5 +1,5 @@
 import mean from 'lodash/mean';
-import { createTextMatcher, normalizeText } from './text';
+import { buildSearchText, createTextMatcher, isSameText } from './text';
 
 /** Returns "Paradiso, Amsterdam". */
 export function formatVenue({ name, city }) {
@@ -10,8 +10,25 @@ export function formatVenue({ name, city }) {
 export function filterVenues(venues, query) {
   const matchesQuery = createTextMatcher(query);
   return venues.filter(venue =>
-    matchesQuery(normalizeText(formatVenue(venue))),
+    matchesQuery(buildSearchText([formatVenue(venue)])),
   );
+}
+
+function splitWords(text) {
+  return text.trim().split(/\s+/);
+}
+
+/**
+ * Returns `name` without a trailing `city`, or null when it has none. It is only a
+ * suggestion, because a name such as "Philharmonie de Paris" needs its city.
+ */
+export function suggestVenueName({ name, city }) {
+  const words = splitWords(name);
+  const trailingWords = words.splice(-splitWords(city).length);
+  if (words.length === 0 || !isSameText(trailingWords.join(' '), city)) {
+    return null;
+  }
+  return words.join(' ').replace(/,$/, '');
 }
 
 /** Returns the mean `venueRating` of `concerts`, or null when none has one. */

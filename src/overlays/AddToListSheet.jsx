@@ -9,7 +9,9 @@ import { MembershipIndicator } from '../components/lists/MembershipIndicator';
 import { Button } from '../components/ui/Button';
 import { MediaRow } from '../components/ui/MediaRow';
 import { Sheet } from '../components/ui/Sheet';
-import { describeList, summarizeList } from '../lib/lists';
+import { useRemoveEntry } from '../hooks/useRemoveEntry';
+import { findEntryByRef, getRefId } from '../lib/listEntries';
+import { describeList, getKindNoun, summarizeList } from '../lib/lists';
 import { addEntry, selectListsOfKind } from '../store/lists';
 import { showErrorToast, showToast } from './toast';
 
@@ -38,11 +40,13 @@ export function AddToListSheet({
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const lists = useSelector(state => selectListsOfKind(state, kind));
-  const [addition, setAddition] = useState(null);
+  const removeEntry = useRemoveEntry();
+  const [selection, setSelection] = useState(null);
   const content = { item, venue, concert };
+  const noun = getKindNoun(kind);
 
   function closeSheet() {
-    setAddition(null);
+    setSelection(null);
     onClose();
   }
 
@@ -54,29 +58,54 @@ export function AddToListSheet({
   async function addToList(list) {
     const entry = await dispatch(addEntry(list.id, content));
     if (list.entries.length > 0) {
-      setAddition({ list, entry });
+      setSelection({ list, entry, isNew: true });
       return;
     }
     closeSheet();
     showToast(`Added to ${list.title}`);
   }
 
-  if (addition) {
-    const { list, entry } = addition;
+  function handleListPress(list) {
+    const entry = findEntryByRef(list, getRefId(content));
+    if (entry) {
+      setSelection({ list, entry, isNew: false });
+    } else {
+      addToList(list).catch(showErrorToast);
+    }
+  }
+
+  function removeSelectedEntry() {
+    closeSheet();
+    removeEntry(selection.entry);
+  }
+
+  if (selection) {
+    const { list, entry, isNew } = selection;
+    const canRank = isNew || list.entries.length > 1;
     return (
       <Sheet
         isOpen={isOpen}
         onClose={closeSheet}
-        title={`Added to ${list.title}`}
-        message={`It's No. ${entry.position} for now. A few quick questions can find its spot.`}
+        title={`${isNew ? 'Added to' : 'Already in'} ${list.title}`}
+        message={
+          canRank &&
+          `It's No. ${entry.position} for now. A few quick questions can find its spot.`
+        }
       >
         <View style={styles.buttons}>
-          <Button
-            icon={Scale}
-            label="Help me rank it"
-            onPress={() => openScreen('PairwiseRanking', { entry })}
-          />
+          {canRank && (
+            <Button
+              icon={Scale}
+              label="Help me rank it"
+              onPress={() => openScreen('PairwiseRanking', { entry })}
+            />
+          )}
           <Button variant="outline" label="Done" onPress={closeSheet} />
+          <Button
+            variant="text"
+            label="Remove from list"
+            onPress={removeSelectedEntry}
+          />
         </View>
       </Sheet>
     );
@@ -88,7 +117,7 @@ export function AddToListSheet({
       title="Add to list"
       message={
         lists.length === 0 &&
-        `You have no ${kind} lists yet. Start one with this ${kind}.`
+        `You have no ${noun} lists yet. Start one with this ${noun}.`
       }
     >
       <View>
@@ -97,7 +126,7 @@ export function AddToListSheet({
             key={list.id}
             list={list}
             content={content}
-            onPress={() => addToList(list).catch(showErrorToast)}
+            onPress={() => handleListPress(list)}
           />
         ))}
       </View>

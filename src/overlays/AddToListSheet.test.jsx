@@ -34,14 +34,13 @@ test('offers pairwise ranking after adding', async () => {
   expect(await screen.findByText('Finding a spot for Blue')).toBeOnTheScreen();
 });
 
-test('explains that the item is in the list already', async () => {
+test('offers to remove an item that is in the list already', async () => {
   await openSheet([buildList({ entries: [{ item }] })]);
-
   await pressButton('Favourites');
 
-  expect(
-    await screen.findByText("That's already in this list."),
-  ).toBeOnTheScreen();
+  await pressButton('Remove from list');
+
+  expect(await screen.findByText('Removed Blue')).toBeOnTheScreen();
 });
 
 test('starts a new list with the item', async () => {

@@ -4,10 +4,12 @@ import { zVenueCreate } from '../api/generated/schemas';
 import { FormField } from '../components/form/FormField';
 import { SubmitButton } from '../components/form/SubmitButton';
 import { TextField } from '../components/form/TextField';
+import { Chip, ChipGroup } from '../components/ui/Chip';
 import { Sheet } from '../components/ui/Sheet';
 import { VenueRow } from '../components/venues/VenueRow';
 import { useForm } from '../hooks/useForm';
 import { useVenueSearch } from '../hooks/useVenueSearch';
+import { suggestVenueName } from '../lib/venues';
 import { createVenue } from '../store/venues';
 
 const MAX_MATCH_COUNT = 3;
@@ -37,15 +39,17 @@ function MatchingVenues({ query, onSelect }) {
   );
 }
 
-function NewVenueForm({ initialName, onSelect }) {
+function NewVenueForm({ initialName, defersCreation, onSelect }) {
   const dispatch = useDispatch();
   const form = useForm({
     initialValues: { name: initialName.trim(), city: '' },
     schema: zVenueCreate,
     messages: MESSAGES,
     getPayload: ({ name, city }) => ({ name: name.trim(), city: city.trim() }),
-    onSubmit: async values => onSelect(await dispatch(createVenue(values))),
+    onSubmit: async values =>
+      onSelect(defersCreation ? values : await dispatch(createVenue(values))),
   });
+  const suggestedName = suggestVenueName(form.values);
   return (
     <>
       <TextField
@@ -58,6 +62,17 @@ function NewVenueForm({ initialName, onSelect }) {
         autoCapitalize="words"
         {...form.getFieldProps('city')}
       />
+      {suggestedName && (
+        <FormField label="Is the city part of its name?">
+          <ChipGroup>
+            <Chip
+              label={`Shorten to “${suggestedName}”`}
+              color="accent"
+              onPress={() => form.setFieldValue('name', suggestedName)}
+            />
+          </ChipGroup>
+        </FormField>
+      )}
       <MatchingVenues
         query={`${form.values.name} ${form.values.city}`}
         onSelect={onSelect}
@@ -67,8 +82,17 @@ function NewVenueForm({ initialName, onSelect }) {
   );
 }
 
-/** Closes and calls `onSelect` with the new venue, or with an existing one that the user picked instead. */
-export function NewVenueSheet({ isOpen, onClose, initialName = '', onSelect }) {
+/**
+ * Closes and calls `onSelect` with the new venue, or with an existing one that the user picked instead.
+ * With `defersCreation`, a new venue is only `{ name, city }`, and the caller creates it.
+ */
+export function NewVenueSheet({
+  isOpen,
+  onClose,
+  initialName = '',
+  defersCreation,
+  onSelect,
+}) {
   function selectVenue(venue) {
     onClose();
     onSelect(venue);
@@ -81,7 +105,11 @@ export function NewVenueSheet({ isOpen, onClose, initialName = '', onSelect }) {
       title="Add a venue"
       message="Everyone on Earmark can find it. Nobody sees who added it."
     >
-      <NewVenueForm initialName={initialName} onSelect={selectVenue} />
+      <NewVenueForm
+        initialName={initialName}
+        defersCreation={defersCreation}
+        onSelect={selectVenue}
+      />
     </Sheet>
   );
 }

@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { FloatingBar } from '../components/layout/FloatingBar';
+import { useKeyboardHeight } from '../components/layout/useKeyboardHeight';
 import { useTabBarLayout } from '../components/layout/useTabBarLayout';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
@@ -49,16 +50,24 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const { topOffset } = useTabBarLayout();
+  const keyboardHeight = useKeyboardHeight();
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={topOffset + BAR_MARGIN}
-    />
+    <View
+      style={[StyleSheet.absoluteFill, styles.host, { bottom: keyboardHeight }]}
+    >
+      <Toast
+        // The library's own keyboard handling works only on iOS.
+        avoidKeyboard={false}
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={topOffset + BAR_MARGIN}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  host: { pointerEvents: 'box-none' },
   toast: {
     borderRadius: radii.sheet,
     gap: 10,

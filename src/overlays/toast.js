@@ -2,7 +2,7 @@ import Toast from 'react-native-toast-message';
 import { getErrorMessage } from '../lib/errorMessages';
 
 const SHORT_DURATION_MS = 2500;
-const LONG_DURATION_MS = 6000;
+export const LONG_DURATION_MS = 6000;
 
 /** Confirms a change. `action` is `{ label, onPress }`, such as Undo. */
 export function showToast(message, action) {

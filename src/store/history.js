@@ -3,7 +3,7 @@ import { buildDiaryEntries } from '../lib/diary';
 import { findRecentTopItems } from '../lib/itemRanking';
 import { findAnniversaryEntries } from '../lib/onThisDay';
 import { listRatedItems } from '../lib/ratedItems';
-import { calculateStats, listYears } from '../lib/stats';
+import { calculateStats, findDefaultYear, listYears } from '../lib/stats';
 import { selectConcerts } from './concerts';
 import { selectItemSummaries, selectLogs } from './logs';
 
@@ -30,6 +30,11 @@ export const selectRatedItems = createSelector(
 export const selectYears = createSelector(
   [selectLogs, selectConcerts],
   listYears,
+);
+
+export const selectDefaultYear = createSelector(
+  [selectLogs, selectConcerts],
+  findDefaultYear,
 );
 
 export const selectStats = createSelector(

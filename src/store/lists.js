@@ -88,8 +88,22 @@ function enqueueEntryWrite({ id, listId, refId }, fields) {
   });
 }
 
-/** `values` are `title`, `kind` and `visibility`. */
-export function createList({ id, values }) {
+function buildEntry(listId, content, position) {
+  const { item = null, venue = null, concert = null } = content;
+  return {
+    id: generateUuid(),
+    listId,
+    refId: getRefId(content),
+    position,
+    note: null,
+    item,
+    venue,
+    concert,
+  };
+}
+
+/** `values` are `title`, `kind` and `visibility`. Each EntryContent of `contents` becomes an entry. */
+export function createList({ id, values, contents = [] }) {
   return (dispatch, getState, { userId }) => {
     const updatedAt = dispatch(createTimestamp());
     const row = {
@@ -98,7 +112,9 @@ export function createList({ id, values }) {
       userId,
       // The server generates the slug.
       shareSlug: null,
-      entries: [],
+      entries: contents.map((content, index) =>
+        buildEntry(id, content, index + 1),
+      ),
       createdAt: updatedAt,
       updatedAt,
     };
@@ -106,6 +122,7 @@ export function createList({ id, values }) {
       enqueueMutation({
         type: 'lists/create',
         rowId: id,
+        dependencyIds: contents.map(getRefId),
         row,
         values,
         updatedAt,
@@ -135,21 +152,15 @@ export function addEntry(listId, content, position) {
     const list = requireList(getState(), listId);
     const refId = selectResolvedId(getState(), getRefId(content));
     assertCanAdd(list, getContentKind(content), refId);
-    const { item = null, venue = null, concert = null } = content;
     const entry = {
-      id: generateUuid(),
-      listId,
+      ...buildEntry(listId, content, position ?? list.entries.length + 1),
       refId,
-      position: position ?? list.entries.length + 1,
-      note: null,
-      item,
-      venue,
-      concert,
     };
     await dispatch(
       enqueueEntryWrite(entry, {
         type: 'listEntries/create',
         row: entry,
+        previousEntryId: position && list.entries[position - 2]?.id,
         values: { refId, position },
       }),
     );
@@ -168,7 +179,10 @@ export function removeEntry(entry) {
   return enqueueEntryWrite(entry, { type: 'listEntries/delete' });
 }
 
-/** Undoes removeEntry. The server refuses the id of a deleted entry, so this adds a new one. */
+/**
+ * Undoes removeEntry. The server refuses the id of a deleted entry, so this adds a new one.
+ * The note is a separate write, so that it also applies after a `duplicate_entry` response.
+ */
 export function restoreEntry(entry) {
   return async dispatch => {
     const newEntry = await dispatch(

@@ -12,7 +12,14 @@ import { buildAlbumList, saveList } from '../../tests/support/listFixtures';
 import { selectMutations } from '../sync/queueSlice';
 import { deleteConcert, updateConcert } from './concerts';
 import { selectLocalItems } from './items';
-import { addEntry, selectList } from './lists';
+import {
+  addEntry,
+  createList,
+  removeEntry,
+  restoreEntry,
+  selectList,
+} from './lists';
+import { selectLocalVenues } from './venues';
 
 const shortList = buildAlbumList(['Blue']);
 const fullList = buildAlbumList(times(500, String));
@@ -51,6 +58,25 @@ test('the items in lists are available offline', () => {
   );
 });
 
+test('the venues in lists are available offline', async () => {
+  const venue = buildVenue();
+
+  await saveList(device, [{ venue }], { kind: 'venue' });
+
+  expect(device.select(selectLocalVenues)).toEqual([venue]);
+});
+
+test('a list with initial entries is one mutation', async () => {
+  const values = { title: 'Best', kind: 'album', visibility: 'public' };
+
+  await device.dispatch(
+    createList({ id: 'new', values, contents: fullList.entries }),
+  );
+
+  expect(device.select(selectList, 'new').entries).toHaveLength(500);
+  expect(device.select(selectMutations)).toHaveLength(1);
+});
+
 describe('a concert list', () => {
   let concerts;
   let list;
@@ -71,6 +97,21 @@ describe('a concert list', () => {
 
     const [entry] = device.select(selectList, list.id).entries;
     expect(entry.concert.headlinerText).toBe('Low');
+  });
+
+  test('restores an entry at its position after an unsynced deletion of a concert', async () => {
+    const lastConcert = await saveConcert(device);
+    await device.dispatch(addEntry(list.id, { concert: lastConcert }));
+    await device.dispatch(deleteConcert(concerts[0]));
+    const lastEntry = device.select(selectList, list.id).entries.at(-1);
+    await device.dispatch(removeEntry(lastEntry));
+
+    await device.dispatch(restoreEntry(lastEntry));
+
+    expect(device.select(selectList, list.id).entries).toMatchObject([
+      { refId: concerts[1].id },
+      { refId: lastConcert.id },
+    ]);
   });
 
   test('renumbers its entries after an unsynced deletion of a concert', async () => {

@@ -5,14 +5,24 @@ import { isSameText } from '../lib/text';
 import { createTimestamp, enqueueMutation } from '../sync/enqueueMutation';
 import { createRowsSelector } from '../sync/selectors';
 import { selectConcerts } from './concerts';
+import { selectLists } from './lists';
 
 const selectCreatedVenues = createRowsSelector('venues');
 
 /** Returns the venues that are available offline, most recently visited first. */
 export const selectLocalVenues = createSelector(
-  [selectConcerts, selectCreatedVenues],
-  (concerts, createdVenues) =>
-    uniqBy([...concerts.map(concert => concert.venue), ...createdVenues], 'id'),
+  [selectConcerts, selectCreatedVenues, selectLists],
+  (concerts, createdVenues, lists) =>
+    uniqBy(
+      [
+        ...concerts.map(concert => concert.venue),
+        ...createdVenues,
+        ...lists.flatMap(list =>
+          list.entries.flatMap(entry => entry.venue ?? []),
+        ),
+      ],
+      'id',
+    ),
 );
 
 export function selectLocalVenue(state, venueId) {

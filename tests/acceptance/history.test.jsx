@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 import { v4 as generateUuid } from 'uuid';
 import { MAX_ENTRY_COUNT } from '../../src/api/lists';
-import { createListWithItems } from '../../src/store/createListWithItems';
-import { selectList } from '../../src/store/lists';
+import { createList, selectList } from '../../src/store/lists';
 import { createDevice } from '../support/createDevice';
 import { buildItem } from '../support/fixtures';
 import { launchApp, navigateTo, pressControl } from '../support/renderApp';
@@ -12,7 +11,8 @@ import { createLog, createUser, findItem } from '../support/testApi';
 async function saveList(device, items) {
   const id = generateUuid();
   const values = { title: 'Best', kind: 'album', visibility: 'public' };
-  await device.dispatch(createListWithItems({ id, values, items }));
+  const contents = items.map(item => ({ item }));
+  await device.dispatch(createList({ id, values, contents }));
   return id;
 }
 

@@ -4,12 +4,13 @@ import {
   fillField,
   getControl,
   tapButton,
+  tapControl,
   test,
 } from '../support/browser/test';
 
 const YEAR = String(new Date().getFullYear() - 3);
-/** The status bar and the screen header end at 99. */
-const MAX_TOP_ROW_OFFSET = 105;
+/** The status bar, the screen header and the filters end at 147. */
+const MAX_TOP_ROW_OFFSET = 153;
 
 async function expectMonthAtTop(page, name) {
   const headings = page.getByRole('heading', { name });
@@ -30,6 +31,16 @@ test.beforeEach(async ({ page }) => {
 test('jumps to a month three years back', async ({ page }) => {
   await tapButton(page, YEAR);
   await tapButton(page, /^March/);
+
+  await expectMonthAtTop(page, `March ${YEAR}`);
+});
+
+test('keeps the month when the kind changes', async ({ page }) => {
+  await tapButton(page, YEAR);
+  await tapButton(page, /^March/);
+  await expectMonthAtTop(page, `March ${YEAR}`);
+
+  await tapControl(page, 'tab', 'Songs');
 
   await expectMonthAtTop(page, `March ${YEAR}`);
 });

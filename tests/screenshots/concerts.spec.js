@@ -64,6 +64,9 @@ test('venue search and detail', async ({ page }) => {
   await fillField(page, 'Search venues', 'Albert Hall');
   await tapButton(page, 'Add it yourself');
   await captureScreen(page, 'venue-new');
+  await fillField(page, 'Venue name', 'Albert Hall Nottingham');
+  await fillField(page, 'City', 'Nottingham');
+  await captureScreen(page, 'venue-new-city');
 });
 
 test('shows of an artist', async ({ page }) => {
@@ -86,10 +89,13 @@ test('empty editor and its pickers', async ({ page }) => {
   await captureScreen(page, 'concert-picker-performers');
   await tapButton(page, 'Done');
   await tapButton(page, /^Date/);
+  await captureScreen(page, 'concert-picker-day');
   await tapButton(page, /^Year/);
   await captureScreen(page, 'concert-picker-year');
   await tapButton(page, '1995');
   await captureScreen(page, 'concert-picker-month');
+  await tapButton(page, 'October 1995');
+  await captureScreen(page, 'concert-picker-six-weeks');
 });
 
 test('long text, offline and then refused', async ({ page }) => {

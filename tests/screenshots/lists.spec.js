@@ -57,6 +57,12 @@ test('list editor and pairwise ranking', async ({ page }) => {
   await tapButton(page, 'Too close to call');
   await captureScreen(page, 'pairwise-result');
   await tapButton(page, 'Close');
+  await tapButton(page, 'Discard');
+  await getEntryRow(page, 2).tap();
+  await tapButton(page, /^Move to No/);
+  await fillField(page, 'New number', '2');
+  await captureScreen(page, 'list-editor-move');
+  await tapButton(page, 'Move');
   await tapButton(page, 'Add albums');
   await captureScreen(page, 'list-picker');
 });
@@ -68,7 +74,7 @@ test('concert and venue lists', async ({ page }) => {
     'Best nights out',
   );
   await captureScreen(page, 'list-editor-concerts');
-  await tapButton(page, 'Add concerts');
+  await tapButton(page, 'Add shows');
   await captureScreen(page, 'list-picker-concerts');
   await tapButton(page, 'Close');
   await tapButton(page, 'Back');

@@ -1,11 +1,13 @@
-import rangeRight from 'lodash/rangeRight';
 import { useState } from 'react';
-import { getDateMonth, listMonths } from '../../lib/calendarGrid';
-import { formatDate, getDateYear, getToday } from '../../lib/dates';
+import { listMonths, listYearsUntil } from '../../lib/calendar';
+import {
+  formatDate,
+  getDateMonth,
+  getDateYear,
+  getToday,
+} from '../../lib/dates';
 import { MonthView } from './MonthView';
 import { OptionGrid } from './OptionGrid';
-
-const MIN_YEAR = 1930;
 
 /** Picks a YYYY-MM-DD date. Picking a year opens its months, so any date takes at most four taps. */
 export function Calendar({ value, onSelect }) {
@@ -19,7 +21,7 @@ export function Calendar({ value, onSelect }) {
   if (view === 'years') {
     return (
       <OptionGrid
-        values={rangeRight(MIN_YEAR, getDateYear(today) + 1)}
+        values={listYearsUntil(getDateYear(today))}
         getLabel={String}
         columnCount={5}
         selectedValue={getDateYear(month)}

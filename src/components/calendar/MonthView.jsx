@@ -2,11 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
-import {
-  getFirstColumnIndex,
-  listDates,
-  shiftMonth,
-} from '../../lib/calendarGrid';
+import { getFirstColumnIndex, listDates, shiftMonth } from '../../lib/calendar';
 import { formatDate, getToday } from '../../lib/dates';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';

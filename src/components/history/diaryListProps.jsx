@@ -63,7 +63,7 @@ function DiaryLog({ log, playNumber }) {
   );
 }
 
-const EntryRow = memo(function DiaryEntryRow({ entry, isFirstOfDay }) {
+const DiaryRow = memo(function DatedPostRow({ entry, isFirstOfDay }) {
   const { fontScale } = useWindowDimensions();
   const { kind, date, post, playNumber } = entry;
   return (
@@ -75,7 +75,7 @@ const EntryRow = memo(function DiaryEntryRow({ entry, isFirstOfDay }) {
       )}
       <View style={styles.content}>
         {kind === 'concert' ? (
-          <ConcertRow concert={post} dateLabel={formatDate(date, 'd MMM')} />
+          <ConcertRow concert={post} dateLabel={null} />
         ) : (
           <DiaryLog log={post} playNumber={playNumber} />
         )}
@@ -91,7 +91,7 @@ export const diaryListProps = {
     row.type === 'month' ? (
       <MonthHeading month={row.month} />
     ) : (
-      <EntryRow entry={row.entry} isFirstOfDay={row.isFirstOfDay} />
+      <DiaryRow entry={row.entry} isFirstOfDay={row.isFirstOfDay} />
     ),
 };
 

@@ -1,15 +1,15 @@
 import { ITEM_KIND_LABELS } from '../../lib/items';
 import { LIST_KIND_LABELS } from '../../lib/lists';
 
-export const ITEM_KIND_FILTERS = [
-  { value: null, label: 'All' },
-  ...Object.keys(ITEM_KIND_LABELS).map(kind => ({
-    value: kind,
-    label: LIST_KIND_LABELS[kind],
-  })),
-];
+const ITEM_KINDS = Object.keys(ITEM_KIND_LABELS);
 
-export const DIARY_KIND_FILTERS = [
-  ...ITEM_KIND_FILTERS,
-  { value: 'concert', label: 'Shows' },
-];
+function buildKindFilters(kinds) {
+  return [
+    { value: null, label: 'All' },
+    ...kinds.map(kind => ({ value: kind, label: LIST_KIND_LABELS[kind] })),
+  ];
+}
+
+export const ITEM_KIND_FILTERS = buildKindFilters(ITEM_KINDS);
+
+export const DIARY_KIND_FILTERS = buildKindFilters(['concert', ...ITEM_KINDS]);

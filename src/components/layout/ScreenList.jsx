@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useContentPadding } from './ContentInsetsContext';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { useRefreshControl } from './useRefreshControl';
 
 // By default FlashList scrolls past rows that are inserted at the top.
@@ -13,6 +14,7 @@ function getRowId(row) {
 /** The virtualized content of a Screen or TabScreen. `header`, `empty` and `footer` are elements. */
 export function ScreenList({ header, empty, footer, onRefresh, ...listProps }) {
   const padding = useContentPadding();
+  const paddingBottom = padding.paddingBottom + useKeyboardHeight();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <FlashList
@@ -21,7 +23,7 @@ export function ScreenList({ header, empty, footer, onRefresh, ...listProps }) {
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={CONTENT_POSITION}
       refreshControl={refreshControl}
-      contentContainerStyle={padding}
+      contentContainerStyle={{ ...padding, paddingBottom }}
       ListHeaderComponent={
         header && <View style={styles.header}>{header}</View>
       }

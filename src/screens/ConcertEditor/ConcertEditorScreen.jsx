@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextArea } from '../../components/form/TextArea';
 import { RatingInput } from '../../components/ratings/RatingInput';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { useAddEntry } from '../../hooks/useAddEntry';
 import { CONCERT_TYPE_OPTIONS } from '../../lib/concerts';
 import { PostEditorScreen } from '../Post/PostEditorScreen';
 import { MAX_NOTES_LENGTH } from './concertFormSchema';
@@ -19,6 +20,7 @@ const FIELD_NAMES = {
   venue: 'venue',
   attendedOn: 'date',
   performers: 'lineup',
+  lineupDraft: 'pasted lineup',
   experienceRating: 'show rating',
   venueRating: 'venue rating',
   notes: 'notes',
@@ -30,9 +32,13 @@ const PICKERS_BY_FIELD = {
   venue: VenuePicker,
 };
 
-/** Params, all optional: `concert` to edit, or a `headliner` item and a `venue` to preset. */
+/**
+ * Params, all optional: `concert` to edit, or a `headliner` item and a `venue` to preset
+ * and the `listId` of a list to add the new concert to.
+ */
 export function ConcertEditorScreen({ navigation, route }) {
-  const { concert, headliner, venue } = route.params ?? {};
+  const { concert, headliner, venue, listId } = route.params ?? {};
+  const addToList = useAddEntry(listId);
   const form = useConcertForm({
     concert,
     headliner,
@@ -42,12 +48,15 @@ export function ConcertEditorScreen({ navigation, route }) {
   const [pickerField, setPickerField] = useState(null);
   const Picker = PICKERS_BY_FIELD[pickerField];
 
-  function showSavedConcert(concertId) {
-    const isShownByPreviousScreen = concert || headliner || venue;
+  async function showSavedConcert(savedConcert) {
+    if (listId) {
+      await addToList({ concert: savedConcert });
+    }
+    const isShownByPreviousScreen = concert || headliner || venue || listId;
     if (isShownByPreviousScreen) {
       navigation.goBack();
     } else {
-      navigation.replace('ConcertDetail', { concertId });
+      navigation.replace('ConcertDetail', { concertId: savedConcert.id });
     }
   }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import times from 'lodash/times';
 import {
   buildConcert,
@@ -28,6 +28,14 @@ async function pasteLineup(nameCount) {
     times(nameCount, index => `Band ${index + 1}`).join('\n'),
   );
   await pressButton(`Add ${nameCount} names`);
+}
+
+async function fillNewVenue(services, name, city) {
+  await setConnected(services, false);
+  await pressButton('Where was it?');
+  await fillField('Search venues', name);
+  await pressButton('Add it yourself');
+  await fillField('City', city);
 }
 
 test('names every missing field beside the Save button', async () => {
@@ -109,6 +117,40 @@ test('adds several performers in one search', async () => {
   expect(screen.getAllByRole('button', { name: /^Remove/ })).toHaveLength(2);
 });
 
+test('Done adds the typed performer', async () => {
+  await renderEditor();
+  await pressButton('Add performers');
+  await fillField('Search artists', 'Laraaji');
+
+  await pressButton('Done');
+
+  expect(
+    screen.getByRole('button', { name: 'Remove Laraaji' }),
+  ).toBeOnTheScreen();
+});
+
+test('the return key picks the typed headliner', async () => {
+  await renderEditor();
+  await pressButton('Who did you see?');
+
+  await userEvent.type(screen.getByLabelText('Search artists'), 'Low', {
+    submitEditing: true,
+    skipBlur: true,
+  });
+
+  expect(screen.getByRole('button', { name: 'Low' })).toBeOnTheScreen();
+});
+
+test('a pasted lineup that was not added blocks the save', async () => {
+  await editConcert();
+  await pressButton('Paste a lineup');
+  await fillField('Lineup', 'Low');
+
+  await pressButton('Save show');
+
+  expect(await screen.findByText('Check the pasted lineup')).toBeOnTheScreen();
+});
+
 test('saves an imported concert without ratings', async () => {
   await editConcert({
     isImported: true,
@@ -146,4 +188,21 @@ test('offers an existing venue in the form for a new one', async () => {
   expect(
     await screen.findByRole('button', { name: 'Paradiso' }),
   ).toBeOnTheScreen();
+});
+
+test('offers to remove the city from the name of a new venue', async () => {
+  await fillNewVenue(await renderEditor(), 'Paradiso amsterdam', 'Amsterdam');
+
+  await pressButton('Shorten to “Paradiso”');
+
+  expect(screen.getByLabelText('Venue name')).toHaveDisplayValue('Paradiso');
+});
+
+test('does not create a new venue before the show is saved', async () => {
+  await fillNewVenue(await renderEditor(), 'Pardiso', 'Amsterdam');
+  await pressButton('Add venue');
+
+  await pressButton('Pardiso');
+
+  expect(await screen.findByText('Find a venue')).toBeOnTheScreen();
 });

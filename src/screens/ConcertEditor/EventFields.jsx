@@ -90,7 +90,9 @@ export function EventFields({ form, onOpenPicker }) {
           onPress={() => onOpenPicker('headliner')}
         />
         <EventNameRow
-          placeholder={type === 'festival' ? 'Which festival?' : 'Optional'}
+          placeholder={
+            type === 'festival' ? 'Which festival?' : 'Which tour? (optional)'
+          }
           {...form.getFieldProps('eventName')}
         />
         <PickerRow

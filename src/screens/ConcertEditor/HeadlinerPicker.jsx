@@ -11,12 +11,21 @@ export function HeadlinerPicker({ value, onChange, onClose }) {
     onClose();
   }
 
+  function selectTypedName() {
+    const name = query.trim();
+    if (name !== '') {
+      selectHeadliner(name === value?.name ? value : { name, item: null });
+    }
+  }
+
   return (
     <SearchOverlay
       title="Headliner"
       label="Search artists"
       value={query}
       onChange={setQuery}
+      enterKeyHint="done"
+      onSubmitEditing={selectTypedName}
       onClose={onClose}
       footer={
         value && (

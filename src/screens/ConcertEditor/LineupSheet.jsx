@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextField } from '../../components/form/TextField';
 import { Button } from '../../components/ui/Button';
@@ -7,12 +7,12 @@ import { formatCount } from '../../lib/format';
 import { parseLineup } from '../../lib/performers';
 
 /** The state is inside the sheet's portal, where it updates in the same render as the input. */
-function LineupForm({ draftRef, onAdd }) {
-  const [lineup, setLineup] = useState(draftRef.current);
+function LineupForm({ draft, onDraftChange, onAdd }) {
+  const [lineup, setLineup] = useState(draft);
   const names = parseLineup(lineup);
 
   function changeLineup(text) {
-    draftRef.current = text;
+    onDraftChange(text);
     setLineup(text);
   }
 
@@ -40,12 +40,9 @@ function LineupForm({ draftRef, onAdd }) {
   );
 }
 
-/** Calls `onAdd` with the names. Its text is kept when it is dismissed. */
-export function LineupSheet({ isOpen, onClose, onAdd }) {
-  const draftRef = useRef('');
-
+/** Calls `onAdd` with the names. `draft` is the text that has not been added yet. */
+export function LineupSheet({ isOpen, onClose, onAdd, ...draftProps }) {
   function addNames(names) {
-    draftRef.current = '';
     onClose();
     onAdd(names);
   }
@@ -57,7 +54,7 @@ export function LineupSheet({ isOpen, onClose, onAdd }) {
       title="Paste a lineup"
       message="Put each name on its own line."
     >
-      <LineupForm draftRef={draftRef} onAdd={addNames} />
+      <LineupForm {...draftProps} onAdd={addNames} />
     </Sheet>
   );
 }

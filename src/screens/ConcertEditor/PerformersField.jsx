@@ -52,13 +52,22 @@ export function PerformersField({ form, onOpenPicker }) {
     onChange,
     error,
   } = form.getFieldProps('performers');
+
+  function addLineup(names) {
+    form.setValues({
+      ...form.values,
+      performers: mergePerformers(performers, names),
+      lineupDraft: '',
+    });
+  }
+
   return (
     <FormField
       label="Also played"
       accessory={
         <LimitCounter count={performers.length} limit={MAX_PERFORMER_COUNT} />
       }
-      error={error}
+      error={error ?? form.errors.lineupDraft}
     >
       <ExcessPerformersCard form={form} />
       <PerformerChips performers={performers} onChange={onChange}>
@@ -78,7 +87,9 @@ export function PerformersField({ form, onOpenPicker }) {
       </PerformerChips>
       <LineupSheet
         {...getSheetProps('lineup')}
-        onAdd={names => onChange(mergePerformers(performers, names))}
+        draft={form.values.lineupDraft}
+        onDraftChange={text => form.setFieldValue('lineupDraft', text)}
+        onAdd={addLineup}
       />
     </FormField>
   );

@@ -17,6 +17,18 @@ export function PerformersPicker({ value: performers, onChange, onClose }) {
     setQuery('');
   }
 
+  function addTypedName() {
+    const name = query.trim();
+    if (name !== '') {
+      addPerformer({ name });
+    }
+  }
+
+  function finishPicking() {
+    addTypedName();
+    onClose();
+  }
+
   const addedPerformers = (
     <FormField
       label="Added"
@@ -34,8 +46,11 @@ export function PerformersPicker({ value: performers, onChange, onClose }) {
       label="Search artists"
       value={query}
       onChange={setQuery}
+      enterKeyHint="next"
+      submitBehavior="submit"
+      onSubmitEditing={addTypedName}
       onClose={onClose}
-      footer={<Button label="Done" onPress={onClose} />}
+      footer={<Button label="Done" onPress={finishPicking} />}
     >
       <ArtistOptions
         query={query}

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../components/form/SearchField';
 import { Screen } from '../../components/layout/Screen';
@@ -12,7 +14,15 @@ export function SearchOverlay({
   children,
   ...fieldProps
 }) {
+  const navigation = useNavigation();
   useBackButton(onClose);
+
+  // The back swipe of iOS would close the editor beneath the overlay.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+
   return (
     <View onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       <Screen title={title} footer={footer} onDismiss={onClose}>

@@ -18,7 +18,7 @@ export function VenuePicker({ onChange, onClose }) {
       onChange={setQuery}
       onClose={onClose}
     >
-      <VenueOptions query={query} onSelect={selectVenue} />
+      <VenueOptions query={query} defersCreation onSelect={selectVenue} />
     </SearchOverlay>
   );
 }

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import {
   zConcertCreate,
   zConcertUpdate,
-  zVenue,
+  zVenueCreate,
 } from '../../api/generated/schemas';
 import { getMaxLength } from '../../api/limits';
-import { getConcertTitle } from '../../lib/concerts';
+import { hasHeadlinerOrFestivalName } from '../../lib/concerts';
 import { FUTURE_DATE_MESSAGE, isFutureDate } from '../../lib/dates';
 import { formatNumber } from '../../lib/format';
 
@@ -29,13 +29,19 @@ function buildFormSchema(requestSchema) {
     .omit({ venueId: true })
     .extend({
       headliner: z.object({ title: z.string() }).nullable(),
-      venue: zVenue,
+      venue: zVenueCreate,
+      lineupDraft: z
+        .string()
+        .refine(
+          text => text.trim() === '',
+          'Open “Paste a lineup” to add or clear the names there',
+        ),
       attendedOn: attendedOn.refine(
         date => !isFutureDate(date),
         FUTURE_DATE_MESSAGE,
       ),
     })
-    .refine(getConcertTitle, {
+    .refine(hasHeadlinerOrFestivalName, {
       path: ['headliner'],
       error: ({ input }) =>
         input.type === 'festival'

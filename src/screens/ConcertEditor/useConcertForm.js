@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { v4 as generateUuid } from 'uuid';
@@ -8,13 +9,17 @@ import { trimToNull } from '../../lib/text';
 import { showToast } from '../../overlays/toast';
 import { useAccount } from '../../session/SessionContext';
 import { createConcert, updateConcert } from '../../store/concerts';
+import { createVenue } from '../../store/venues';
 import {
   FIELD_MESSAGES,
   importedConcertSchema,
   ratedConcertSchema,
 } from './concertFormSchema';
 
-/** In the form, `headliner` is `{ name, item }` or null, and its `item` is null for free text. */
+/**
+ * In the form, `headliner` is `{ name, item }` or null, and its `item` is null for free text.
+ * A new `venue` has no id, because it is public and is created only with the concert.
+ */
 function getFormValues(concert) {
   const name = getHeadlinerName(concert);
   return {
@@ -24,6 +29,7 @@ function getFormValues(concert) {
     venue: concert.venue ?? null,
     attendedOn: concert.attendedOn,
     performers: concert.performers,
+    lineupDraft: '',
     experienceRating: concert.experienceRating,
     venueRating: concert.venueRating,
     notes: concert.notes ?? '',
@@ -42,7 +48,7 @@ function getPayload({ headliner, eventName, notes, ...values }) {
   };
 }
 
-/** Edits `concert`, or creates one with `headliner` and `venue` preset. `onSaved` receives its id. */
+/** Edits `concert`, or creates one with `headliner` and `venue` preset. `onSaved` receives its id and values. */
 export function useConcertForm({ concert, headliner, venue, onSaved }) {
   const dispatch = useDispatch();
   const { defaultVisibility } = useAccount();
@@ -67,14 +73,20 @@ export function useConcertForm({ concert, headliner, venue, onSaved }) {
     schema: isImported ? importedConcertSchema : ratedConcertSchema,
     messages: FIELD_MESSAGES,
     getPayload,
-    async onSubmit(values) {
+    async onSubmit(payload) {
+      const values = {
+        ...omit(payload, 'lineupDraft'),
+        venue: payload.venue.id
+          ? payload.venue
+          : await dispatch(createVenue(payload.venue)),
+      };
       await dispatch(
         concert
           ? updateConcert(concert, values)
           : createConcert({ id, values }),
       );
       showToast('Show saved');
-      onSaved(id);
+      await onSaved({ id, ...values });
     },
   });
 }

@@ -1,44 +1,24 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { SearchField } from '../../components/form/SearchField';
 import { diaryListProps } from '../../components/history/diaryListProps';
-import { DIARY_KIND_FILTERS } from '../../components/history/kindFilters';
 import { PageHeading } from '../../components/layout/PageHeading';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/ScreenList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { Button } from '../../components/ui/Button';
-import { ChipTabs } from '../../components/ui/ChipTabs';
 import { IconButton } from '../../components/ui/IconButton';
-import { TextLink } from '../../components/ui/TextLink';
+import { Text } from '../../components/ui/Text';
 import { useSheets } from '../../hooks/useSheets';
 import { formatEntryCount, formatMonth } from '../../lib/diary';
 import { requestSync } from '../../sync/requestSync';
-import { PAGE_GUTTER } from '../../theme/metrics';
+import { DiaryFilters } from './DiaryFilters';
 import { EmptyDiary } from './EmptyDiary';
 import { MonthPickerSheet } from './MonthPickerSheet';
 import { useDiary } from './useDiary';
 import { useMonthScroll } from './useMonthScroll';
-
-function SearchBar({ query, onChange }) {
-  return (
-    <View style={styles.searchBar}>
-      <View style={styles.searchField}>
-        <SearchField
-          label="Search your diary"
-          autoFocus={query === ''}
-          value={query}
-          onChange={onChange}
-        />
-      </View>
-      <TextLink label="Cancel" onPress={() => onChange(null)} />
-    </View>
-  );
-}
 
 function NoMatches({ onClear }) {
   return (
@@ -52,19 +32,19 @@ function NoMatches({ onClear }) {
   );
 }
 
-/** Params: `query`, optionally, to open with a search. */
+/** Params: `artistFilter`, optional, the `{ name, year }` of filterArtistEntries. */
 export function DiaryScreen({ route }) {
   const dispatch = useDispatch();
-  const diary = useDiary(route.params?.query);
+  const diary = useDiary(route.params?.artistFilter);
   const { visibleMonth, scrollToMonth, listProps } = useMonthScroll(diary);
   const { openSheet, getSheetProps } = useSheets();
   const isSearching = diary.query !== null;
-  const countLabel = diary.hasHistory && formatEntryCount(diary.entryCount);
-  const monthLabel = visibleMonth && formatMonth(visibleMonth);
+  const countLabel = formatEntryCount(diary.entryCount);
+  const monthLabel = visibleMonth ? formatMonth(visibleMonth) : 'Diary';
 
   return (
     <Screen
-      title={isSearching ? countLabel : monthLabel}
+      title={diary.hasHistory && (isSearching ? countLabel : monthLabel)}
       actions={
         <>
           {diary.hasHistory && !isSearching && (
@@ -84,9 +64,7 @@ export function DiaryScreen({ route }) {
         </>
       }
     >
-      {isSearching && (
-        <SearchBar query={diary.query} onChange={diary.setQuery} />
-      )}
+      {diary.hasHistory && <DiaryFilters diary={diary} />}
       <ScreenList
         {...diaryListProps}
         {...listProps}
@@ -94,16 +72,10 @@ export function DiaryScreen({ route }) {
         onRefresh={() => dispatch(requestSync())}
         header={
           <>
-            {!isSearching && (
-              <PageHeading overline={countLabel} title="Diary" />
-            )}
+            {!diary.hasHistory && <PageHeading title="Diary" />}
             <OfflineNotice />
-            {diary.hasHistory && (
-              <ChipTabs
-                options={DIARY_KIND_FILTERS}
-                value={diary.kind}
-                onChange={diary.setKind}
-              />
+            {diary.entryCount > 0 && !isSearching && (
+              <Text variant="sectionTitle">{countLabel}</Text>
             )}
           </>
         }
@@ -124,14 +96,3 @@ export function DiaryScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  searchBar: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: 14,
-    paddingBottom: 4,
-    paddingHorizontal: PAGE_GUTTER,
-  },
-  searchField: { flex: 1 },
-});

@@ -8,7 +8,8 @@ import { Card } from '../../components/ui/Card';
 import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
-import { getYear, MONTHS } from '../../lib/calendar';
+import { MONTHS } from '../../lib/calendar';
+import { getDateYear } from '../../lib/dates';
 import { formatEntryCount, formatMonth, UNDATED_MONTH } from '../../lib/diary';
 import { formatNumber } from '../../lib/format';
 import { radii } from '../../theme/metrics';
@@ -64,7 +65,7 @@ function MonthPicker({ rows, visibleMonth, onSelect }) {
   const years = uniq(
     [...entryCounts.keys()]
       .filter(month => month !== UNDATED_MONTH)
-      .map(getYear),
+      .map(getDateYear),
   );
   const [selectedYear, setSelectedYear] = useState(
     years.find(year => visibleMonth?.startsWith(year)) ?? years[0],

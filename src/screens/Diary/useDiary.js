@@ -1,7 +1,11 @@
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { buildDiaryRows } from '../../lib/diary';
-import { filterDiaryEntries, indexDiaryEntries } from '../../lib/diarySearch';
+import {
+  filterArtistEntries,
+  filterDiaryEntries,
+  indexDiaryEntries,
+} from '../../lib/diarySearch';
 import { selectDiaryEntries } from '../../store/history';
 
 const INDEX_BATCH_SIZE = 200;
@@ -23,16 +27,22 @@ function useSearchIndex(entries) {
 }
 
 /** Returns the user's diary and its filters. `query` is null while the search field is closed. */
-export function useDiary(initialQuery = null) {
+export function useDiary(initialArtistFilter = null) {
   const allEntries = useSelector(selectDiaryEntries);
   const [kind, setKind] = useState(null);
-  const [query, setQuery] = useState(initialQuery);
+  const [query, setQuery] = useState(null);
+  const [artistFilter, setArtistFilter] = useState(initialArtistFilter);
   const appliedQuery = useDeferredValue(query ?? '');
   useSearchIndex(allEntries);
 
+  const artistEntries = useMemo(
+    () =>
+      artistFilter ? filterArtistEntries(allEntries, artistFilter) : allEntries,
+    [allEntries, artistFilter],
+  );
   const entries = useMemo(
-    () => filterDiaryEntries(allEntries, { kind, query: appliedQuery }),
-    [allEntries, kind, appliedQuery],
+    () => filterDiaryEntries(artistEntries, { kind, query: appliedQuery }),
+    [artistEntries, kind, appliedQuery],
   );
   const rows = useMemo(() => buildDiaryRows(entries), [entries]);
 
@@ -44,7 +54,10 @@ export function useDiary(initialQuery = null) {
     setKind,
     query,
     setQuery,
+    artistFilter,
+    clearArtistFilter: () => setArtistFilter(null),
     clearFilters() {
+      setArtistFilter(null);
       setKind(null);
       setQuery(null);
     },

@@ -42,11 +42,11 @@ function LoggedItems({ kind, renderItem }) {
   );
 }
 
-export function ItemOptions({ list, query }) {
+export function ItemOptions({ list, query, onRemove }) {
   const navigation = useNavigation();
   const { id: listId, kind } = list;
   const renderItem = ({ item }) => (
-    <EntryOption list={list} content={{ item }} />
+    <EntryOption list={list} content={{ item }} onRemove={onRemove} />
   );
 
   if (query.trim() === '') {

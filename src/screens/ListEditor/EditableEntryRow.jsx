@@ -1,7 +1,7 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, useRef } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { EntryRow, getEntryLabel } from '../../components/lists/EntryRow';
@@ -13,19 +13,18 @@ import { PAGE_GUTTER } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { LONG_PRESS_MS } from './useDragProps';
 
-const REMOVE_ACTION_WIDTH = 92;
-const REMOVE_THRESHOLD = 72;
+const REMOVE_WIDTH_RATIO = 0.4;
 // No swipe to the right reaches this offset, so the back gesture of iOS gets it.
 const RIGHT_SWIPE_OFFSET = 10_000;
 
 const dragHandle = <Icon icon={GripVertical} color="textSecondary" />;
 
-function RemoveAction() {
+function RemoveAction({ width }) {
   const { colors } = useTheme();
   return (
     <View
       aria-hidden
-      style={[styles.removeAction, { backgroundColor: colors.danger }]}
+      style={[styles.removeAction, { backgroundColor: colors.danger, width }]}
     >
       <Icon icon={Trash} color="onAccent" />
       <Text variant="control" color="onAccent">
@@ -33,10 +32,6 @@ function RemoveAction() {
       </Text>
     </View>
   );
-}
-
-function renderRemoveAction() {
-  return <RemoveAction />;
 }
 
 function getAccessibilityActions(entry, isLast) {
@@ -59,6 +54,8 @@ export const EditableEntryRow = memo(function SwipeableEntryRow({
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
   const swipeableRef = useRef(null);
+  const removeWidth = useWindowDimensions().width * REMOVE_WIDTH_RATIO;
+  const renderRemoveAction = () => <RemoveAction width={removeWidth} />;
   const actionHandlers = {
     moveUp: () => onMove(entry, entry.position - 1),
     moveDown: () => onMove(entry, entry.position + 1),
@@ -76,7 +73,7 @@ export const EditableEntryRow = memo(function SwipeableEntryRow({
       ref={swipeableRef}
       testID="entry-cell"
       dragOffsetFromLeftEdge={RIGHT_SWIPE_OFFSET}
-      rightThreshold={REMOVE_THRESHOLD}
+      rightThreshold={removeWidth}
       overshootRight={false}
       renderRightActions={isDragged ? undefined : renderRemoveAction}
       onSwipeableWillOpen={handleSwipe}
@@ -118,6 +115,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
     justifyContent: 'center',
-    minWidth: REMOVE_ACTION_WIDTH,
   },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import Hash from 'lucide-react-native/icons/hash';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Scale from 'lucide-react-native/icons/scale';
 import Trash from 'lucide-react-native/icons/trash';
@@ -8,10 +9,18 @@ import { LIST_KIND_ICONS } from '../../components/lists/listKindIcons';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
 import { useResolvedId } from '../../hooks/useResolvedId';
 import { getEntryDisplay } from '../../lib/entryDisplay';
+import { getKindNoun } from '../../lib/lists';
 import { MenuSheet } from '../../overlays/MenuSheet';
 
 /** The actions of one entry. It is open while `list` has an entry with `entryId`. */
-export function EntryMenuSheet({ list, entryId, onMove, onRemove, onClose }) {
+export function EntryMenuSheet({
+  list,
+  entryId,
+  onMove,
+  onChoosePosition,
+  onRemove,
+  onClose,
+}) {
   const navigation = useNavigation();
   const openEntry = useOpenEntry();
   const resolvedId = useResolvedId(entryId);
@@ -42,9 +51,14 @@ export function EntryMenuSheet({ list, entryId, onMove, onRemove, onClose }) {
       label: 'Move to bottom',
       onPress: () => onMove(entry, entryCount),
     },
+    entryCount > 2 && {
+      icon: Hash,
+      label: 'Move to No. …',
+      onPress: () => onChoosePosition(entry),
+    },
     {
       icon: LIST_KIND_ICONS[list.kind],
-      label: `Open ${list.kind}`,
+      label: `Open ${getKindNoun(list.kind)}`,
       onPress: () => openEntry(entry),
     },
     {

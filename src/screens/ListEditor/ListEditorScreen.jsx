@@ -11,11 +11,12 @@ import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { SyncFailureCard } from '../../components/sync/SyncFailureCard';
 import { Button } from '../../components/ui/Button';
 import { joinDetails } from '../../lib/format';
-import { describeList, summarizeList } from '../../lib/lists';
+import { describeList, getKindNoun, summarizeList } from '../../lib/lists';
 import { selectList } from '../../store/lists';
 import { EditableEntryList } from './EditableEntryList';
 import { EntryMenuSheet } from './EntryMenuSheet';
 import { ListEditorActions } from './ListEditorActions';
+import { MoveEntrySheet } from './MoveEntrySheet';
 import { useEntryActions } from './useEntryActions';
 
 function EditorHeader({ list }) {
@@ -44,6 +45,7 @@ export function ListEditorScreen({ navigation, route }) {
   const list = useSelector(state => selectList(state, listId));
   const entryActions = useEntryActions();
   const [menuEntryId, setMenuEntryId] = useState(null);
+  const [movingEntry, setMovingEntry] = useState(null);
 
   if (!list) {
     return <MissingListScreen />;
@@ -54,7 +56,7 @@ export function ListEditorScreen({ navigation, route }) {
       footer={
         <Button
           icon={Plus}
-          label={`Add ${list.kind}s`}
+          label={`Add ${getKindNoun(list.kind)}s`}
           onPress={() => navigation.push('EntryPicker', { listId })}
         />
       }
@@ -66,7 +68,7 @@ export function ListEditorScreen({ navigation, route }) {
           <EmptyState
             icon={LIST_KIND_ICONS[list.kind]}
             title="What's your No. 1?"
-            message={`Add a few ${list.kind}s, then drag them into order.`}
+            message={`Add a few ${getKindNoun(list.kind)}s, then drag them into order.`}
           />
         }
         onPress={setMenuEntryId}
@@ -76,7 +78,14 @@ export function ListEditorScreen({ navigation, route }) {
         list={list}
         entryId={menuEntryId}
         onClose={() => setMenuEntryId(null)}
+        onChoosePosition={setMovingEntry}
         {...entryActions}
+      />
+      <MoveEntrySheet
+        entry={movingEntry}
+        entryCount={list.entries.length}
+        onMove={entryActions.onMove}
+        onClose={() => setMovingEntry(null)}
       />
     </Screen>
   );

@@ -54,7 +54,7 @@ export function ListFromRatingsScreen({ route }) {
     >
       <ScreenScrollView>
         <CoverFan items={items} size={84} />
-        {items.length > MAX_ENTRY_COUNT && (
+        {entryCount === MAX_ENTRY_COUNT && omittedCount > 0 && (
           <Notice
             icon={Info}
             message={`A list holds up to ${MAX_ENTRY_COUNT}. This one takes the first ${entryCount} of your ${formatCount(items.length, kind)} and leaves out ${formatNumber(omittedCount)}.`}

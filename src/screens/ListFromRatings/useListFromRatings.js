@@ -5,12 +5,13 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { v4 as generateUuid } from 'uuid';
 import { zListCreate } from '../../api/generated/schemas';
-import { MAX_ENTRY_COUNT } from '../../api/lists';
 import { useForm } from '../../hooks/useForm';
 import { suggestListTitle } from '../../lib/ratedItems';
 import { useAccount } from '../../session/SessionContext';
-import { createListWithItems } from '../../store/createListWithItems';
 import { selectRatedItems } from '../../store/history';
+import { createList } from '../../store/lists';
+
+const DEFAULT_ENTRY_COUNT = 25;
 
 const MESSAGES = {
   title: `Keep the title to ${zListCreate.shape.title.maxLength} characters`,
@@ -39,7 +40,8 @@ export function useListFromRatings(view) {
 
   async function saveList({ maxEntryCount, ...values }) {
     const items = itemsByKind[values.kind].slice(0, maxEntryCount);
-    await dispatch(createListWithItems({ id: listId, values, items }));
+    const contents = items.map(item => ({ item }));
+    await dispatch(createList({ id: listId, values, contents }));
     navigation.replace('ListEditor', { listId });
   }
 
@@ -47,7 +49,7 @@ export function useListFromRatings(view) {
     initialValues: {
       title: '',
       kind: kinds[0],
-      maxEntryCount: MAX_ENTRY_COUNT,
+      maxEntryCount: DEFAULT_ENTRY_COUNT,
       visibility: useAccount().defaultVisibility,
     },
     schema: zListCreate,

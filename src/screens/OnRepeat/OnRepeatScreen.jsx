@@ -14,18 +14,18 @@ import { IconButton } from '../../components/ui/IconButton';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { useToday } from '../../hooks/useToday';
 import { getItemPalette } from '../../lib/coverDesign';
+import { formatCount, joinDetails } from '../../lib/format';
 import { RECENT_DAY_COUNT } from '../../lib/itemRanking';
-import { describePlayCount } from '../../lib/ratedItems';
 import { selectRecentTopItems } from '../../store/history';
 import { selectItemSummaries, selectOnRepeatItems } from '../../store/logs';
 
 function OnRepeatRow({ summary, onLog }) {
   const openItem = useOpenItem();
-  const { item, rating } = summary;
+  const { item, playCount, rating } = summary;
   return (
     <ItemRow
       item={item}
-      subtitle={describePlayCount(summary)}
+      subtitle={joinDetails(item.artistName, formatCount(playCount, 'log'))}
       trailing={rating && <RatingRing rating={rating} />}
       onPress={() => openItem(item)}
       action={

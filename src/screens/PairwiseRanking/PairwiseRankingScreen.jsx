@@ -1,32 +1,26 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { MissingListScreen } from '../../components/lists/MissingListScreen';
 import { Button } from '../../components/ui/Button';
 import { useBackButton } from '../../hooks/useBackButton';
-import { showErrorToast, showToast } from '../../overlays/toast';
-import { moveEntry } from '../../store/lists';
+import { UnsavedChangesGuard } from '../../overlays/UnsavedChangesGuard';
 import { QuestionProgress } from './QuestionProgress';
 import { RankingQuestion } from './RankingQuestion';
 import { RankingResult } from './RankingResult';
-import { usePairwiseRanking } from './usePairwiseRanking';
+import { STEP_TRANSITION_MS, usePairwiseRanking } from './usePairwiseRanking';
+
+const STEP_ANIMATION = FadeIn.duration(STEP_TRANSITION_MS);
 
 /** Params: `entry`. */
-export function PairwiseRankingScreen({ navigation, route }) {
+export function PairwiseRankingScreen({ route }) {
   const { entry } = route.params;
-  const dispatch = useDispatch();
   const ranking = usePairwiseRanking(entry);
-  const { list, otherEntries, index, isComplete, answerCount } = ranking;
-  const position = index + 1;
+  const { list, otherEntries, index, position, isComplete, answerCount } =
+    ranking;
   useBackButton(answerCount > 0 ? ranking.undoAnswer : undefined);
-
-  async function savePosition() {
-    await dispatch(moveEntry(entry, position));
-    showToast(`No. ${position} in ${list.title}`);
-    navigation.goBack();
-  }
 
   if (!list) {
     return <MissingListScreen />;
@@ -35,7 +29,7 @@ export function PairwiseRankingScreen({ navigation, route }) {
   const mainAction = isComplete
     ? {
         label: `Save as No. ${position}`,
-        onPress: () => savePosition().catch(showErrorToast),
+        onPress: ranking.savePosition,
       }
     : {
         label: 'Too close to call',
@@ -65,7 +59,11 @@ export function PairwiseRankingScreen({ navigation, route }) {
           value={isComplete ? ranking.maxQuestionCount : answerCount}
           max={ranking.maxQuestionCount}
         />
-        <View style={styles.step}>
+        <Animated.View
+          key={answerCount}
+          entering={STEP_ANIMATION}
+          style={styles.step}
+        >
           {isComplete ? (
             <RankingResult
               entry={entry}
@@ -79,8 +77,9 @@ export function PairwiseRankingScreen({ navigation, route }) {
               onAnswer={ranking.addAnswer}
             />
           )}
-        </View>
+        </Animated.View>
       </ScreenScrollView>
+      <UnsavedChangesGuard form={ranking} />
     </Screen>
   );
 }

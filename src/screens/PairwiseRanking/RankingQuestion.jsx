@@ -28,7 +28,7 @@ function Choice({ entry, tagLabel, onPress }) {
         align="center"
         numberOfLines={2}
       >
-        {subtitle}
+        {entry.item?.artistName ?? subtitle}
       </Text>
       <View style={styles.tag}>
         <Tag label={tagLabel} />
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   choices: { flexDirection: 'row', gap: CHOICE_GAP, justifyContent: 'center' },
   choice: { alignItems: 'center', gap: 2 },
   cover: { marginBottom: 12 },
-  tag: { marginTop: 5 },
+  tag: { marginTop: 'auto', paddingTop: 5 },
 });

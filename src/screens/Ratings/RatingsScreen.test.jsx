@@ -44,13 +44,24 @@ test('makes a list of one kind in the order of the view', async () => {
   expect(getVisibleTitles()).toEqual(['Hejira', 'Blue']);
 });
 
-test('says how many items do not fit in a list', async () => {
-  const logs = times(503, () => buildLog({ rating: 8 }));
-  await renderScreen('Ratings', { rows: { logs } });
+describe('a list from 503 rated albums', () => {
+  beforeEach(async () => {
+    const logs = times(503, () => buildLog({ rating: 8 }));
+    await renderScreen('Ratings', { rows: { logs } });
+    await pressButton('Make a list');
+  });
 
-  await pressButton('Make a list');
+  test('has 25 entries by default', async () => {
+    expect(
+      await screen.findByText('Create list of 25 albums'),
+    ).toBeOnTheScreen();
+  });
 
-  expect(
-    await screen.findByText(/first 500 of your 503 albums and leaves out 3/),
-  ).toBeOnTheScreen();
+  test('says how many do not fit', async () => {
+    await pressControl('radio', '500');
+
+    expect(
+      await screen.findByText(/first 500 of your 503 albums and leaves out 3/),
+    ).toBeOnTheScreen();
+  });
 });

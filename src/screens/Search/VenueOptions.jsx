@@ -38,7 +38,7 @@ function RatedVenueRow({ venue, onPress }) {
 }
 
 /** Calls `onSelect` with a venue that matches `query`, or with one that the user adds. */
-export function VenueOptions({ query, header, onSelect }) {
+export function VenueOptions({ query, header, defersCreation, onSelect }) {
   const { openSheet, getSheetProps } = useSheets();
   return (
     <>
@@ -54,6 +54,7 @@ export function VenueOptions({ query, header, onSelect }) {
       <NewVenueSheet
         {...getSheetProps('newVenue')}
         initialName={query}
+        defersCreation={defersCreation}
         onSelect={onSelect}
       />
     </>

@@ -9,8 +9,8 @@ import { formatCount } from '../../lib/format';
 
 const TILE_SIZE = 88;
 
-/** The artists of `ranking`, each with its count of `unit`. Renders nothing without any. */
-export function ArtistsSection({ title, ranking, unit }) {
+/** The artists of `ranking`, each with its count of `unit` in `year`. Renders nothing without any. */
+export function ArtistsSection({ title, ranking, year, unit }) {
   const navigation = useNavigation();
   if (ranking.length === 0) {
     return null;
@@ -20,7 +20,7 @@ export function ArtistsSection({ title, ranking, unit }) {
     if (artist.id) {
       navigation.push('ItemDetail', { itemId: artist.id });
     } else {
-      navigation.push('Diary', { query: artist.title });
+      navigation.push('Diary', { artistFilter: { name: artist.title, year } });
     }
   }
 

@@ -12,21 +12,22 @@ import { applyOpacity } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
 
 const MAX_COLUMN_HEIGHT = 76;
+const COUNT_LINE_HEIGHT = 16;
 const MIN_BAR_LENGTH = 3;
 const BAR_OPACITY = 0.4;
 
-function useBarColor(count, maxCount) {
+function useBarColor(count, isHighlighted) {
   const { colors } = useTheme();
   if (count === 0) {
     return colors.border;
   }
-  return count === maxCount
+  return isHighlighted
     ? colors.accent
     : applyOpacity(colors.accent, BAR_OPACITY);
 }
 
-function VerticalBar({ bar, maxCount }) {
-  const backgroundColor = useBarColor(bar.count, maxCount);
+function VerticalBar({ bar, maxCount, isHighlighted }) {
+  const backgroundColor = useBarColor(bar.count, isHighlighted);
   const height = Math.max(
     (MAX_COLUMN_HEIGHT * bar.count) / maxCount,
     MIN_BAR_LENGTH,
@@ -35,7 +36,26 @@ function VerticalBar({ bar, maxCount }) {
   return (
     <View style={styles.column}>
       <View style={styles.columnTrack}>
-        <Animated.View style={[styles.bar, { backgroundColor }, heightStyle]} />
+        {bar.count > 0 && (
+          <Text
+            variant="tag"
+            color="textSecondary"
+            align="center"
+            adjustsFontSizeToFit
+            numberOfLines={1}
+            style={styles.columnCount}
+          >
+            {bar.count}
+          </Text>
+        )}
+        <Animated.View
+          style={[
+            styles.bar,
+            styles.columnBar,
+            { backgroundColor },
+            heightStyle,
+          ]}
+        />
       </View>
       <Text variant="tag" color="textSecondary" align="center">
         {bar.label}
@@ -44,8 +64,8 @@ function VerticalBar({ bar, maxCount }) {
   );
 }
 
-function HorizontalBar({ bar, maxCount }) {
-  const backgroundColor = useBarColor(bar.count, maxCount);
+function HorizontalBar({ bar, maxCount, isHighlighted }) {
+  const backgroundColor = useBarColor(bar.count, isHighlighted);
   const width = `${(100 * bar.count) / maxCount}%`;
   return (
     <View style={styles.row}>
@@ -68,22 +88,22 @@ function HorizontalBar({ bar, maxCount }) {
 }
 
 /**
- * A card that charts `bars`, which count `unit`, with `describePeak(highestBar)` beside its
+ * A card that charts `bars`, which count `unit`, with `describeMaxBar(maxBar)` beside its
  * title unless bars tie. A screen reader gets the values as text. Renders nothing without counts.
  */
 export function BarChart({
   title,
   bars,
   unit,
-  describePeak,
+  describeMaxBar,
   footnote,
   isHorizontal = false,
 }) {
-  const peak = maxBy(bars, 'count');
-  if (!peak?.count) {
+  const maxBar = maxBy(bars, 'count');
+  if (!maxBar?.count) {
     return null;
   }
-  const isTie = bars.some(bar => bar !== peak && bar.count === peak.count);
+  const isTie = bars.some(bar => bar !== maxBar && bar.count === maxBar.count);
   const Bar = isHorizontal ? HorizontalBar : VerticalBar;
   return (
     <Card style={styles.card}>
@@ -92,7 +112,7 @@ export function BarChart({
           {title}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {!isTie && describePeak(peak)}
+          {!isTie && describeMaxBar(maxBar)}
         </Text>
       </View>
       <View
@@ -102,7 +122,12 @@ export function BarChart({
         style={isHorizontal ? styles.rows : styles.columns}
       >
         {bars.map(bar => (
-          <Bar key={bar.name} bar={bar} maxCount={peak.count} />
+          <Bar
+            key={bar.name}
+            bar={bar}
+            maxCount={maxBar.count}
+            isHighlighted={bar === maxBar && !isTie}
+          />
         ))}
       </View>
       {!!footnote && (
@@ -124,9 +149,19 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   bar: { borderRadius: 5, minWidth: MIN_BAR_LENGTH },
-  columns: { flexDirection: 'row', gap: 4 },
+  columns: { flexDirection: 'row', marginHorizontal: -2 },
   column: { flex: 1, gap: 5 },
-  columnTrack: { height: MAX_COLUMN_HEIGHT, justifyContent: 'flex-end' },
+  columnTrack: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    minHeight: MAX_COLUMN_HEIGHT + COUNT_LINE_HEIGHT,
+  },
+  columnCount: {
+    fontSize: 10,
+    letterSpacing: -0.3,
+    lineHeight: COUNT_LINE_HEIGHT,
+  },
+  columnBar: { marginHorizontal: 2 },
   rows: { gap: 7 },
   row: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   rowText: { fontVariant: ['tabular-nums'], minWidth: 42 },

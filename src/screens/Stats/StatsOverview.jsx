@@ -11,17 +11,26 @@ const SKELETON_HEIGHTS = [74, 160, 160];
 
 function Total({ label, value }) {
   return (
-    <View
-      accessible
-      aria-label={`${label} ${value ?? 'none'}`}
-      style={styles.total}
-    >
-      <Text variant="sectionTitle">{value ?? '–'}</Text>
+    <View accessible aria-label={`${label} ${value}`} style={styles.total}>
+      <Text variant="sectionTitle">{value}</Text>
       <Text variant="label" color="textSecondary">
         {label}
       </Text>
     </View>
   );
+}
+
+function CountTotal({ noun, count }) {
+  return (
+    <Total
+      label={count === 1 ? noun : `${noun}s`}
+      value={formatNumber(count)}
+    />
+  );
+}
+
+function describeMaxMonth({ name }) {
+  return `Most in ${name}`;
 }
 
 export function StatsSkeleton() {
@@ -40,31 +49,34 @@ export function StatsOverview({ stats }) {
   return (
     <View style={styles.cards}>
       <Card background="accentSurface" style={styles.totals}>
-        <Total label="Logs" value={formatNumber(stats.logCount)} />
-        <Total label="Artists" value={formatNumber(stats.artistCount)} />
-        <Total label="Shows" value={formatNumber(stats.concertCount)} />
-        <Total
-          label="Average"
-          value={averageRating && formatRating(averageRating)}
-        />
+        <CountTotal noun="Log" count={stats.logCount} />
+        <CountTotal noun="Artist" count={stats.artistCount} />
+        <CountTotal noun="Show" count={stats.concertCount} />
+        {averageRating !== null && (
+          <Total label="Average" value={formatRating(averageRating)} />
+        )}
       </Card>
       <BarChart
-        title="Month by month"
+        title="Logs by month"
         bars={stats.monthBars}
         unit="log"
-        describePeak={({ name, count }) =>
-          `Most in ${name}: ${formatNumber(count)}`
-        }
+        describeMaxBar={describeMaxMonth}
         footnote={
           undatedLogCount > 0 &&
           `Leaves out ${formatCount(undatedLogCount, 'undated log')}.`
         }
       />
       <BarChart
-        title="How you rate"
+        title="How you rate music"
         bars={stats.ratingBars}
         unit="item"
-        describePeak={({ label }) => `Mostly ${label}s`}
+        describeMaxBar={({ label }) => `Most often ${label}`}
+      />
+      <BarChart
+        title="Shows by month"
+        bars={stats.concertMonthBars}
+        unit="show"
+        describeMaxBar={describeMaxMonth}
       />
     </View>
   );

@@ -40,13 +40,14 @@ function BestVenueRow({ venue, averageRating, visitCount }) {
   );
 }
 
-/** The top artists, items, decades and concerts of `stats`, the result of calculateStats. */
-export function StatsRankings({ stats }) {
+/** The top artists, items, decades and concerts of `stats`, the result of calculateStats for `year`. */
+export function StatsRankings({ stats, year }) {
   return (
     <>
       <ArtistsSection
         title="Most logged artists"
         ranking={stats.topArtists}
+        year={year}
         unit="log"
       />
       <TopItemsSection
@@ -64,7 +65,7 @@ export function StatsRankings({ stats }) {
         title="Decades"
         bars={stats.decadeBars}
         unit="log"
-        describePeak={({ name }) => `Most from the ${name}`}
+        describeMaxBar={({ name }) => `Most from the ${name}`}
         isHorizontal
       />
       {stats.bestConcert && (
@@ -80,6 +81,7 @@ export function StatsRankings({ stats }) {
       <ArtistsSection
         title="Most seen live"
         ranking={stats.mostSeenArtists}
+        year={year}
         unit="show"
       />
     </>

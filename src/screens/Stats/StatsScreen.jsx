@@ -8,20 +8,29 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { ChipTabs } from '../../components/ui/ChipTabs';
-import { selectStats, selectYears } from '../../store/history';
+import { joinDetails } from '../../lib/format';
+import {
+  selectDefaultYear,
+  selectStats,
+  selectYears,
+} from '../../store/history';
 import { StatsOverview, StatsSkeleton } from './StatsOverview';
 import { StatsRankings } from './StatsRankings';
 
-/** `year` is null for all time. It is the latest year until the user chooses another period. */
+function formatPeriod(year) {
+  return year ?? 'All time';
+}
+
+/** `year` is null for all time. */
 function usePeriod() {
   const years = useSelector(selectYears);
-  const [chosenYear, setYear] = useState();
+  const defaultYear = useSelector(selectDefaultYear);
+  const [selectedYear, setSelectedYear] = useState();
   const periods = [null, ...years];
-  const [latestYear = null] = years;
   return {
-    year: periods.includes(chosenYear) ? chosenYear : latestYear,
-    options: periods.map(value => ({ value, label: value ?? 'All time' })),
-    setYear,
+    year: periods.includes(selectedYear) ? selectedYear : defaultYear,
+    options: periods.map(value => ({ value, label: formatPeriod(value) })),
+    setYear: setSelectedYear,
   };
 }
 
@@ -31,7 +40,7 @@ export function StatsScreen() {
   const hasHistory = stats.logCount + stats.concertCount > 0;
 
   return (
-    <Screen>
+    <Screen title={hasHistory && joinDetails('Stats', formatPeriod(year))}>
       <ScreenScrollView>
         <View style={styles.overview}>
           <PageHeading title={`Your ${year ?? 'stats'}`} />
@@ -45,7 +54,7 @@ export function StatsScreen() {
         </View>
         {hasHistory ? (
           // The key returns each rail to its start.
-          <StatsRankings key={year} stats={stats} />
+          <StatsRankings key={year} year={year} stats={stats} />
         ) : (
           <EmptyHistory
             icon={ChartColumn}

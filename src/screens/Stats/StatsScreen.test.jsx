@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildLog } from '../../../tests/support/fixtures';
+import { buildItem, buildLog } from '../../../tests/support/fixtures';
 import {
   pressButton,
   pressControl,
@@ -29,12 +29,23 @@ test('says that the all-time month chart omits undated logs', async () => {
   expect(screen.getByText('Leaves out 1 undated log.')).toBeOnTheScreen();
 });
 
-test('searches the diary for an artist that is not linked to the catalog', async () => {
+test('labels a total of one in the singular', async () => {
   await renderStats();
 
-  await pressButton(/^Joni Mitchell/);
+  expect(await screen.findByLabelText('Log 1')).toBeOnTheScreen();
+});
 
-  expect(await screen.findByLabelText('Search your diary')).toHaveDisplayValue(
-    'Joni Mitchell',
+test('opens only the entries of an unlinked artist in the period', async () => {
+  const logs = [
+    ['Low', '2026-06-14'],
+    ['Slowdive', '2026-06-13'],
+    ['Low', '2025-06-14'],
+  ].map(([artistName, listenedOn]) =>
+    buildLog({ item: buildItem({ artistName }), listenedOn }),
   );
+  await renderScreen('Stats', { rows: { logs } });
+
+  await pressButton(/^Low/);
+
+  expect(await screen.findByText('1 entry')).toBeOnTheScreen();
 });

@@ -1,4 +1,6 @@
+import pick from 'lodash/pick';
 import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 import {
   assignPositions,
   insertEntry,
@@ -30,6 +32,12 @@ function getEntryUrl({ rowId, subjectId }) {
   return `/lists/${rowId}/entries/${subjectId}`;
 }
 
+/** `entries` can still contain deleted concerts, which `values.position` does not count. */
+function getInsertPosition(entries, { previousEntryId, values }) {
+  const previousEntry = entries.find(({ id }) => id === previousEntryId);
+  return previousEntry ? previousEntry.position + 1 : values.position;
+}
+
 function applyEntryResponse(list, mutation, entry) {
   return updateEntries(list, mutation, entries =>
     entry
@@ -40,6 +48,24 @@ function applyEntryResponse(list, mutation, entry) {
 
 export const listMutations = {
   ...rowMutations,
+  create: {
+    ...rowMutations.create,
+    // Two refIds become equal when the server merges their items.
+    applyToRow: (list, mutation) =>
+      updateEntries(mutation.row, mutation, entries =>
+        uniqBy(entries, 'refId'),
+      ),
+    buildRequest: mutation =>
+      rowMutations.create.buildRequest({
+        ...mutation,
+        values: {
+          ...mutation.values,
+          entries: mutation.row.entries.map(entry =>
+            pick(entry, 'id', 'refId'),
+          ),
+        },
+      }),
+  },
   update: {
     ...rowMutations.update,
     applyToRow: (list, { values, updatedAt }) =>
@@ -72,7 +98,11 @@ export const entryMutations = {
       updateEntries(list, mutation, entries =>
         entries.some(entry => entry.refId === mutation.values.refId)
           ? entries
-          : insertEntry(entries, mutation.row, mutation.values.position),
+          : insertEntry(
+              entries,
+              mutation.row,
+              getInsertPosition(entries, mutation),
+            ),
       ),
     applyResponse: applyEntryResponse,
     buildRequest: ({ rowId, subjectId, values, updatedAt }) => ({

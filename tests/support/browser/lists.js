@@ -2,7 +2,7 @@ import { getControl, openApp, tapButton, tapControl } from './test';
 import { dispatchTouchDrag, getCenter } from './touch';
 
 const HOLD_DURATION_MS = 700;
-const SWIPE_DISTANCE = 150;
+const SWIPE_DISTANCE = 190;
 
 export async function openLists(page, user) {
   await openApp(page, user);

@@ -6,7 +6,7 @@ import { useSheets } from '../../hooks/useSheets';
 import { NewVenueSheet } from '../../overlays/NewVenueSheet';
 import { EntryOption } from './EntryOption';
 
-export function VenueOptions({ list, query }) {
+export function VenueEntryOptions({ list, query, onRemove }) {
   const addContent = useAddEntry(list.id);
   const { openSheet, getSheetProps } = useSheets();
   return (
@@ -21,7 +21,7 @@ export function VenueOptions({ list, query }) {
           />
         }
         renderItem={({ item: venue }) => (
-          <EntryOption list={list} content={{ venue }} />
+          <EntryOption list={list} content={{ venue }} onRemove={onRemove} />
         )}
         onAddItem={() => openSheet('newVenue')}
       />

@@ -1,4 +1,4 @@
-import { getFirstColumnIndex, listDates, shiftMonth } from './calendarGrid';
+import { getFirstColumnIndex, listDates, shiftMonth } from './calendar';
 
 beforeEach(() => global.setTimeZone('America/Los_Angeles'));
 
