@@ -8,6 +8,9 @@ CREATE TABLE imports (
   counts jsonb NOT NULL,
   -- The synchronized rows that the import created.
   row_ids uuid[] NOT NULL,
+  -- The catalog items and venues that the import created.
+  item_ids uuid[] NOT NULL DEFAULT '{}',
+  venue_ids uuid[] NOT NULL DEFAULT '{}',
   -- A row whose sync record has a greater version was edited or deleted after the import.
   sync_version integer NOT NULL,
   -- Set by an undo, and returned again when the request is repeated.

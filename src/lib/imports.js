@@ -82,6 +82,6 @@ export function describeAdditions(counts) {
 export function describeUndo({ removedCount, keptCount }) {
   const removal = `Import undone. Removed ${formatNumber(removedCount)}`;
   return keptCount > 0
-    ? `${removal} and kept ${formatNumber(keptCount)} you've changed or listed.`
+    ? `${removal} and kept ${formatNumber(keptCount)} with edits, comments or a place in a list.`
     : `${removal}.`;
 }

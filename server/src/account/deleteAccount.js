@@ -1,15 +1,8 @@
 import { clearBookmarkSources } from '../bookmarks/service.js';
 import { lockCatalog } from '../catalog/bulkQueries.js';
+import { deleteUnusedRows } from '../catalog/unusedRows.js';
 import { deleteTargetReports } from '../reports/queries.js';
-import {
-  deleteUnusedItems,
-  deleteUnusedVenues,
-  deleteUserRow,
-  lockCreatedRows,
-} from './deletionQueries.js';
-
-/** Each kind can reference only the later ones. */
-const ITEM_DELETION_ORDER = ['song', 'album', 'artist'];
+import { deleteUserRow, lockCreatedRows } from './deletionQueries.js';
 
 /** Deletes the user, their rows, and those of their venues and items that nobody else uses. `db` must be a transaction. */
 export async function deleteAccount(db, userId) {
@@ -19,8 +12,5 @@ export async function deleteAccount(db, userId) {
   await clearBookmarkSources(db, { friendId: userId });
   await deleteTargetReports(db, { targetType: 'user', targetId: userId });
   await deleteUserRow(db, userId);
-  await deleteUnusedVenues(db, venueIds);
-  for (const kind of ITEM_DELETION_ORDER) {
-    await deleteUnusedItems(db, itemIds, kind);
-  }
+  await deleteUnusedRows(db, { itemIds, venueIds });
 }

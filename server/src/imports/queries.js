@@ -3,10 +3,13 @@ import { buildPageQuery } from '../http/pagination.js';
 
 const importColumns = sql`id, file_name, format, counts, created_at`;
 
+/** `db` must be the transaction of the import, whose new items and venues have the timestamp `now()`. */
 export function insertImport(db, { userId, fileName, format, counts, rowIds }) {
   return db.getRow(sql`
-    INSERT INTO imports (user_id, file_name, format, counts, row_ids, sync_version)
-    SELECT id, ${fileName}, ${format}, ${counts}, ${rowIds}, sync_version
+    INSERT INTO imports (user_id, file_name, format, counts, row_ids, sync_version, item_ids, venue_ids)
+    SELECT id, ${fileName}, ${format}, ${counts}, ${rowIds}, sync_version,
+           ARRAY(SELECT id FROM catalog_items WHERE created_by = ${userId} AND cached_at = now()),
+           ARRAY(SELECT id FROM venues WHERE created_by = ${userId} AND created_at = now())
     FROM users
     WHERE id = ${userId}
     RETURNING ${importColumns}
@@ -28,7 +31,7 @@ export function findImportPage(db, userId, cursor) {
 
 export function findImport(db, importId, userId) {
   return db.getRow(sql`
-    SELECT undo_result
+    SELECT undo_result, item_ids, venue_ids
     FROM imports
     WHERE id = ${importId}
       AND user_id = ${userId}
@@ -39,7 +42,10 @@ export function findImport(db, importId, userId) {
 export function findImportedRecords(db, importId) {
   return db.getRows(sql`
     WITH records AS (
-      SELECT row_id, entity, updated_at, version > imports.sync_version AS is_edited
+      SELECT row_id, entity, updated_at,
+             version > imports.sync_version OR EXISTS (
+               SELECT FROM comments WHERE activity_id = row_id AND comments.created_at > imports.created_at
+             ) AS is_changed
       FROM imports
       CROSS JOIN unnest(row_ids) AS imported (row_id)
       JOIN sync_records USING (row_id)
@@ -49,9 +55,9 @@ export function findImportedRecords(db, importId) {
       SELECT concert_id
       FROM list_entries
       JOIN records ON records.row_id = list_entries.concert_id
-      WHERE list_id NOT IN (SELECT row_id FROM records WHERE entity = 'lists' AND NOT is_edited)
+      WHERE list_id NOT IN (SELECT row_id FROM records WHERE entity = 'lists' AND NOT is_changed)
     )
-    SELECT row_id, entity, updated_at, is_edited OR row_id IN (TABLE listed_concerts) AS is_kept
+    SELECT row_id, entity, updated_at, is_changed OR row_id IN (TABLE listed_concerts) AS is_kept
     FROM records
   `);
 }
@@ -65,7 +71,9 @@ export function markImportUndone(db, importId, undoResult) {
   return db.execute(sql`
     UPDATE imports
     SET undo_result = ${undoResult},
-        row_ids = '{}'
+        row_ids = '{}',
+        item_ids = '{}',
+        venue_ids = '{}'
     WHERE id = ${importId}
   `);
 }

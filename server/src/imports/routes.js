@@ -52,6 +52,10 @@ export const importRoutes = [
     summary: 'Undo an import, keeping the rows that were edited since',
     params: idParamsSchema,
     response: importUndoSchema,
-    handler: ({ db, user, params }) => undoImport(db, user, params.id),
+    isTransactional: false,
+    handler: ({ db, user, params }) =>
+      db.runQueuedTransaction(transaction =>
+        undoImport(transaction, user, params.id),
+      ),
   },
 ];

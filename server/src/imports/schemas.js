@@ -180,7 +180,7 @@ export const importUndoSchema = z
     removedCount: z.int(),
     keptCount: z.int().meta({
       description:
-        'The rows that were edited, or added to a list, after the import.',
+        'The rows that were edited, commented on or added to a list after the import.',
     }),
   })
   .meta({ id: 'ImportUndo' });

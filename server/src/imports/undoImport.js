@@ -1,4 +1,7 @@
 import { groupBy, partition } from 'lodash-es';
+import { lockCatalog } from '../catalog/bulkQueries.js';
+import { forceIndexScans } from '../catalog/queries.js';
+import { unlistUnusedRows } from '../catalog/unusedRows.js';
 import { createNotFoundProblem } from '../http/problems.js';
 import { lockSyncVersion, upsertImportedRecords } from '../sync/bulkQueries.js';
 import { flatMapBatches } from './batches.js';
@@ -24,8 +27,10 @@ async function deleteRecords(db, userId, records) {
   }
 }
 
-/** Deletes the rows of an import that were not edited since. A repeated request returns the same counts. */
+/** Deletes the rows of an import that were not edited or commented on since. A repeated request returns the same counts. */
 export async function undoImport(db, user, importId) {
+  await forceIndexScans(db);
+  await lockCatalog(db);
   await lockSyncVersion(db, user.id);
   const storedImport = await findImport(db, importId, user.id);
   if (!storedImport) {
@@ -41,6 +46,8 @@ export async function undoImport(db, user, importId) {
   await flatMapBatches(removedRecords, batch =>
     deleteRecords(db, user.id, batch),
   );
+  // They are not deleted, because a queued write of an offline phone can reference them.
+  await unlistUnusedRows(db, storedImport);
   const undoResult = {
     removedCount: removedRecords.length,
     keptCount: keptRecords.length,

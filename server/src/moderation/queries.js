@@ -1,4 +1,8 @@
 import sql, { raw } from 'sql-template-tag';
+import {
+  unlistedItemAssignments,
+  unlistedVenueAssignments,
+} from '../catalog/unusedRows.js';
 
 const REDACTED_TEXT = 'Removed';
 
@@ -42,12 +46,7 @@ export function redactItemRow(db, itemId) {
     UPDATE catalog_items
     SET title = ${REDACTED_TEXT},
         artist_name = NULL,
-        artist_id = NULL,
-        album_title = NULL,
-        album_id = NULL,
-        match_key = gen_random_uuid(),
-        title_key = gen_random_uuid(),
-        search_vector = ''
+        ${unlistedItemAssignments}
     WHERE id = ${itemId}
   `);
 }
@@ -58,9 +57,7 @@ export function redactVenueRow(db, venueId) {
     UPDATE venues
     SET name = ${REDACTED_TEXT},
         city = ${REDACTED_TEXT},
-        match_key = gen_random_uuid(),
-        sort_name = '',
-        search_vector = ''
+        ${unlistedVenueAssignments}
     WHERE id = ${venueId}
   `);
 }

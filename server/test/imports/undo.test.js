@@ -1,7 +1,13 @@
 import { map } from 'lodash-es';
 import { expect, test } from 'vitest';
 import { createUser } from '../support/api.js';
-import { createEntry, createList, createLog } from '../support/factories.js';
+import {
+  createComment,
+  createEntry,
+  createList,
+  createLog,
+} from '../support/factories.js';
+import { getIds } from '../support/reads.js';
 import {
   buildAlbumFile,
   importFile,
@@ -9,6 +15,10 @@ import {
   pullRows,
   readFixture,
 } from './support.js';
+
+function importAlbum(title) {
+  return importIntoNewAccount(['Artist,Album', `Low,${title}`]);
+}
 
 test('removes the imported rows and keeps the edited and the other ones', async () => {
   const { user, id, logs } = await importIntoNewAccount(buildAlbumFile(4));
@@ -38,7 +48,7 @@ test('sends the deletions to a phone that pulled the import', async () => {
 });
 
 test('accepts an edit that an offline phone made before the undo', async () => {
-  const { user, id, logs } = await importIntoNewAccount(buildAlbumFile(1));
+  const { user, id, logs } = await importAlbum('Secret Name');
   const edit = { ...logs[0], review: 'Edited offline', updatedAt: new Date() };
   await user.delete(`/imports/${id}`);
 
@@ -69,6 +79,58 @@ test('keeps a concert that the user added to a list', async () => {
   const response = await user.delete(`/imports/${id}`);
 
   expect(response.body).toEqual({ removedCount: 1, keptCount: 1 });
+});
+
+test('keeps a log that a friend commented on', async () => {
+  const { user, id, logs } = await importIntoNewAccount(buildAlbumFile(2));
+  await createComment(await createUser(), `/logs/${logs[0].id}`);
+
+  const response = await user.delete(`/imports/${id}`);
+
+  expect(response.body).toEqual({ removedCount: 1, keptCount: 1 });
+});
+
+test('removes the new items from search', async () => {
+  const { user, id } = await importAlbum('Divorce');
+
+  await user.delete(`/imports/${id}`).expect(200);
+
+  expect(await getIds(user, '/catalog/search', { q: 'divorce' })).toEqual([]);
+});
+
+test('removes the new venues from search', async () => {
+  const { user, id } = await importIntoNewAccount([
+    'Artist,Date,Venue,City',
+    'Low,2015-02-17,Metro,Chicgo',
+  ]);
+
+  await user.delete(`/imports/${id}`).expect(200);
+
+  expect(await getIds(user, '/venues', { q: 'chicgo' })).toEqual([]);
+});
+
+test('keeps a new item in search when another user has logged it', async () => {
+  const { user, id, logs } = await importAlbum('Lullaby');
+  const { itemId } = await createLog(await createUser(), {
+    itemId: logs[0].itemId,
+  });
+
+  await user.delete(`/imports/${id}`).expect(200);
+
+  expect(await getIds(user, '/catalog/search', { q: 'lullaby' })).toEqual([
+    itemId,
+  ]);
+});
+
+test('makes an item searchable again when its file is imported again', async () => {
+  const { user, id } = await importAlbum('Sunflower');
+  await user.delete(`/imports/${id}`).expect(200);
+
+  await importFile(user, ['Artist,Album', 'Low,Sunflower']);
+
+  expect(
+    await getIds(user, '/catalog/search', { q: 'sunflower' }),
+  ).toHaveLength(1);
 });
 
 test('returns the same counts for a repeated undo', async () => {

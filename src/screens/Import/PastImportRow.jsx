@@ -52,7 +52,7 @@ export function PastImportRow({ pastImport }) {
       <ConfirmationSheet
         isOpen={isConfirming}
         title="Undo this import?"
-        message={`This removes the ${additions} from ${fileName}. Anything you've edited since stays, and so do shows you've put in a list.`}
+        message={`This removes the ${additions} from ${fileName}. Anything edited or commented on since stays, and so do shows you've put in a list.`}
         confirmLabel="Undo import"
         onConfirm={handleUndo}
         onClose={() => setIsConfirming(false)}

@@ -77,13 +77,13 @@ export async function replaceUnusedAlbum(db, albumId, replacementId) {
   return isReplaced;
 }
 
-/** Yields batches of the items that name an artist or album without a link to it. */
+/** Yields batches of the items that name an artist or album without a link to it, except unlisted items. */
 export async function* readUnlinkedItems(db) {
   await db.execute(sql`
     DECLARE unlinked_items CURSOR FOR
     SELECT id, kind, artist_name, album_title, year, artist_id, album_id
     FROM catalog_items
-    WHERE (source = 'manual' AND artist_name IS NOT NULL AND artist_id IS NULL)
+    WHERE (source = 'manual' AND artist_name IS NOT NULL AND artist_id IS NULL AND search_vector <> '')
        OR (album_title IS NOT NULL AND album_id IS NULL)
   `);
   const fetchItems = () => db.getRows(sql`FETCH 5000 FROM unlinked_items`);
