@@ -40,6 +40,8 @@ export const NOTICE_MESSAGES = {
   duplicate_list_entry: "It's in the list twice",
   end_date_ignored:
     'The end date is left out. The show is filed under its first day',
+  existing_row_differs:
+    "It's already in your history without these details, so they're left out",
   extra_cells:
     'It has more cells than columns, often from a comma outside quotes',
   future_date: "The date is in the future, so it's left out",

@@ -26,6 +26,7 @@ const CHANGE_REASONS = [
   'column_ignored',
   'conflicting_value',
   'end_date_ignored',
+  'existing_row_differs',
   'future_date',
   'incomplete_row',
   'invalid_date',

@@ -4,6 +4,7 @@ import { flatMapBatches } from '../batches.js';
 import { computeConcertKey } from '../history.js';
 import { identifyRows, selectNewRows } from './identifyRows.js';
 import { computeItemKey, matchItems } from './matchItems.js';
+import { listMissingValueNotices } from './missingValues.js';
 import { planBookmarks } from './planBookmarks.js';
 import { planComments } from './planComments.js';
 import { planLists } from './planLists.js';
@@ -39,7 +40,6 @@ function linkHeadliners(db, concerts) {
  * @returns {Promise<Plan>}
  */
 export async function planImport(db, userId, history) {
-  const notices = [];
   const matchesByKey = await matchItems(db, {
     userId,
     history,
@@ -47,15 +47,27 @@ export async function planImport(db, userId, history) {
   });
 
   const storedLogs = await findStoredLogs(db, userId);
-  const logs = await identifyRows(history.logs, storedLogs, log =>
-    [computeItemKey(log.item, matchesByKey), log.listenedOn, log.rating].join(),
-  );
+  const getLogKey = log =>
+    [computeItemKey(log.item, matchesByKey), log.listenedOn, log.rating].join();
+  const logs = await identifyRows(history.logs, storedLogs, getLogKey);
   const storedConcerts = await findStoredConcerts(db, userId);
   const concerts = await identifyRows(
     await linkHeadliners(db, history.concerts),
     storedConcerts,
     computeConcertKey,
   );
+  const notices = [
+    ...(await listMissingValueNotices('logs', {
+      rows: logs,
+      storedRows: storedLogs,
+      getKey: getLogKey,
+    })),
+    ...(await listMissingValueNotices('concerts', {
+      rows: concerts,
+      storedRows: storedConcerts,
+      getKey: computeConcertKey,
+    })),
+  ];
   const lists = await planLists(db, history.lists, {
     userId,
     matchesByKey,

@@ -1,9 +1,12 @@
+import { uniq } from 'lodash-es';
 import { MAX_ENTRY_COUNT } from '../../lists/entries/schemas.js';
 import { computeVenueKey } from '../../venues/keys.js';
 import { groupInBatches, mapInBatches } from '../batches.js';
 import { computeConcertKey } from '../history.js';
 import { createNotice } from '../notices.js';
 import { identifyRows } from './identifyRows.js';
+import { computeItemKey } from './matchItems.js';
+import { listMissingValueNotices } from './missingValues.js';
 import { findStoredLists } from './queries.js';
 
 function findSkipReason(ref, entriesByRef) {
@@ -18,6 +21,19 @@ function findSkipReason(ref, entriesByRef) {
 
 function describeEntry({ item, venue, concert }) {
   return item?.title ?? (venue ?? concert.venue).name;
+}
+
+function computeEntryKey({ item, venue, concert }, matchesByKey) {
+  if (concert) {
+    return computeConcertKey(concert);
+  }
+  return item ? computeItemKey(item, matchesByKey) : computeVenueKey(venue);
+}
+
+/** The key ignores the order of the entries, so that a reordered list is not added again. */
+function computeListKey({ kind, title, entries }, matchesByKey) {
+  const entryKeys = entries.map(entry => computeEntryKey(entry, matchesByKey));
+  return [kind, title, ...uniq(entryKeys).sort()].join();
 }
 
 /** Returns the identified `lists` with the entries that can be stored. A concert entry gets its `concertId`. */
@@ -58,13 +74,20 @@ export async function planLists(
     return [...entriesByRef.values()];
   }
 
+  const storedLists = await findStoredLists(db, userId);
   const identifiedLists = await identifyRows(
-    lists,
-    await findStoredLists(db, userId),
-    list => `${list.kind} ${list.title}`,
+    await mapInBatches(lists, list => ({
+      ...list,
+      entries: selectEntries(list),
+    })),
+    storedLists,
+    list => computeListKey(list, matchesByKey),
   );
-  return mapInBatches(identifiedLists, list => ({
-    ...list,
-    entries: list.isStored ? [] : selectEntries(list),
-  }));
+  const missingValueNotices = await listMissingValueNotices('lists', {
+    rows: identifiedLists,
+    storedRows: storedLists,
+    getKey: list => list.title,
+  });
+  notices.push(...missingValueNotices);
+  return identifiedLists;
 }

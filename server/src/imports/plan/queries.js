@@ -3,6 +3,21 @@ import { venueJson } from '../../venues/queries.js';
 
 const itemJson = sql`json_build_object('kind', kind, 'title', title, 'artistName', artist_name, 'year', year)`;
 
+/** An entry in the shape of a History, for a statement that reads `list_entries`. */
+const entryJson = sql`
+  json_build_object(
+    'note', note,
+    'item', (SELECT ${itemJson} FROM catalog_items WHERE id = item_id),
+    'venue', (SELECT ${venueJson} FROM venues WHERE id = venue_id),
+    'concert', (
+      SELECT json_build_object('attendedOn', attended_on, 'venue', ${venueJson})
+      FROM concerts
+      JOIN venues ON venues.id = concerts.venue_id
+      WHERE concerts.id = concert_id
+    )
+  )
+`;
+
 /** Returns the catalog items that have the id or the Discogs id of the exported `items`, each with its `key`. */
 export function findExportedItems(db, items) {
   return db.getRows(sql`
@@ -32,7 +47,7 @@ export async function findStoredVenueKeys(db, venueKeys) {
 
 export function findStoredLogs(db, userId) {
   return db.getRows(sql`
-    SELECT logs.id, ${itemJson} AS item, listened_on, rating
+    SELECT logs.id, ${itemJson} AS item, listened_on, rating, review
     FROM logs
     JOIN catalog_items ON catalog_items.id = logs.item_id
     WHERE logs.user_id = ${userId}
@@ -42,7 +57,10 @@ export function findStoredLogs(db, userId) {
 
 export function findStoredConcerts(db, userId) {
   return db.getRows(sql`
-    SELECT concerts.id, attended_on, ${venueJson} AS venue
+    SELECT concerts.id, attended_on, ${venueJson} AS venue,
+           coalesce((SELECT title FROM catalog_items WHERE id = headliner_item_id), headliner_text) AS headliner_text,
+           (SELECT rating FROM venue_ratings WHERE concert_id = concerts.id) AS venue_rating,
+           performers, event_name, experience_rating, notes
     FROM concerts
     JOIN venues ON venues.id = concerts.venue_id
     WHERE concerts.user_id = ${userId}
@@ -52,7 +70,8 @@ export function findStoredConcerts(db, userId) {
 
 export function findStoredLists(db, userId) {
   return db.getRows(sql`
-    SELECT id, kind, title
+    SELECT id, kind, title,
+           (SELECT coalesce(json_agg(${entryJson}), '[]') FROM list_entries WHERE list_id = lists.id) AS entries
     FROM lists
     WHERE user_id = ${userId}
     ORDER BY created_at, id
