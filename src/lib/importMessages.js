@@ -63,6 +63,8 @@ export const NOTICE_MESSAGES = {
     'Ratings like this one are rounded to a whole number out of 10',
   repeated_row: 'Same as an earlier row, so it counts as another listen',
   rescheduled_show: 'The show was rescheduled',
+  rows_in_cell:
+    'This text seems to hold other rows. Check it for a stray quotation mark',
   text_shortened: 'This text is too long, so its end is cut off',
   unknown_concert: "This show isn't in your diary. Import concerts.csv first",
   upcoming_show: "The show hasn't happened yet",

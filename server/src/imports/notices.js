@@ -37,6 +37,7 @@ const CHANGE_REASONS = [
   'performers_in_notes',
   'ratings_rounded',
   'repeated_row',
+  'rows_in_cell',
   'text_shortened',
 ];
 

@@ -4,7 +4,7 @@ import { noop, snakeCase, zipObject } from 'lodash-es';
 import { decodeUtf8 } from './text.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const LINE_BREAK = /\r\n|\n|\r/;
+export const LINE_BREAK = /\r\n|\n|\r/;
 const LINE_END = /(?<=\n|\r(?!\n))/;
 const MAX_HEADER_LINE_NUMBER = 20;
 const MAX_RECORD_LENGTH = 100_000;
@@ -31,19 +31,23 @@ async function readLeadingText(textChunks) {
   return text;
 }
 
-/** Yields each line that can be the header, split by each of the delimiters. */
+/** Returns no cells when the first record of `text` is malformed. */
+function parseFirstRecord(text, delimiter) {
+  try {
+    return parseSync(text, { ...PARSER_OPTIONS, delimiter, to: 1 })[0] ?? [];
+  } catch {
+    return [];
+  }
+}
+
+/** Yields, for each of the delimiters, the record that starts on each line that can be the header. */
 export function* listHeaderCandidates(text) {
-  const lines = text
-    .slice(0, MAX_RECORD_LENGTH)
-    .split(LINE_END, MAX_HEADER_LINE_NUMBER);
+  const leadingText = text.slice(0, MAX_RECORD_LENGTH);
+  const lines = leadingText.split(LINE_END, MAX_HEADER_LINE_NUMBER);
   let offset = 0;
   for (const [lineIndex, line] of lines.entries()) {
     for (const delimiter of DELIMITERS) {
-      const [cells = []] = parseSync(line, {
-        ...PARSER_OPTIONS,
-        delimiter,
-        skip_records_with_error: true,
-      });
+      const cells = parseFirstRecord(leadingText.slice(offset), delimiter);
       const columns = cells.map(snakeCase);
       yield { cells, columns, delimiter, lineIndex, offset };
     }
@@ -76,6 +80,7 @@ export async function* parseRecords(leadingText, textChunks, header) {
   const parser = parse({
     ...PARSER_OPTIONS,
     delimiter: header.delimiter,
+    quote: header.hasLiteralQuotes ? false : '"',
     on_record: cells => {
       records.push({ cells: cells.map(cell => cell.trim()), lineNumber });
       lineNumber += cells.join().split(LINE_BREAK).length;

@@ -51,7 +51,7 @@ export function resolveMapping(columns, format, options) {
  * delimiter has moved its cells to other columns.
  */
 export function applyMapping(
-  { rowNumber, cells, isIncomplete },
+  { rowNumber, cells, isIncomplete, cellWithRows },
   { table, mapping, format, notices },
 ) {
   const hasExtraCell = cells.some(
@@ -63,6 +63,9 @@ export function applyMapping(
   }
   if (isIncomplete) {
     notices.push(createNotice(rowNumber, 'incomplete_row', cells.join(', ')));
+  }
+  if (cellWithRows) {
+    notices.push(createNotice(rowNumber, 'rows_in_cell', cellWithRows));
   }
   const values = {};
   mapping.forEach((field, index) => {

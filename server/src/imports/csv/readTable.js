@@ -9,6 +9,7 @@ import {
 } from '../../lib/csv.js';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_ROW_NUMBER } from '../limits.js';
 import { isKnownColumn } from './fields.js';
+import { containsRows, hasLiteralQuotes } from './quotes.js';
 
 const NUMBER_OR_DATE = /^\d[\d\s.,/:-]*$/;
 const CELL_CONTENT = /[^\s,;|]/;
@@ -82,7 +83,8 @@ async function readRows([leadingText, ...otherChunks], header) {
       if (isDataRow(cells, header)) {
         const isIncomplete =
           isUnterminated && cells.length < header.cells.length;
-        rows.push({ rowNumber, cells, isIncomplete });
+        const cellWithRows = cells.find(cell => containsRows(cell, header));
+        rows.push({ rowNumber, cells, isIncomplete, cellWithRows });
       }
       if (rows.length > MAX_ROW_COUNT || rowNumber > MAX_ROW_NUMBER) {
         throw new Problem(
@@ -120,7 +122,10 @@ function countColumns(rows) {
  */
 export async function readTable(textChunks) {
   const header = findHeader(textChunks[0]);
-  const rows = await readRows(dropTrailingBlankRows(textChunks), header);
+  const rows = await readRows(dropTrailingBlankRows(textChunks), {
+    ...header,
+    hasLiteralQuotes: hasLiteralQuotes(textChunks, header),
+  });
   if (rows.length === 0) {
     throw new Problem('empty_file', 'file has no rows below its header');
   }
