@@ -29,6 +29,12 @@ const ERROR_MESSAGES = {
     'This is a zip archive. Open it in your Files app to unpack it, then import the files one at a time.',
 };
 
+export const DATE_ORDER_LABELS = {
+  day_first: 'Day, then month',
+  month_first: 'Month, then day',
+  year_first: 'Year, month, then day',
+};
+
 export const NOTICE_MESSAGES = {
   cancelled_show: 'The show was cancelled',
   cities_shortened:

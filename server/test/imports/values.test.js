@@ -25,7 +25,7 @@ test.each([
   ['8,5', { value: 8.5 }],
   ['4/5', { value: 4, scale: 5 }],
   ['85%', { value: 85, scale: 100 }],
-  ['★★★½', { value: 3.5, scale: 5 }],
+  ['★★★½', { value: 3.5, unit: 'stars' }],
   ['TBD', null],
   ['-1', null],
 ])('reads the rating %s', (text, expectedRating) => {
@@ -43,6 +43,8 @@ test.each([
 ])(
   'infers from the column %s and the values %j the scale %s',
   (column, values, expectedScale) => {
-    expect(inferRatingScale(column, values)).toBe(expectedScale);
+    const ratings = values.map(value => ({ value }));
+
+    expect(inferRatingScale(column, ratings)).toBe(expectedScale);
   },
 );

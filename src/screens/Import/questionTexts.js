@@ -1,3 +1,5 @@
+import { DATE_ORDER_LABELS } from '../../lib/importMessages';
+
 /** For each ImportQuestion `option`, its `title` and the text of an answer. */
 export const QUESTION_TEXTS = {
   ratingScale: {
@@ -6,8 +8,7 @@ export const QUESTION_TEXTS = {
   },
   dateOrder: {
     title: 'How are the dates written?',
-    formatAnswer: order =>
-      order === 'day_first' ? 'Day, then month' : 'Month, then day',
+    formatAnswer: order => DATE_ORDER_LABELS[order],
   },
   splitsAtCommas: {
     title: 'What does a comma mean in a lineup?',

@@ -1,6 +1,7 @@
+import { uniq } from 'lodash-es';
 import { dateSchema } from '../../http/schemas.js';
 
-export const DATE_ORDERS = ['day_first', 'month_first'];
+export const DATE_ORDERS = ['day_first', 'month_first', 'year_first'];
 
 const MONTH_NAMES = [
   'january',
@@ -25,7 +26,8 @@ const TIME_SUFFIX = /(t|,?\s+(at\s)?)\d{1,2}:\d{2}.*$/;
 const ORDINAL_SUFFIX = /(?<=\d)(st|nd|rd|th)\b/;
 const SEPARATORS = /[\s.,/-]+/g;
 
-const YEAR_LAST_DATE = /^(\d{1,2}) (\d{1,2}) (\d{4}|\d{2})$/;
+const AMBIGUOUS_DATE = /^(\d{1,2}) (\d{1,2}) (\d{4}|\d{2})$/;
+const TWO_DIGIT_PARTS = /^\d{2} \d{2} \d{2}$/;
 const UNAMBIGUOUS_DATES = [
   /^(?<year>\d{4}) (?<month>\d{1,2}|[a-z]{3,}) (?<day>\d{1,2})$/,
   /^(?<year>\d{4})(?<month>\d{2})(?<day>\d{2})$/,
@@ -47,16 +49,19 @@ function normalizeDateText(text) {
 
 function splitDate(text, dateOrder) {
   const dateText = normalizeDateText(text);
-  const [, first, second, year] = dateText.match(YEAR_LAST_DATE) ?? [];
-  if (!year) {
+  const [, first, second, third] = dateText.match(AMBIGUOUS_DATE) ?? [];
+  if (!third) {
     const pattern = UNAMBIGUOUS_DATES.find(candidate =>
       candidate.test(dateText),
     );
     return pattern?.exec(dateText).groups;
   }
+  if (dateOrder === 'year_first') {
+    return { year: first, month: second, day: third };
+  }
   return dateOrder === 'day_first'
-    ? { year, month: second, day: first }
-    : { year, month: first, day: second };
+    ? { year: third, month: second, day: first }
+    : { year: third, month: first, day: second };
 }
 
 function expandYear(text) {
@@ -89,11 +94,15 @@ export function parseDate(text, dateOrder) {
 
 /** Returns the orders in which `text` can be read, or none when the order makes no difference. */
 export function listPossibleOrders(text) {
-  const [, first, second] =
-    normalizeDateText(text).match(YEAR_LAST_DATE)?.map(Number) ?? [];
-  if (first === second) {
+  const dateText = normalizeDateText(text);
+  if (!AMBIGUOUS_DATE.test(dateText)) {
     return [];
   }
-  const monthByOrder = { day_first: second, month_first: first };
-  return DATE_ORDERS.filter(order => monthByOrder[order] <= MONTH_NAMES.length);
+  const orders = DATE_ORDERS.filter(
+    order => order !== 'year_first' || TWO_DIGIT_PARTS.test(dateText),
+  );
+  const dates = orders.map(order => parseDate(text, order));
+  return uniq(dates).length === 1
+    ? []
+    : orders.filter((order, index) => dates[index] !== null);
 }

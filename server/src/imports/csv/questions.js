@@ -15,7 +15,8 @@ function listCells(rows, fields) {
 }
 
 // Each `inspect` function returns the `value` of an option if the file establishes
-// it, and an `example` cell if the file cannot be read without that option.
+// it, and an `example` cell if the file cannot be read without that option. It can
+// also return fewer `choices` than the option has.
 
 async function inspectRatings(rows, { table, mapping, format }) {
   if (format.ratingScale) {
@@ -30,8 +31,10 @@ async function inspectRatings(rows, { table, mapping, format }) {
     return {};
   }
   const column = table.columns[mapping.indexOf('rating')] ?? '';
-  const values = unscaledCells.map(cell => cell.value);
-  return { value: inferRatingScale(column, values), example: unscaledCells[0] };
+  return {
+    value: inferRatingScale(column, unscaledCells),
+    example: unscaledCells[0],
+  };
 }
 
 async function inspectDates(rows, { format }) {
@@ -39,11 +42,23 @@ async function inspectDates(rows, { format }) {
     ...cell,
     orders: listPossibleOrders(cell.text),
   }));
-  const decisiveCells = cells.filter(cell => cell.orders.length === 1);
-  const orders = uniq(decisiveCells.map(cell => cell.orders[0]));
+  const dependentCells = cells.filter(cell => cell.orders.length > 0);
+  const commonOrders = DATE_ORDERS.filter(order =>
+    dependentCells.every(cell => cell.orders.includes(order)),
+  );
+  if (commonOrders.length === 1) {
+    return { value: commonOrders[0] };
+  }
+  if (commonOrders.includes(format.dateOrder)) {
+    return { value: format.dateOrder };
+  }
   return {
-    value: orders.length > 1 ? undefined : (orders[0] ?? format.dateOrder),
-    example: cells.find(cell => cell.orders.length > 1) ?? decisiveCells[0],
+    example: cells.find(cell => cell.orders.length > 1) ?? dependentCells[0],
+    // No order is common to cells that contradict each other.
+    choices:
+      commonOrders.length > 0
+        ? commonOrders
+        : uniq(dependentCells.flatMap(cell => cell.orders)),
   };
 }
 
@@ -87,8 +102,12 @@ export async function resolveOptions(rows, context, requestOptions) {
   const openInspections = INSPECTIONS.filter(
     ({ option }) => !(option in options),
   );
-  for (const { option, choices, inspectRows } of openInspections) {
-    const { value, example } = await inspectRows(rows, context);
+  for (const { option, choices: allChoices, inspectRows } of openInspections) {
+    const {
+      value,
+      example,
+      choices = allChoices,
+    } = await inspectRows(rows, context);
     if (value) {
       options[option] = value;
     } else if (example) {

@@ -10,24 +10,35 @@ const LOWER_BOUND_BY_INFERABLE_SCALE = { 10: 5, 100: 20 };
 
 const NUMERIC_RATING =
   /^(?<number>\d+([.,]\d+)?|[.,]\d+)\s*((\/|out of|of)\s*(?<scale>[1-9]\d*)|(?<percent>%)|(?<stars>stars?|★))?$/i;
-const STAR_RATING = /^(?=.)(?<stars>[★⭐*]*)(?<half>½?)☆*$/u;
-const SCALE_IN_COLUMN = /_(5|10|20|100)(_|$)/;
+const STAR_RATING = /^(?=.)(?<stars>[★⭐*]*)(?<half>½?)(?<emptyStars>☆*)$/u;
 
-/** Returns `{ value, scale }`, or null. `scale` is set only when `text` states it, as in `4/5`. */
-export function parseRating(text) {
-  const starGroups = text.replaceAll('\ufe0f', '').match(STAR_RATING)?.groups;
-  if (starGroups) {
-    const value = starGroups.stars.length + (starGroups.half ? 0.5 : 0);
-    return { value, scale: STAR_SCALE };
-  }
-  const groups = text.match(NUMERIC_RATING)?.groups;
+/** Empty stars complete the scale, as in ★★★☆☆. */
+function parseStarSymbols(text) {
+  const groups = text.match(STAR_RATING)?.groups;
   if (!groups) {
     return null;
   }
-  const unitScale = groups.percent ? PERCENT_SCALE : groups.stars && STAR_SCALE;
+  const value = groups.stars.length + (groups.half ? 0.5 : 0);
+  return groups.emptyStars && RATING_SCALES.includes(text.length)
+    ? { value, scale: text.length }
+    : { value, unit: 'stars' };
+}
+
+/**
+ * Returns `{ value, scale, unit }`, or null. `scale` is set only when `text` states
+ * it, as in `4/5`. The `unit` of `4 stars` is only evidence for the scale of the file.
+ */
+export function parseRating(text) {
+  const groups = text.match(NUMERIC_RATING)?.groups;
+  if (!groups) {
+    return parseStarSymbols(text.replaceAll('\ufe0f', ''));
+  }
   return {
     value: Number(groups.number.replace(',', '.')),
-    scale: groups.scale ? Number(groups.scale) : unitScale,
+    scale: groups.scale
+      ? Number(groups.scale)
+      : groups.percent && PERCENT_SCALE,
+    unit: groups.stars && 'stars',
   };
 }
 
@@ -44,16 +55,21 @@ export function convertRating(value, scale) {
   return { rating, isRounded: rating !== exactRating };
 }
 
-/** Returns the scale that the snake_case `column` or its `values` establish, or undefined. */
-export function inferRatingScale(column, values) {
-  const [, statedScale] = column.match(SCALE_IN_COLUMN) ?? [];
-  if (statedScale) {
-    return Number(statedScale);
-  }
-  const scale = RATING_SCALES.find(candidate =>
-    values.every(value => value <= candidate),
+/** Returns the scale that the snake_case `column` or its parsed `ratings` establish, or undefined. */
+export function inferRatingScale(column, ratings) {
+  const values = ratings.map(rating => rating.value);
+  const coversValues = candidate => values.every(value => value <= candidate);
+  // A header can also name the lowest rating, as in "Score (0.5-10)".
+  const statedScale = RATING_SCALES.findLast(candidate =>
+    column.split('_').includes(String(candidate)),
   );
-  if (scale === STAR_SCALE && column.includes('star')) {
+  if (statedScale) {
+    return coversValues(statedScale) ? statedScale : undefined;
+  }
+  const scale = RATING_SCALES.find(coversValues);
+  const hasStars =
+    column.includes('star') || ratings.every(({ unit }) => unit === 'stars');
+  if (scale === STAR_SCALE && hasStars) {
     return scale;
   }
   const lowerBound = LOWER_BOUND_BY_INFERABLE_SCALE[scale] ?? Infinity;
