@@ -50,6 +50,7 @@ export const NOTICE_MESSAGES = {
     "It's already in your history without these details, so they're left out",
   extra_cells:
     'It has more cells than columns, often from a comma outside quotes',
+  festival_inferred: "From its name, it's filed as a festival",
   future_date: "The date is in the future, so it's left out",
   incomplete_row: 'The last row is short, so the file may have been cut off',
   invalid_date: "We couldn't read the date, so it's left out",
@@ -60,6 +61,7 @@ export const NOTICE_MESSAGES = {
   invalid_year: "We couldn't read the year, so it's left out",
   list_full: 'The list is full',
   merged_row: 'Same date and venue as an earlier row, so they make one show',
+  missed_show: "The file says you didn't go",
   missing_date: 'The show has no date',
   missing_performer: 'The show has no performer or event name',
   missing_title: 'It has no title',
@@ -73,6 +75,8 @@ export const NOTICE_MESSAGES = {
     'This text seems to hold other rows. Check it for a stray quotation mark',
   text_shortened: 'This text is too long, so its end is cut off',
   unknown_concert: "This show isn't in your diary. Import concerts.csv first",
+  unknown_status:
+    "We don't know this status, so it counts as a show you went to",
   upcoming_show: "The show hasn't happened yet",
 };
 

@@ -11,6 +11,7 @@ const SKIP_REASONS = [
   'invalid_kind',
   'invalid_show_date',
   'list_full',
+  'missed_show',
   'missing_date',
   'missing_performer',
   'missing_title',
@@ -27,6 +28,7 @@ const CHANGE_REASONS = [
   'conflicting_value',
   'end_date_ignored',
   'existing_row_differs',
+  'festival_inferred',
   'future_date',
   'incomplete_row',
   'invalid_date',
@@ -39,6 +41,7 @@ const CHANGE_REASONS = [
   'repeated_row',
   'rows_in_cell',
   'text_shortened',
+  'unknown_status',
 ];
 
 export const NOTICE_REASONS = [...SKIP_REASONS, ...CHANGE_REASONS];

@@ -112,6 +112,42 @@ test.each([
   expect(notices).toMatchObject([{ rowNumber: 2, reason, isSkipped: true }]);
 });
 
+test('removes the region after a city', async () => {
+  const { concerts, notices } = await importConcerts([
+    'Low,2015-02-17,Metro,"Chicago, IL"',
+  ]);
+
+  expect(concerts[0].venue.city).toBe('Chicago');
+  expect(summarizeNotices(notices)).toEqual([[2, 'cities_shortened']]);
+});
+
+test.each([
+  ['Show cancelled', [{ reason: 'cancelled_show', isSkipped: true }]],
+  ['Missed', [{ reason: 'missed_show', isSkipped: true }]],
+  ['Maybe', [{ reason: 'unknown_status', isSkipped: false }]],
+  ['Attended', []],
+])('gives the status %s the notices %j', async (status, expectedNotices) => {
+  const { notices } = await importIntoNewAccount([
+    'Artist,Date,Venue,City,Status',
+    `Low,2015-02-17,Metro,Chicago,${status}`,
+  ]);
+
+  expect(notices).toMatchObject(expectedNotices);
+});
+
+test.each([
+  ['Manifest Tour', 'concert', []],
+  ['Hellfest', 'festival', [[2, 'festival_inferred']]],
+])('imports the event %s as a %s', async (eventName, type, expectedNotices) => {
+  const { concerts, notices } = await importIntoNewAccount([
+    'Artist,Date,Venue,City,Event',
+    `Low,2015-02-17,Metro,Chicago,${eventName}`,
+  ]);
+
+  expect(concerts).toMatchObject([{ type }]);
+  expect(summarizeNotices(notices)).toEqual(expectedNotices);
+});
+
 test('adds no concert when the file is repeated', async () => {
   const line = 'Low,2015-02-17,Metro,Chicago';
   const { user } = await importConcerts([line]);

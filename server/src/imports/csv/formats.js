@@ -47,6 +47,7 @@ export const SPREADSHEET_FORMAT = {
   name: 'spreadsheet',
   decodeCell: identity,
   performerSeparator: /\s\/\s|-{3,}|[;\r\n]/,
+  hasRegionAfterCity: true,
 };
 
 /** @type {Format[]} */

@@ -5,11 +5,14 @@ import { computeConcertKey } from '../history.js';
 import { MAX_NOTES_LENGTH, MAX_PERFORMER_COUNT } from '../limits.js';
 
 const STATUS_BY_SKIP_REASON = {
-  upcoming_show: /^upcoming/i,
-  cancelled_show: /^cancel/i,
-  rescheduled_show: /^(rescheduled|postponed)/i,
+  upcoming_show: /upcoming/i,
+  cancelled_show: /cancel/i,
+  rescheduled_show: /rescheduled|postponed/i,
+  missed_show: /^(missed|skipped|not attended|did(n['’]?t| not) (go|attend))$/i,
 };
+const ATTENDED_STATUS = /^(past|attended|went|seen|yes)$/i;
 const FESTIVAL_NAME = /festival|fest\b/i;
+const TOUR_NAME = /\btour\b/i;
 
 function splitNames(row, text = '') {
   const { performerSeparator } = row.format;
@@ -27,16 +30,23 @@ function readLineup(row) {
   return compact(names.map(name => row.limitName(name)));
 }
 
+function inferTypeFromName(row) {
+  const { eventName = '' } = row.values;
+  if (!FESTIVAL_NAME.test(eventName) || TOUR_NAME.test(eventName)) {
+    return null;
+  }
+  row.addNotice('festival_inferred', eventName);
+  return 'festival';
+}
+
 /** Returns null when the row does not show a type. */
 function readType(row) {
-  const { type, eventName = '', date, endDate = date } = row.values;
+  const { type, date, endDate = date } = row.values;
   if (endDate !== date) {
     row.addNotice('end_date_ignored', endDate);
   }
   if (!type) {
-    return endDate !== date || FESTIVAL_NAME.test(eventName)
-      ? 'festival'
-      : null;
+    return endDate === date ? inferTypeFromName(row) : 'festival';
   }
   if (FESTIVAL_NAME.test(type)) {
     return 'festival';
@@ -70,6 +80,10 @@ function readPart(row) {
   const lineup = readLineup(row);
   if (lineup.length === 0 && !row.values.eventName) {
     return row.discardValue('missing_performer');
+  }
+  const { status } = row.values;
+  if (status && !ATTENDED_STATUS.test(status)) {
+    row.addNotice('unknown_status', status);
   }
   return {
     row,
