@@ -50,16 +50,16 @@ async function decodeChunks(buffer) {
  */
 export async function readImportFile(file, options) {
   assertNotArchive(file);
+  const isJson = JSON_START.test(file.buffer.toString('utf8', 0, CHUNK_BYTES));
+  if (!isJson && file.buffer.length > MAX_CSV_BYTES) {
+    const detail = `a CSV file must be at most ${MAX_CSV_BYTES} bytes, received ${file.buffer.length}`;
+    throw new Problem('payload_too_large', detail);
+  }
   const textChunks = await decodeChunks(file.buffer);
   if (textChunks.every(text => text.trim() === '')) {
     throw new Problem('empty_file', 'file is empty');
   }
-  if (JSON_START.test(textChunks[0])) {
-    return readBackup(textChunks.join(''), options);
-  }
-  if (file.buffer.length > MAX_CSV_BYTES) {
-    const detail = `a CSV file must be at most ${MAX_CSV_BYTES} bytes, received ${file.buffer.length}`;
-    throw new Problem('payload_too_large', detail);
-  }
-  return readCsvFile(textChunks, options);
+  return isJson
+    ? readBackup(textChunks.join(''), options)
+    : readCsvFile(textChunks, options);
 }

@@ -40,6 +40,14 @@ test.each([
   ],
   ['too many columns', 'too_many_columns', ['Artist,Album', 'a,'.repeat(101)]],
   ['too many bytes', 'payload_too_large', 'a'.repeat(MAX_CSV_BYTES + 1)],
+  [
+    'too many bytes before decoding them',
+    'payload_too_large',
+    Buffer.concat([
+      Buffer.alloc(MAX_CSV_BYTES, 'a'),
+      Buffer.from('ö', 'latin1'),
+    ]),
+  ],
   ['JSON of another product', 'unsupported_file', '[{"track":"Isobel"}]'],
   ['truncated JSON', 'invalid_backup', '{"format":"earmark","ver'],
   [
