@@ -15,8 +15,8 @@ import {
 import { createFields } from '../sync/writeSchemas.js';
 import { venueSchema } from '../venues/schemas.js';
 
-const MAX_NOTES_LENGTH = 2000;
-const MAX_PERFORMER_COUNT = 20;
+export const MAX_NOTES_LENGTH = 2000;
+export const MAX_PERFORMER_COUNT = 20;
 
 const concertTypeSchema = z
   .enum(['concert', 'festival', 'other'])

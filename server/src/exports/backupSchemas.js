@@ -40,7 +40,7 @@ const itemSchema = catalogItemCreateSchema
 
 const venueSchema = venueCreateSchema.omit({ id: true });
 
-const postFields = {
+const metadataFields = {
   id: idSchema,
   visibility: visibilitySchema,
   createdAt: pastTimestampSchema,
@@ -58,7 +58,7 @@ function getEntryKind(entry) {
 }
 
 const logSchema = logCreateSchema.pick({ rating: true, review: true }).extend({
-  ...postFields,
+  ...metadataFields,
   item: itemSchema,
   listenedOn: pastDateSchema.nullish(),
   onRepeat: z.boolean(),
@@ -67,7 +67,7 @@ const logSchema = logCreateSchema.pick({ rating: true, review: true }).extend({
 const concertSchema = concertRecreateSchema
   .omit({ headlinerItemId: true, venueId: true, utcOffsetMinutes: true })
   .extend({
-    ...postFields,
+    ...metadataFields,
     headliner: itemSchema.nullish(),
     attendedOn: pastDateSchema,
     venue: venueSchema,
@@ -92,7 +92,10 @@ const entrySchema = z.union([
 ]);
 
 const listSchema = listCreateSchema
-  .extend({ ...postFields, entries: z.array(entrySchema).max(MAX_ENTRY_COUNT) })
+  .extend({
+    ...metadataFields,
+    entries: z.array(entrySchema).max(MAX_ENTRY_COUNT),
+  })
   .refine(
     list => list.entries.every(entry => getEntryKind(entry) === list.kind),
     'must have only entries of its kind',

@@ -2,8 +2,8 @@ import { promisify } from 'node:util';
 import { stringify } from 'csv-stringify/sync';
 import { zip } from 'fflate';
 import { keyBy } from 'lodash-es';
-import { flatMapBatches } from '../imports/batches.js';
-import { getConcertTitle } from '../imports/history.js';
+import { getConcertTitle } from '../concerts/getConcertTitle.js';
+import { flatMapBatches } from '../lib/batches.js';
 
 const CSV_OPTIONS = {
   escape_formulas: true,

@@ -1,5 +1,5 @@
 import { createNotFoundProblem } from '../http/problems.js';
-import { mapInBatches } from '../imports/batches.js';
+import { mapInBatches } from '../lib/batches.js';
 import { getLocalDate } from '../lib/dates.js';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './backupSchemas.js';
 import { encodeCsvArchive } from './csvArchive.js';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const MIN_DATE = '1900-01-01';
-const MAX_NAME_LENGTH = 300;
+export const MAX_NAME_LENGTH = 300;
 const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
 function isStorableText(text) {

@@ -47,7 +47,3 @@ export function listVenues(history) {
 export function computeConcertKey({ attendedOn, venue }) {
   return `${attendedOn} ${computeVenueKey(venue)}`;
 }
-
-export function getConcertTitle(concert) {
-  return concert.headliner?.title ?? concert.headlinerText ?? concert.eventName;
-}

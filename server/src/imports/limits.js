@@ -1,10 +1,4 @@
-import { z } from 'zod';
-import { concertCreateSchema } from '../concerts/schemas.js';
 import { SECONDS_PER_HOUR } from '../http/rateLimiter.js';
-import { nameSchema } from '../http/schemas.js';
-import { entryUpdateSchema } from '../lists/entries/schemas.js';
-import { listCreateSchema } from '../lists/schemas.js';
-import { logCreateSchema } from '../logs/schemas.js';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
@@ -16,20 +10,6 @@ export const MAX_COLUMN_COUNT = 100;
 /** An account can hold several imports of the maximum size, so its JSON export has higher limits. */
 export const MAX_BACKUP_BYTES = 100 * BYTES_PER_MEGABYTE;
 export const MAX_BACKUP_OBJECT_COUNT = 1_000_000;
-
-export const MAX_NAME_LENGTH = nameSchema.maxLength;
-export const MAX_REVIEW_LENGTH = logCreateSchema.shape.review
-  .unwrap()
-  .unwrap().maxLength;
-export const MAX_NOTES_LENGTH = concertCreateSchema.shape.notes
-  .unwrap()
-  .unwrap().maxLength;
-export const MAX_PERFORMER_COUNT = z.toJSONSchema(
-  concertCreateSchema.shape.performers,
-).maxItems;
-export const MAX_LIST_TITLE_LENGTH = listCreateSchema.shape.title.maxLength;
-export const MAX_ENTRY_NOTE_LENGTH =
-  entryUpdateSchema.shape.note.unwrap().maxLength;
 
 export const PREVIEW_LIMIT = {
   name: 'import previews',

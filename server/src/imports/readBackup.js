@@ -5,7 +5,7 @@ import {
 } from '../exports/backupSchemas.js';
 import { Problem } from '../http/problems.js';
 import { parseInput } from '../http/validation.js';
-import { mapInBatches } from './batches.js';
+import { mapInBatches } from '../lib/batches.js';
 import { createHistory } from './history.js';
 import { MAX_BACKUP_OBJECT_COUNT } from './limits.js';
 

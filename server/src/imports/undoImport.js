@@ -3,8 +3,8 @@ import { lockCatalog } from '../catalog/bulkQueries.js';
 import { forceIndexScans } from '../catalog/queries.js';
 import { unlistUnusedRows } from '../catalog/unusedRows.js';
 import { createNotFoundProblem } from '../http/problems.js';
+import { flatMapBatches } from '../lib/batches.js';
 import { lockSyncVersion, upsertImportedRecords } from '../sync/bulkQueries.js';
-import { flatMapBatches } from './batches.js';
 import {
   deleteRows,
   findImport,

@@ -17,7 +17,7 @@ import {
 } from './entries/schemas.js';
 
 export const COVER_ENTRY_COUNT = 3;
-const MAX_TITLE_LENGTH = 80;
+export const MAX_TITLE_LENGTH = 80;
 
 const listKindSchema = z
   .enum([...itemKindSchema.options, 'concert', 'venue'])

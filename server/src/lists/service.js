@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { buildPage } from '../http/pagination.js';
 import { findListRatings } from '../ratings/queries.js';
 import { resolveUpdate } from '../sync/resolveUpdate.js';
@@ -7,6 +6,7 @@ import { createRow, deleteRow } from '../sync/rows.js';
 import { requireVisibleRow } from '../users/visibility.js';
 import { beginListWrite } from './beginListWrite.js';
 import { createInitialEntries } from './entries/createInitialEntries.js';
+import { generateShareSlug } from './generateShareSlug.js';
 import {
   deleteListRow,
   embedEntries,
@@ -17,10 +17,8 @@ import {
   updateListDetails,
 } from './queries.js';
 
-const SHARE_SLUG_BYTE_COUNT = 10;
-
 async function storeNewList(db, { entries = [], ...values }) {
-  const shareSlug = randomBytes(SHARE_SLUG_BYTE_COUNT).toString('hex');
+  const shareSlug = generateShareSlug();
   const list = await insertList(db, { ...values, shareSlug });
   return { ...list, entries: await createInitialEntries(db, list, entries) };
 }

@@ -14,7 +14,7 @@ import {
 import { createFields } from '../sync/writeSchemas.js';
 import { userSummarySchema } from '../users/schemas.js';
 
-const MAX_REVIEW_LENGTH = 2000;
+export const MAX_REVIEW_LENGTH = 2000;
 
 export const logCreateSchema = z
   .object({

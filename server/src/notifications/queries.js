@@ -13,7 +13,7 @@ const notificationSource = sql`
 `;
 
 /** A notification is hidden while its actor or its subject is. */
-function buildInboxCondition(userId) {
+function buildNotificationCondition(userId) {
   return sql`
     notifications.user_id = ${userId}
     AND ${buildUserVisibilityCondition(sql`notifications.actor_id`, userId)}
@@ -40,7 +40,7 @@ function findNotificationsWhere(db, { userId, condition, cursor }) {
         notifications.created_at
       `,
       from: notificationSource,
-      where: sql`${buildInboxCondition(userId)} AND ${condition}`,
+      where: sql`${buildNotificationCondition(userId)} AND ${condition}`,
       sortKey: [sql`notifications.created_at`, sql`notifications.id`],
       cursor,
     }),
@@ -67,7 +67,7 @@ export async function countUnreadNotifications(db, userId) {
   const { count } = await db.getRow(sql`
     SELECT count(*)
     FROM ${notificationSource}
-    WHERE ${buildInboxCondition(userId)}
+    WHERE ${buildNotificationCondition(userId)}
       AND NOT notifications.is_read
   `);
   return count;

@@ -1,4 +1,5 @@
 import { compact } from 'lodash-es';
+import { getConcertTitle } from '../concerts/getConcertTitle.js';
 
 /**
  * What the landing page shows of public content.
@@ -37,10 +38,10 @@ function describeItem(item) {
   return { title: item.title, subtitle: item.artistName };
 }
 
-function describeConcert({ headliner, headlinerText, eventName, venue }) {
+function describeConcert(concert) {
   return {
-    title: headliner?.title ?? headlinerText ?? eventName,
-    subtitle: `${venue.name}, ${venue.city}`,
+    title: getConcertTitle(concert),
+    subtitle: `${concert.venue.name}, ${concert.venue.city}`,
   };
 }
 

@@ -1,7 +1,8 @@
 import { maxBy } from 'lodash-es';
 import { visibilitySchema } from '../http/schemas.js';
 
-function getStricterVisibility(...visibilities) {
+/** Ignores an undefined value. */
+export function getStricterVisibility(...visibilities) {
   return maxBy(visibilities, value => visibilitySchema.options.indexOf(value));
 }
 

@@ -1,8 +1,8 @@
 import sql from 'sql-template-tag';
+import { isForeignKeyViolation } from '../../db/errors.js';
 import { buildCreditCondition } from '../queries.js';
 import { buildVocabularyUpsert } from '../search/queries.js';
 
-const FOREIGN_KEY_VIOLATION = '23503';
 const MAX_DISAMBIGUATION_TITLE_LENGTH = 60;
 
 /** Serializes the transactions of concurrent imports, without blocking manual items. */
@@ -67,7 +67,7 @@ export async function replaceUnusedAlbum(db, albumId, replacementId) {
       await db.execute(statement);
     }
   } catch (error) {
-    if (error.code !== FOREIGN_KEY_VIOLATION) {
+    if (!isForeignKeyViolation(error)) {
       throw error;
     }
     await db.execute(sql`ROLLBACK TO SAVEPOINT replace_album`);

@@ -1,9 +1,8 @@
 import { compact } from 'lodash-es';
 import { computeMatchKey } from '../../catalog/keys.js';
 import { MAX_YEAR, MIN_YEAR } from '../../catalog/schemas.js';
-import { visibilitySchema } from '../../http/schemas.js';
+import { MAX_NAME_LENGTH, visibilitySchema } from '../../http/schemas.js';
 import { collapseWhitespace, truncateText } from '../../lib/text.js';
-import { MAX_NAME_LENGTH } from '../limits.js';
 import { createNotice } from '../notices.js';
 import { parseDate } from './dates.js';
 import { convertRating, parseRating } from './ratings.js';
@@ -23,10 +22,15 @@ export class RowReader {
     this.notices.push(createNotice(this.rowNumber, reason, value));
   }
 
-  /** Adds a notice and returns null in place of `value`, which defaults to the whole row. */
-  discardValue(reason, value = Object.values(this.values).join(', ')) {
+  /** Adds a notice and returns null as the replacement of `value`. */
+  discardValue(reason, value) {
     this.addNotice(reason, value);
     return null;
+  }
+
+  /** Adds a notice that quotes `value` or the whole row, and returns null as the result of the row. */
+  skipRow(reason, value = Object.values(this.values).join(', ')) {
+    return this.discardValue(reason, value);
   }
 
   limitText(text, maxLength) {
@@ -94,7 +98,7 @@ export class RowReader {
   readItem(kind) {
     const { title, artistPrefix, artist, album } = this.values;
     if (!title) {
-      return this.discardValue('missing_title');
+      return this.skipRow('missing_title');
     }
     const item = {
       kind,
@@ -117,7 +121,7 @@ export class RowReader {
   readVenue() {
     const { venue, city: location = '' } = this.values;
     if (!venue) {
-      return this.discardValue('missing_venue');
+      return this.skipRow('missing_venue');
     }
     const city = this.format.hasRegionAfterCity
       ? location.split(',')[0]

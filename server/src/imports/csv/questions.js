@@ -1,5 +1,5 @@
 import { uniq } from 'lodash-es';
-import { mapInBatches } from '../batches.js';
+import { mapInBatches } from '../../lib/batches.js';
 import { createExcerpt } from '../notices.js';
 import { DATE_ORDERS, listPossibleOrders } from './dates.js';
 import { SPREADSHEET_FORMAT } from './formats.js';

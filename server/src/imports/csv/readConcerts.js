@@ -1,8 +1,11 @@
 import { compact, findKey, uniq, uniqBy } from 'lodash-es';
+import {
+  MAX_NOTES_LENGTH,
+  MAX_PERFORMER_COUNT,
+} from '../../concerts/schemas.js';
+import { groupInBatches, mapInBatches } from '../../lib/batches.js';
 import { normalizeText } from '../../lib/text.js';
-import { groupInBatches, mapInBatches } from '../batches.js';
 import { computeConcertKey } from '../history.js';
-import { MAX_NOTES_LENGTH, MAX_PERFORMER_COUNT } from '../limits.js';
 
 const STATUS_BY_SKIP_REASON = {
   upcoming_show: /upcoming/i,
@@ -61,13 +64,13 @@ function readAttendedDate(row) {
     pattern.test(status),
   );
   if (skipReason || !text) {
-    return row.discardValue(skipReason ?? 'missing_date');
+    return row.skipRow(skipReason ?? 'missing_date');
   }
   const date = row.readDate();
   if (date === null) {
-    return row.discardValue('invalid_show_date', text);
+    return row.skipRow('invalid_show_date', text);
   }
-  return date > row.today ? row.discardValue('upcoming_show') : date;
+  return date > row.today ? row.skipRow('upcoming_show') : date;
 }
 
 /** Returns what one row says about its concert, or skips the row. */
@@ -79,7 +82,7 @@ function readPart(row) {
   }
   const lineup = readLineup(row);
   if (lineup.length === 0 && !row.values.eventName) {
-    return row.discardValue('missing_performer');
+    return row.skipRow('missing_performer');
   }
   const { status } = row.values;
   if (status && !ATTENDED_STATUS.test(status)) {
@@ -136,7 +139,7 @@ function mergeParts(parts) {
   return {
     rowNumber: row.rowNumber,
     headlinerText,
-    linksHeadliner: headlinerText !== null,
+    isHeadlinerMatchable: headlinerText !== null,
     performers: names.slice(0, MAX_PERFORMER_COUNT),
     eventName,
     // Only a festival can have no headliner.

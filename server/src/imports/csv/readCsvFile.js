@@ -1,6 +1,6 @@
 import { compact, uniqBy } from 'lodash-es';
+import { mapInBatches } from '../../lib/batches.js';
 import { getLocalDate } from '../../lib/dates.js';
-import { mapInBatches } from '../batches.js';
 import { createHistory } from '../history.js';
 import { createExcerpt, createNotice } from '../notices.js';
 import { findFormat, SPREADSHEET_FORMAT } from './formats.js';

@@ -1,7 +1,7 @@
 import { compact, sortBy } from 'lodash-es';
-import { listCreateSchema } from '../../lists/schemas.js';
-import { groupInBatches, mapInBatches } from '../batches.js';
-import { MAX_ENTRY_NOTE_LENGTH, MAX_LIST_TITLE_LENGTH } from '../limits.js';
+import { groupInBatches, mapInBatches } from '../../lib/batches.js';
+import { MAX_NOTE_LENGTH } from '../../lists/entries/schemas.js';
+import { listCreateSchema, MAX_TITLE_LENGTH } from '../../lists/schemas.js';
 
 function readRef(row, kind) {
   if (kind !== 'venue' && kind !== 'concert') {
@@ -17,7 +17,7 @@ function readRef(row, kind) {
 
 function readEntry(row, kind) {
   const ref = readRef(row, kind);
-  const note = row.limitText(row.values.notes, MAX_ENTRY_NOTE_LENGTH);
+  const note = row.limitText(row.values.notes, MAX_NOTE_LENGTH);
   return ref && { rowNumber: row.rowNumber, note, ...ref };
 }
 
@@ -28,9 +28,7 @@ async function readList(rows) {
     kindText.toLowerCase(),
   ).data;
   if (!kind || !listTitle) {
-    rows.forEach(row =>
-      row.discardValue(kind ? 'missing_title' : 'invalid_kind'),
-    );
+    rows.forEach(row => row.skipRow(kind ? 'missing_title' : 'invalid_kind'));
     return null;
   }
   // The row of an empty list has no entry.
@@ -40,7 +38,7 @@ async function readList(rows) {
   );
   return {
     rowNumber: firstRow.rowNumber,
-    title: firstRow.limitText(listTitle, MAX_LIST_TITLE_LENGTH),
+    title: firstRow.limitText(listTitle, MAX_TITLE_LENGTH),
     kind,
     visibility: firstRow.readVisibility(),
     entries: compact(

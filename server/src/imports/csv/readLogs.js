@@ -1,7 +1,7 @@
 import { compact } from 'lodash-es';
 import { itemKindSchema } from '../../catalog/schemas.js';
-import { mapInBatches } from '../batches.js';
-import { MAX_REVIEW_LENGTH } from '../limits.js';
+import { mapInBatches } from '../../lib/batches.js';
+import { MAX_REVIEW_LENGTH } from '../../logs/schemas.js';
 
 const WISHLIST_OWNERSHIP = 'w';
 const TRUE_TEXT = /^(yes|true|1)$/i;
@@ -10,7 +10,7 @@ function readItemOfKind(row, defaultKind) {
   const kind = row.values.kind?.toLowerCase() ?? defaultKind;
   return itemKindSchema.options.includes(kind)
     ? row.readItem(kind)
-    : row.discardValue('invalid_kind', row.values.kind);
+    : row.skipRow('invalid_kind', row.values.kind);
 }
 
 function readListenDate(row) {

@@ -1,7 +1,8 @@
 import { defaults, mapValues, sortBy, uniq } from 'lodash-es';
+import { getConcertTitle } from '../../concerts/getConcertTitle.js';
+import { mapInBatches } from '../../lib/batches.js';
 import { computeVenueKey } from '../../venues/keys.js';
-import { mapInBatches } from '../batches.js';
-import { getConcertTitle, listItems, listVenues } from '../history.js';
+import { listItems, listVenues } from '../history.js';
 import { findStoredVenueKeys } from './queries.js';
 
 const SAMPLE_ROW_COUNT = 5;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { groupInBatches, mapInBatches } from '../batches.js';
+import { groupInBatches, mapInBatches } from '../../lib/batches.js';
 
 /**
  * Returns `rows` with `isStored`, the `id` that they have or will have in the account,

@@ -1,6 +1,6 @@
 import { uniqBy } from 'lodash-es';
 import { computeMatchKey } from '../../catalog/keys.js';
-import { flatMapBatches, groupInBatches } from '../batches.js';
+import { flatMapBatches, groupInBatches } from '../../lib/batches.js';
 import { listItems } from '../history.js';
 import { findExportedItems } from './queries.js';
 

@@ -1,6 +1,6 @@
 import { compact, map } from 'lodash-es';
+import { mapInBatches } from '../../lib/batches.js';
 import { normalizeText } from '../../lib/text.js';
-import { mapInBatches } from '../batches.js';
 import { createNotice } from '../notices.js';
 
 /** The values of a row that are not part of its key, as text for a notice. */

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mapInBatches } from '../batches.js';
+import { mapInBatches } from '../../lib/batches.js';
 import { computeItemKey } from './matchItems.js';
 import { findStoredBookmarks } from './queries.js';
 

@@ -1,6 +1,6 @@
 import { mapValues, sumBy } from 'lodash-es';
 import { findMatchingIds, matchEntries } from '../../catalog/matching.js';
-import { flatMapBatches } from '../batches.js';
+import { flatMapBatches } from '../../lib/batches.js';
 import { computeConcertKey } from '../history.js';
 import { identifyRows, selectNewRows } from './identifyRows.js';
 import { computeItemKey, matchItems } from './matchItems.js';
@@ -30,7 +30,7 @@ function linkHeadliners(db, concerts) {
     );
     return batch.map((concert, index) => ({
       ...concert,
-      headlinerItemId: concert.linksHeadliner ? itemIds[index] : null,
+      headlinerItemId: concert.isHeadlinerMatchable ? itemIds[index] : null,
     }));
   });
 }

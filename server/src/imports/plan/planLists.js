@@ -1,7 +1,7 @@
 import { uniq } from 'lodash-es';
+import { groupInBatches, mapInBatches } from '../../lib/batches.js';
 import { MAX_ENTRY_COUNT } from '../../lists/entries/schemas.js';
 import { computeVenueKey } from '../../venues/keys.js';
-import { groupInBatches, mapInBatches } from '../batches.js';
 import { computeConcertKey } from '../history.js';
 import { createNotice } from '../notices.js';
 import { identifyRows } from './identifyRows.js';

@@ -1,10 +1,10 @@
-import { randomBytes } from 'node:crypto';
 import { findOrCreateItems } from '../../catalog/storage.js';
-import { visibilitySchema } from '../../http/schemas.js';
+import { flatMapBatches, mapInBatches } from '../../lib/batches.js';
+import { generateShareSlug } from '../../lists/generateShareSlug.js';
 import { upsertImportedRecords } from '../../sync/bulkQueries.js';
+import { getStricterVisibility } from '../../sync/resolveUpdate.js';
 import { computeVenueKey } from '../../venues/keys.js';
 import { insertMissingVenues } from '../../venues/queries.js';
-import { flatMapBatches, mapInBatches } from '../batches.js';
 import { listVenues } from '../history.js';
 import { matchItems } from '../plan/matchItems.js';
 import {
@@ -15,14 +15,10 @@ import {
   insertLogs,
 } from './queries.js';
 
-const SHARE_SLUG_BYTE_COUNT = 10;
-
 /** Returns the stricter of the visibilities that the file and the user state, or the user's default. */
 function resolveVisibility(row, { user, visibility }) {
-  const statedValues = [row.visibility, visibility];
   return (
-    visibilitySchema.options.findLast(value => statedValues.includes(value)) ??
-    user.defaultVisibility
+    getStricterVisibility(row.visibility, visibility) ?? user.defaultVisibility
   );
 }
 
@@ -46,7 +42,7 @@ function resolveReferences(
 
 async function insertLists(db, userId, lists) {
   for (const list of lists) {
-    const shareSlug = randomBytes(SHARE_SLUG_BYTE_COUNT).toString('hex');
+    const shareSlug = generateShareSlug();
     await insertListWithEntries(db, userId, { ...list, shareSlug });
   }
 }

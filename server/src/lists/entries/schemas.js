@@ -10,7 +10,7 @@ import { createFields, updateFields } from '../../sync/writeSchemas.js';
 import { venueSchema } from '../../venues/schemas.js';
 
 export const MAX_ENTRY_COUNT = 500;
-const MAX_NOTE_LENGTH = 280;
+export const MAX_NOTE_LENGTH = 280;
 
 const noteSchema = createTextSchema(MAX_NOTE_LENGTH).nullable();
 const positionSchema = z.int().min(1);

@@ -1,0 +1,3 @@
+export function getConcertTitle(concert) {
+  return concert.headliner?.title ?? concert.headlinerText ?? concert.eventName;
+}
