@@ -1,6 +1,16 @@
-import { zImportField, zImportNotice } from '../api/generated/schemas';
+import {
+  zImportField,
+  zImportNotice,
+  zImportOptions,
+  zImportQuestion,
+} from '../api/generated/schemas';
+import { QUESTION_TEXTS } from '../screens/Import/questionTexts';
 import { getErrorMessage } from './errorMessages';
-import { getFileErrorMessage, NOTICE_MESSAGES } from './importMessages';
+import {
+  DATE_ORDER_LABELS,
+  getFileErrorMessage,
+  NOTICE_MESSAGES,
+} from './importMessages';
 import {
   assignField,
   describeAdditions,
@@ -12,6 +22,8 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 test.each([
   ['notice reason', zImportNotice.shape.reason, NOTICE_MESSAGES],
+  ['question', zImportQuestion.shape.option, QUESTION_TEXTS],
+  ['date order', zImportOptions.shape.dateOrder.unwrap(), DATE_ORDER_LABELS],
   ['column field', zImportField, FIELD_LABELS],
 ])('has a text for every %s of the API', (description, schema, texts) => {
   expect(Object.keys(texts).sort()).toEqual([...schema.options].sort());
