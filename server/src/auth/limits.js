@@ -1,4 +1,7 @@
+import ipaddr from 'ipaddr.js';
 import { SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../http/rateLimiter.js';
+
+const IPV6_PREFIX_GROUP_COUNT = 4;
 
 function defineLimits(subject, durationSeconds, { perIp, perPair, perEmail }) {
   const defineLimit = (scope, points) => ({
@@ -31,11 +34,23 @@ export const PASSWORD_FAILURE_LIMITS = defineLimits(
   FAILURE_POINTS,
 );
 
+/** An IPv6 subscriber controls at least a /64, whose addresses therefore share one key. */
+function computeNetworkKey(ipAddress) {
+  if (!ipaddr.IPv6.isValid(ipAddress)) {
+    return ipAddress;
+  }
+  const address = ipaddr.IPv6.parse(ipAddress);
+  return address.isIPv4MappedAddress()
+    ? address.toIPv4Address().toString()
+    : address.parts.slice(0, IPV6_PREFIX_GROUP_COUNT).join(':');
+}
+
 /** The counter for `email` alone is last, so that one IP address cannot exhaust it. */
 export function getCounters(limits, { email, ipAddress }) {
+  const networkKey = computeNetworkKey(ipAddress);
   return [
-    { limit: limits.perIp, key: ipAddress },
-    { limit: limits.perPair, key: `${email} ${ipAddress}` },
+    { limit: limits.perIp, key: networkKey },
+    { limit: limits.perPair, key: `${email} ${networkKey}` },
     { limit: limits.perEmail, key: email },
   ];
 }

@@ -5081,7 +5081,7 @@ export interface components {
             mapping?: (components["schemas"]["ImportField"] | null)[];
             ratingScale?: 5 | 10 | 20 | 100;
             /** @enum {string} */
-            dateOrder?: "day_first" | "month_first";
+            dateOrder?: "day_first" | "month_first" | "year_first";
             /** @description Whether a comma in a cell separates two performers. */
             splitsAtCommas?: boolean;
             defaultCity?: string;
@@ -5129,7 +5129,7 @@ export interface components {
             /** @description The row as a spreadsheet numbers it. Null in a JSON file. */
             rowNumber: number | null;
             /** @enum {string} */
-            reason: "cancelled_show" | "comment_on_other_post" | "duplicate_list_entry" | "extra_cells" | "invalid_kind" | "invalid_show_date" | "list_full" | "missing_date" | "missing_performer" | "missing_title" | "missing_venue" | "rescheduled_show" | "unknown_concert" | "upcoming_show" | "cities_shortened" | "column_ignored" | "conflicting_value" | "end_date_ignored" | "future_date" | "incomplete_row" | "invalid_date" | "invalid_rating" | "invalid_visibility" | "invalid_year" | "merged_row" | "performers_in_notes" | "ratings_rounded" | "repeated_row" | "text_shortened";
+            reason: "cancelled_show" | "comment_on_other_post" | "duplicate_list_entry" | "extra_cells" | "invalid_kind" | "invalid_show_date" | "list_full" | "missed_show" | "missing_date" | "missing_performer" | "missing_title" | "missing_venue" | "rescheduled_show" | "unknown_concert" | "upcoming_show" | "cities_shortened" | "column_ignored" | "conflicting_value" | "end_date_ignored" | "existing_row_differs" | "festival_inferred" | "future_date" | "incomplete_row" | "invalid_date" | "invalid_rating" | "invalid_visibility" | "invalid_year" | "merged_row" | "performers_in_notes" | "ratings_rounded" | "repeated_row" | "rows_in_cell" | "text_shortened" | "unknown_status";
             value: string;
             isSkipped: boolean;
         };
@@ -5158,7 +5158,7 @@ export interface components {
         };
         ImportUndo: {
             removedCount: number;
-            /** @description The rows that were edited, or added to a list, after the import. */
+            /** @description The rows that were edited, commented on or added to a list after the import. */
             keptCount: number;
         };
         Engagement: {
