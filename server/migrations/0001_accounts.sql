@@ -23,6 +23,7 @@ CREATE TABLE sessions (
   last_used_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX sessions_user_index ON sessions (user_id);
+CREATE INDEX sessions_last_used_index ON sessions (last_used_at);
 
 CREATE TABLE sign_in_codes (
   email_hmac bytea PRIMARY KEY,

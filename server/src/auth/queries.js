@@ -5,6 +5,7 @@ const MAX_CODE_ATTEMPTS = 5;
 const SESSION_IDLE_DAYS = 90;
 
 const codeExpiry = sql`now() + make_interval(mins => ${CODE_LIFETIME_MINUTES})`;
+const sessionIdleCutoff = sql`now() - make_interval(days => ${SESSION_IDLE_DAYS})`;
 
 export function upsertCode(db, { emailHmac, codeHmac }) {
   return db.execute(sql`
@@ -58,7 +59,7 @@ export function findSessionUser(db, tokenHash) {
     FROM sessions
     JOIN users ON users.id = sessions.user_id
     WHERE sessions.token_hash = ${tokenHash}
-      AND sessions.last_used_at > now() - make_interval(days => ${SESSION_IDLE_DAYS})
+      AND sessions.last_used_at > ${sessionIdleCutoff}
   `);
 }
 
@@ -80,6 +81,12 @@ export function revokePasswordReset(db, tokenHash) {
 
 export function deleteSession(db, tokenHash) {
   return db.execute(sql`DELETE FROM sessions WHERE token_hash = ${tokenHash}`);
+}
+
+export function deleteExpiredSessions(db) {
+  return db.execute(
+    sql`DELETE FROM sessions WHERE last_used_at <= ${sessionIdleCutoff}`,
+  );
 }
 
 export function deleteOtherSessions(db, userId, tokenHash) {

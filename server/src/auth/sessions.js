@@ -1,7 +1,12 @@
 import { hash, randomBytes } from 'node:crypto';
 import { findAccount } from '../account/queries.js';
 import { Problem } from '../http/problems.js';
-import { findSessionUser, insertSession, renewSession } from './queries.js';
+import {
+  deleteExpiredSessions,
+  findSessionUser,
+  insertSession,
+  renewSession,
+} from './queries.js';
 
 const TOKEN_BYTE_COUNT = 32;
 
@@ -10,6 +15,7 @@ function hashToken(token) {
 }
 
 export async function createSession(db, { userId, isCodeSignIn }) {
+  await deleteExpiredSessions(db);
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
   const tokenHash = hashToken(token);
   if (!(await insertSession(db, { tokenHash, userId, isCodeSignIn }))) {

@@ -50,3 +50,15 @@ test('refuses other routes until a handle is set', async () => {
 
   expect(response.body.code).toBe('handle_required');
 });
+
+test('deletes expired sessions when anyone signs in', async () => {
+  const user = await createUser();
+  await addIdleDays(user, 90);
+
+  await signInWithCode(generateEmail());
+
+  const sessionCount = await server.db.execute(
+    sql`SELECT FROM sessions WHERE user_id = ${user.id}`,
+  );
+  expect(sessionCount).toBe(0);
+});
