@@ -18,7 +18,9 @@ await runCommand(async () => {
     pool,
     pushSender: createStoredPushSender(createDatabase(pool)),
   });
+  const terminationSignal = waitForTerminationSignal();
   logger.info(`Listening on ${url}`);
-  await waitForTerminationSignal();
+  await terminationSignal;
+  logger.info('Shutting down after the requests in progress');
   await stopServer();
 });
