@@ -1,15 +1,17 @@
 import { ITEM_KIND_LABELS } from '../../lib/items';
 import { LIST_KIND_LABELS } from '../../lib/lists';
 
-const ITEM_KINDS = Object.keys(ITEM_KIND_LABELS);
+const ALL_FILTER = { value: null, label: 'All' };
 
-function buildKindFilters(kinds) {
-  return [
-    { value: null, label: 'All' },
-    ...kinds.map(kind => ({ value: kind, label: LIST_KIND_LABELS[kind] })),
-  ];
-}
+const MUSIC_FILTERS = Object.keys(ITEM_KIND_LABELS).map(kind => ({
+  value: kind,
+  label: LIST_KIND_LABELS[kind],
+}));
 
-export const ITEM_KIND_FILTERS = buildKindFilters(ITEM_KINDS);
+export const ITEM_KIND_FILTERS = [ALL_FILTER, ...MUSIC_FILTERS];
 
-export const DIARY_KIND_FILTERS = buildKindFilters(['concert', ...ITEM_KINDS]);
+export const DIARY_KIND_FILTERS = [
+  ALL_FILTER,
+  { value: 'concert', label: 'Shows' },
+  ...MUSIC_FILTERS,
+];
