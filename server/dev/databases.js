@@ -13,7 +13,7 @@ function getDatabaseName(databaseUrl) {
 }
 
 /** Calls `callback(client)` on the `postgres` database of the server in `databaseUrl`. */
-async function runOnServer(databaseUrl, callback) {
+export async function runOnServer(databaseUrl, callback) {
   const client = new pg.Client({
     connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
