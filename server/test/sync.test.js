@@ -1,5 +1,6 @@
 import { times } from 'lodash-es';
 import { expect, test } from 'vitest';
+import { importFile } from './imports/support.js';
 import { createUser } from './support/api.js';
 import { createItem, createLog } from './support/factories.js';
 
@@ -79,4 +80,22 @@ test('skips no row while eight writers commit concurrently', async () => {
   await pullChanges();
 
   expect(pulledIds.size).toBe(160);
+});
+
+test('ends a page at the list that brings it to 1,000 entries', async () => {
+  const user = await createUser();
+  await importFile(user, [
+    'list_number,list_title,kind,rank,visibility,title,artist,year,venue,city,attended_on,note',
+    ...times(
+      1500,
+      index =>
+        `${index % 3},Top ${index % 3},artist,${Math.floor(index / 3) + 1},public,Artist ${index},,,,,,`,
+    ),
+  ]);
+
+  const firstPage = await pullPage(user);
+  const lastPage = await pullPage(user, firstPage.nextCursor);
+
+  expect([firstPage.items.length, firstPage.hasMore]).toEqual([2, true]);
+  expect([lastPage.items.length, lastPage.hasMore]).toEqual([1, false]);
 });

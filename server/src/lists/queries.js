@@ -2,7 +2,7 @@ import { groupBy } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { formatTimestamp } from '../db/formatTimestamp.js';
 import { findRowPage, findRowsByIds } from '../sync/rowQueries.js';
-import { findEntries } from './entries/queries.js';
+import { buildEntryCount, findEntries } from './entries/queries.js';
 import { MAX_ENTRY_COUNT } from './entries/schemas.js';
 import { COVER_ENTRY_COUNT } from './schemas.js';
 
@@ -24,11 +24,7 @@ export const listTable = { name: 'lists', columns: listColumns };
 
 export const listSummaryTable = {
   name: 'lists',
-  // Positions are contiguous, so the last one is the count.
-  columns: sql`
-    ${listColumns},
-    (SELECT coalesce(max(position), 0) FROM list_entries WHERE list_id = lists.id) AS "entryCount"
-  `,
+  columns: sql`${listColumns}, ${buildEntryCount(sql`lists.id`)} AS "entryCount"`,
 };
 
 /** Returns `lists`, each with its entries up to `maxPosition` in `field`. */
@@ -38,6 +34,9 @@ export async function embedEntries(
   viewerId,
   { field, maxPosition } = ALL_ENTRIES,
 ) {
+  if (lists.length === 0) {
+    return [];
+  }
   const listIds = lists.map(list => list.id);
   const entries = await findEntries(db, { listIds, viewerId, maxPosition });
   const entriesByListId = groupBy(entries, 'listId');

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { buildEntryCount } from '../lists/entries/queries.js';
 
 /**
  * Assigns the user's next version to the record of `write.rowId`, and stores the
@@ -39,9 +40,13 @@ export function upsertSyncRecord(db, write) {
   `);
 }
 
+/** `entryCount` is the number of list entries that the row embeds. */
 export function findSyncRecords(db, { userId, afterVersion, limit }) {
   return db.getRows(sql`
-    SELECT entity, row_id, version
+    SELECT entity,
+           row_id,
+           version,
+           CASE entity WHEN 'lists' THEN ${buildEntryCount(sql`row_id`)} ELSE 0 END AS entry_count
     FROM sync_records
     WHERE user_id = ${userId}
       AND version > ${afterVersion}

@@ -12,6 +12,11 @@ const REF_COLUMN_BY_KIND = {
   venue: sql`venue_id`,
 };
 
+/** Positions are contiguous, so the last one is the count. */
+export function buildEntryCount(listIdColumn) {
+  return sql`(SELECT coalesce(max(position), 0) FROM list_entries WHERE list_id = ${listIdColumn})`;
+}
+
 /** Returns the statement that converts the rows of `rowQuery` to ListEntries as `viewerId` may see them. */
 function buildEntryQuery(rowQuery, viewerId) {
   const isVisible = sql`list_entries.concert_id IS NULL OR visible_concert.id IS NOT NULL`;
