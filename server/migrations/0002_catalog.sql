@@ -51,10 +51,19 @@ CREATE INDEX catalog_items_creator_index ON catalog_items (created_by) WHERE cre
 -- src/catalog/search/queries.js repeats these predicates.
 CREATE INDEX catalog_items_popularity_index ON catalog_items (kind, popularity DESC, id)
   WHERE popularity >= 5;
-CREATE INDEX catalog_items_popular_search_index ON catalog_items USING gin (search_vector)
-  WHERE popularity >= 5;
-CREATE INDEX catalog_items_other_search_index ON catalog_items USING gin (search_vector)
-  WHERE popularity < 5;
+-- With one index for all kinds, every search would also read the entries of its whole kind.
+CREATE INDEX catalog_items_popular_album_index ON catalog_items USING gin (search_vector)
+  WHERE kind = 'album' AND popularity >= 5;
+CREATE INDEX catalog_items_popular_song_index ON catalog_items USING gin (search_vector)
+  WHERE kind = 'song' AND popularity >= 5;
+CREATE INDEX catalog_items_popular_artist_index ON catalog_items USING gin (search_vector)
+  WHERE kind = 'artist' AND popularity >= 5;
+CREATE INDEX catalog_items_other_album_index ON catalog_items USING gin (search_vector)
+  WHERE kind = 'album' AND popularity < 5;
+CREATE INDEX catalog_items_other_song_index ON catalog_items USING gin (search_vector)
+  WHERE kind = 'song' AND popularity < 5;
+CREATE INDEX catalog_items_other_artist_index ON catalog_items USING gin (search_vector)
+  WHERE kind = 'artist' AND popularity < 5;
 
 -- The tracks of the lowest-ranked release of an album. They are read and replaced as a whole.
 CREATE TABLE catalog_track_lists (

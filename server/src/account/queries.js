@@ -39,7 +39,7 @@ function updateSearchVector(db, { id, handle, displayName }) {
   const title = `${handle} ${displayName}`;
   return db.execute(sql`
     UPDATE users
-    SET search_vector = ${buildSearchVector({ kind: 'user', title })}
+    SET search_vector = ${buildSearchVector({ title })}
     WHERE id = ${id}
   `);
 }

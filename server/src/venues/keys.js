@@ -16,5 +16,5 @@ export function computeSortName(name) {
 
 /** Returns the text of a tsvector with the tokens that catalog search uses. */
 export function buildVenueSearchVector({ name, city }) {
-  return buildSearchVector({ kind: 'venue', title: `${name} ${city}` });
+  return buildSearchVector({ title: `${name} ${city}` });
 }

@@ -1,5 +1,6 @@
-import sql from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import { catalogItemJson, getItems } from '../queries.js';
+import { buildSearchQuery } from './tokens.js';
 
 const TOP_ITEM_COUNT = 1500;
 const MAX_CANDIDATE_COUNT = 1000;
@@ -9,6 +10,11 @@ const MAX_EDIT_DISTANCE = 2;
 /** The predicates of the partial indexes. A generic plan can use them only as literals. */
 const IS_POPULAR = sql`popularity >= 5`;
 const IS_NOT_POPULAR = sql`popularity < 5`;
+const CONDITION_BY_KIND = {
+  album: sql`kind = 'album'`,
+  song: sql`kind = 'song'`,
+  artist: sql`kind = 'artist'`,
+};
 
 /** Returns the `limit` most popular rows of the subquery `candidates` as CatalogItems. */
 function findMostPopular(db, candidates, limit) {
@@ -43,17 +49,21 @@ export function findExactTitles(db, titleKeys, limit) {
   return findMostPopular(db, candidates, limit);
 }
 
-function buildCandidateQuery(searchQuery, popularityCondition) {
-  return sql`
-    SELECT id, popularity
-    FROM catalog_items
-    WHERE search_vector @@ ${searchQuery}::tsquery
-      AND ${popularityCondition}
-    LIMIT ${MAX_CANDIDATE_COUNT}
-  `;
+function buildCandidateQuery({ tokens, kinds }, popularityCondition) {
+  const kindQueries = kinds.map(
+    kind => sql`(
+      SELECT id, popularity
+      FROM catalog_items
+      WHERE search_vector @@ ${buildSearchQuery(tokens)}::tsquery
+        AND ${CONDITION_BY_KIND[kind]}
+        AND ${popularityCondition}
+      LIMIT ${MAX_CANDIDATE_COUNT}
+    )`,
+  );
+  return join(kindQueries, ' UNION ALL ');
 }
 
-function buildTopMatchQuery({ searchQuery, kinds, limit }) {
+function buildTopMatchQuery({ tokens, kinds, limit }) {
   return sql`
     SELECT matches.*
     FROM unnest(${kinds}::item_kind[]) AS requested (kind)
@@ -67,33 +77,38 @@ function buildTopMatchQuery({ searchQuery, kinds, limit }) {
         ORDER BY popularity DESC, id
         LIMIT ${TOP_ITEM_COUNT}
       ) AS top_items
-      WHERE search_vector @@ ${searchQuery}::tsquery
+      WHERE search_vector @@ ${buildSearchQuery(tokens)}::tsquery
       ORDER BY popularity DESC, id
       LIMIT ${limit}
     ) AS matches
   `;
 }
 
+/** Scans the top items of each kind in order of popularity, and stops at `search.limit` matches. */
+export function findTopMatches(db, search) {
+  return findMostPopular(db, buildTopMatchQuery(search), search.limit);
+}
+
 /**
  * The GIN index returns candidates in no order. When they reach MAX_CANDIDATE_COUNT,
  * a scan of the top items of each kind adds the best matches that were cut off.
  */
-export function findPopularMatches(db, { searchQuery, kinds, limit }) {
+export function findPopularMatches(db, search) {
   const candidates = sql`
-    WITH indexed AS (${buildCandidateQuery(searchQuery, IS_POPULAR)})
+    WITH indexed AS (${buildCandidateQuery(search, IS_POPULAR)})
     SELECT id, popularity
     FROM indexed
     UNION
     SELECT id, popularity
-    FROM (${buildTopMatchQuery({ searchQuery, kinds, limit })}) AS top_matches
-    WHERE (SELECT count(*) FROM indexed) = ${MAX_CANDIDATE_COUNT}
+    FROM (${buildTopMatchQuery(search)}) AS top_matches
+    WHERE (SELECT count(*) FROM indexed) >= ${MAX_CANDIDATE_COUNT}
   `;
-  return findMostPopular(db, candidates, limit);
+  return findMostPopular(db, candidates, search.limit);
 }
 
-export function findOtherMatches(db, { searchQuery, limit }) {
-  const candidates = buildCandidateQuery(searchQuery, IS_NOT_POPULAR);
-  return findMostPopular(db, candidates, limit);
+export function findOtherMatches(db, search) {
+  const candidates = buildCandidateQuery(search, IS_NOT_POPULAR);
+  return findMostPopular(db, candidates, search.limit);
 }
 
 /** Returns `tokens`, with the nearest word in place of each one that is no prefix of a word. */

@@ -7,8 +7,9 @@ import {
   findExactTitles,
   findOtherMatches,
   findPopularMatches,
+  findTopMatches,
 } from './queries.js';
-import { buildSearchQuery, computeTitleKey, tokenizeQuery } from './tokens.js';
+import { computeTitleKey, isIndexedPrefix, tokenizeQuery } from './tokens.js';
 
 const MAX_PINNED_TITLE_COUNT = 3;
 const MAX_RESULT_COUNT = 100;
@@ -17,11 +18,15 @@ const MAX_RESULT_COUNT = 100;
 async function runStages(db, text, { kind, limit }) {
   const kinds = kind ? [kind] : itemKindSchema.options;
   const titleKeys = kinds.map(itemKind => computeTitleKey(itemKind, text));
-  const searchQuery = buildSearchQuery(tokenizeQuery(text), kind);
+  const tokens = tokenizeQuery(text);
+  const search = { tokens, kinds, limit };
+  // The first keystrokes match much of the index, and the top items already fill the page.
+  const isBroadQuery = tokens.every(isIndexedPrefix);
   const stages = [
     () => findExactTitles(db, titleKeys, MAX_PINNED_TITLE_COUNT),
-    () => findPopularMatches(db, { searchQuery, kinds, limit }),
-    () => findOtherMatches(db, { searchQuery, limit }),
+    () => (isBroadQuery ? findTopMatches(db, search) : []),
+    () => findPopularMatches(db, search),
+    () => findOtherMatches(db, search),
   ];
 
   let items = [];

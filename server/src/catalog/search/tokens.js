@@ -1,4 +1,4 @@
-import { uniq } from 'lodash-es';
+import { sortBy, uniq, without } from 'lodash-es';
 import { normalizeText, truncateText } from '../../lib/text.js';
 import { computeKey } from '../keys.js';
 
@@ -71,19 +71,14 @@ export function computeTitleKey(kind, title) {
   return computeKey(kind, (text.match(WORD) ?? splitSymbols(text)).join(''));
 }
 
-/** No token mixes symbols and letters, so none matches this lexeme. */
-function getKindLexeme(kind) {
-  return `#${kind}`;
-}
-
 function quoteLexeme(lexeme) {
   const isPlain = !lexeme.includes("'") && !lexeme.includes('\\');
   return `'${isPlain ? lexeme : lexeme.replaceAll(/['\\]/g, '\\$&')}'`;
 }
 
 /** Returns the text of the tsvector for an item. */
-export function buildSearchVector({ kind, title, artistName }) {
-  const lexemes = new Set([getKindLexeme(kind)]);
+export function buildSearchVector({ title, artistName }) {
+  const lexemes = new Set();
   for (const token of tokenizeName(`${title} ${artistName ?? ''}`)) {
     lexemes.add(truncateText(token, MAX_TOKEN_LENGTH));
     let prefix = '';
@@ -95,15 +90,14 @@ export function buildSearchVector({ kind, title, artistName }) {
   return [...lexemes].map(quoteLexeme).join(' ');
 }
 
-/** Returns the text of a tsquery that requires each token as a prefix, and `kind` when it is set. */
-export function buildSearchQuery(tokens, kind) {
+export function isIndexedPrefix(token) {
+  return [...token].length <= MAX_INDEXED_PREFIX_LENGTH;
+}
+
+/** Returns the text of a tsquery that requires each token as a prefix. */
+export function buildSearchQuery(tokens) {
   const terms = uniq(tokens).map(token =>
-    [...token].length > MAX_INDEXED_PREFIX_LENGTH
-      ? `${quoteLexeme(token)}:*`
-      : quoteLexeme(token),
+    isIndexedPrefix(token) ? quoteLexeme(token) : `${quoteLexeme(token)}:*`,
   );
-  if (kind) {
-    terms.push(quoteLexeme(getKindLexeme(kind)));
-  }
   return terms.join(' & ');
 }
