@@ -2,6 +2,8 @@ import { noop } from 'lodash-es';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** A new connection has to parse and plan every statement again. */
+const IDLE_TIMEOUT_MS = 3 * 60 * 1000;
 
 const types = new pg.TypeOverrides();
 // The default parser converts a date to midnight in the time zone of the process.
@@ -20,6 +22,7 @@ export function createPool(databaseUrl, publicUrl = '') {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     onConnect: client => client.query(SESSION_SETTINGS_STATEMENT, [publicUrl]),
     types,
   });

@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { buildEngagementColumns } from '../activities/engagement.js';
 import { buildItemJson } from '../catalog/queries.js';
 import { concertTable } from '../concerts/queries.js';
+import { buildFolloweeQuery } from '../follows/queries.js';
 import { buildCursorColumn, pageLimitClause } from '../http/pagination.js';
 import { listSummaryTable } from '../lists/queries.js';
 import { logTable } from '../logs/queries.js';
@@ -13,24 +14,36 @@ import { buildVisibilityCondition } from '../users/visibility.js';
 const TRENDING_DAYS = 7;
 const TRENDING_ITEM_COUNT = 10;
 
-/** Reads at most one page of activities_feed_index for each followee. */
-function buildActivityPageQuery(viewerId, cursor) {
+/** Reads activities_feed_index in order. */
+function buildAuthorQuery(authorId, { viewerId, cursor }) {
   return sql`
-    SELECT latest.*
-    FROM follows
-    CROSS JOIN LATERAL (
-      SELECT id, type, user_id, posted_at
-      FROM activities
-      WHERE user_id = follows.followee_id
-        AND visibility <> 'private'
-        AND posted_at IS NOT NULL
-        AND (posted_at, id) < (${cursor.timestamp}, ${cursor.id})
-        AND ${buildVisibilityCondition('activities', viewerId)}
+    SELECT id, type, user_id, posted_at
+    FROM activities
+    WHERE user_id = ${authorId}
+      AND visibility <> 'private'
+      AND posted_at IS NOT NULL
+      AND (posted_at, id) < (${cursor.timestamp}, ${cursor.id})
+      AND ${buildVisibilityCondition('activities', viewerId)}
+    ORDER BY posted_at DESC, id DESC
+  `;
+}
+
+/** A page of N cards can only come from the N followees who posted last, so the others cost one row each. */
+function buildActivityPageQuery(page) {
+  const latestPostsQuery = buildFolloweeQuery(
+    page.viewerId,
+    sql`${buildAuthorQuery(sql`follows.followee_id`, page)} LIMIT 1`,
+  );
+  return sql`
+    WITH authors AS (
+      ${latestPostsQuery}
       ORDER BY posted_at DESC, id DESC
       ${pageLimitClause}
-    ) AS latest
-    WHERE follows.follower_id = ${viewerId}
-    ORDER BY latest.posted_at DESC, latest.id DESC
+    )
+    SELECT posts.*
+    FROM authors
+    CROSS JOIN LATERAL (${buildAuthorQuery(sql`authors.user_id`, page)} ${pageLimitClause}) AS posts
+    ORDER BY posts.posted_at DESC, posts.id DESC
     ${pageLimitClause}
   `;
 }
@@ -49,7 +62,7 @@ export function findFeedPage(db, viewerId, cursor) {
            CASE cards.type WHEN 'concert' THEN ${buildRowJson(concertTable, id)} END AS concert,
            CASE cards.type WHEN 'list' THEN ${buildRowJson(listSummaryTable, id)} END AS list,
            ${buildCursorColumn(sql`cards.posted_at`, id)}
-    FROM (${buildActivityPageQuery(viewerId, cursor)}) AS cards
+    FROM (${buildActivityPageQuery({ viewerId, cursor })}) AS cards
     ORDER BY cards.posted_at DESC, ${id} DESC
   `);
 }
@@ -59,24 +72,20 @@ export function findFeedPage(db, viewerId, cursor) {
  * them. Ratings only break ties, so they are read only for the most logged items.
  */
 export function findTrendingItems(db, viewerId) {
-  const ratingCondition = sql`logs.item_id = candidates.item_id AND logs.user_id = ANY(candidates.friend_ids)`;
+  const recentLogsQuery = sql`
+    SELECT item_id, user_id
+    FROM logs
+    WHERE logs.user_id = follows.followee_id
+      AND logs.created_at > now() - make_interval(days => ${TRENDING_DAYS})
+      AND NOT logs.is_imported
+      AND ${buildVisibilityCondition('logs', viewerId)}
+  `;
+  const ratingCondition = sql`logs.item_id = candidates.item_id AND logs.user_id = friends.id`;
   return db.getRows(sql`
     WITH candidates AS (
-      SELECT recent.item_id,
-             sum(recent.log_count) AS log_count,
-             array_agg(follows.followee_id) AS friend_ids
-      FROM follows
-      CROSS JOIN LATERAL (
-        SELECT logs.item_id, count(*) AS log_count
-        FROM logs
-        WHERE logs.user_id = follows.followee_id
-          AND logs.created_at > now() - make_interval(days => ${TRENDING_DAYS})
-          AND NOT logs.is_imported
-          AND ${buildVisibilityCondition('logs', viewerId)}
-        GROUP BY logs.item_id
-      ) AS recent
-      WHERE follows.follower_id = ${viewerId}
-      GROUP BY recent.item_id
+      SELECT item_id, count(*) AS log_count, array_agg(user_id) AS friend_ids
+      FROM (${buildFolloweeQuery(viewerId, recentLogsQuery)}) AS recent_logs
+      GROUP BY item_id
       ORDER BY log_count DESC
       FETCH FIRST ${TRENDING_ITEM_COUNT} ROWS WITH TIES
     ), trending AS (
@@ -84,7 +93,8 @@ export function findTrendingItems(db, viewerId) {
       FROM candidates
       CROSS JOIN LATERAL (
         SELECT avg(rating) AS average_rating, count(*) AS rating_count
-        FROM (${buildLatestRatingsQuery(ratingCondition, viewerId)}) AS latest
+        FROM (SELECT DISTINCT unnest(friend_ids) AS id) AS friends
+        CROSS JOIN LATERAL (${buildLatestRatingsQuery(ratingCondition, viewerId)}) AS latest
       ) AS ratings
       ORDER BY log_count DESC, average_rating DESC NULLS LAST, item_id
       LIMIT ${TRENDING_ITEM_COUNT}

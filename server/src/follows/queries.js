@@ -28,6 +28,19 @@ export function buildFollowCount(direction, ownerId, viewerId) {
   )`;
 }
 
+/**
+ * Returns the rows of `query` for each `follows.followee_id` of the viewer. OFFSET 0 keeps
+ * PostgreSQL from reordering the join, which would read every log of a popular item.
+ */
+export function buildFolloweeQuery(viewerId, query) {
+  return sql`
+    SELECT followee_rows.*
+    FROM follows
+    CROSS JOIN LATERAL (${query} OFFSET 0) AS followee_rows
+    WHERE follows.follower_id = ${viewerId}
+  `;
+}
+
 export function findFollowPage(db, direction, { ownerId, viewerId, cursor }) {
   return db.getRows(
     buildPageQuery({

@@ -1,12 +1,11 @@
 import sql from 'sql-template-tag';
 import { buildItemJson } from '../catalog/queries.js';
 import { formatTimestamp } from '../db/formatTimestamp.js';
+import { buildFolloweeQuery } from '../follows/queries.js';
+import { buildPageQuery } from '../http/pagination.js';
 import { findRowPageWhere, findRowsByIds } from '../sync/rowQueries.js';
 import { buildUserJson } from '../users/queries.js';
-import {
-  buildFollowCondition,
-  buildVisibilityCondition,
-} from '../users/visibility.js';
+import { buildVisibilityCondition } from '../users/visibility.js';
 
 /** The columns of a Log in the names and formats of the API, for a statement that reads `logs`. */
 const logColumns = sql`
@@ -57,15 +56,22 @@ export function findOnRepeatPage(db, { ownerId, viewerId, cursor }) {
 }
 
 export function findFriendReviewPage(db, { itemId, viewerId, cursor }) {
-  const authorId = sql`logs.user_id`;
-  const columns = sql`${logColumns}, ${buildUserJson(authorId)} AS user`;
-  const condition = sql`
-    logs.item_id = ${itemId}
-    AND logs.review IS NOT NULL
-    AND ${buildFollowCondition(viewerId, authorId)}
+  const reviewsQuery = sql`
+    SELECT *
+    FROM logs
+    WHERE user_id = follows.followee_id
+      AND item_id = ${itemId}
+      AND review IS NOT NULL
   `;
-  const page = { condition, viewerId, cursor };
-  return findRowPageWhere(db, { ...logTable, columns }, page);
+  return db.getRows(
+    buildPageQuery({
+      columns: sql`${logColumns}, ${buildUserJson(sql`logs.user_id`)} AS user`,
+      from: sql`(${buildFolloweeQuery(viewerId, reviewsQuery)}) AS logs`,
+      where: buildVisibilityCondition('logs', viewerId),
+      sortKey: [sql`logs.created_at`, sql`logs.id`],
+      cursor,
+    }),
+  );
 }
 
 /** Inserts `log`, or updates its editable columns, and returns the stored Log. */

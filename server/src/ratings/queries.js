@@ -1,9 +1,7 @@
 import sql from 'sql-template-tag';
+import { buildFolloweeQuery } from '../follows/queries.js';
 import { latestLogOrder } from '../logs/queries.js';
-import {
-  buildFollowCondition,
-  buildVisibilityCondition,
-} from '../users/visibility.js';
+import { buildVisibilityCondition } from '../users/visibility.js';
 
 /** Selects `item_id` and `rating` of the latest rated log of each user and item that `viewerId` may see. */
 export function buildLatestRatingsQuery(logCondition, viewerId) {
@@ -17,31 +15,34 @@ export function buildLatestRatingsQuery(logCondition, viewerId) {
   `;
 }
 
-function findFriendsRating(db, ratingsQuery) {
+/** `ratingQuery` selects the rating of `follows.followee_id`. */
+function findFriendsRating(db, viewerId, ratingQuery) {
   return db.getRow(sql`
     SELECT avg(rating) AS friends_average_rating,
            count(*) AS friends_rating_count
-    FROM (${ratingsQuery}) AS ratings
+    FROM (${buildFolloweeQuery(viewerId, ratingQuery)}) AS ratings
   `);
 }
 
 export function findFriendsItemRating(db, itemId, viewerId) {
-  const condition = sql`
-    logs.item_id = ${itemId}
-    AND ${buildFollowCondition(viewerId, sql`logs.user_id`)}
-  `;
-  return findFriendsRating(db, buildLatestRatingsQuery(condition, viewerId));
+  const condition = sql`logs.user_id = follows.followee_id AND logs.item_id = ${itemId}`;
+  return findFriendsRating(
+    db,
+    viewerId,
+    buildLatestRatingsQuery(condition, viewerId),
+  );
 }
 
 export function findFriendsVenueRating(db, venueId, viewerId) {
   return findFriendsRating(
     db,
+    viewerId,
     sql`
       SELECT DISTINCT ON (concerts.user_id) venue_ratings.rating
       FROM concerts
       JOIN venue_ratings ON venue_ratings.concert_id = concerts.id
       WHERE concerts.venue_id = ${venueId}
-        AND ${buildFollowCondition(viewerId, sql`concerts.user_id`)}
+        AND concerts.user_id = follows.followee_id
         AND ${buildVisibilityCondition('concerts', viewerId)}
       ORDER BY concerts.user_id, concerts.attended_on DESC, concerts.created_at DESC
     `,

@@ -8,6 +8,7 @@ import {
   buildLogBody,
   createConcert,
   createEntry,
+  createFollowee,
   createFollowPair,
   createList,
   createLog,
@@ -133,8 +134,21 @@ test('returns each of 45 cards with equal timestamps once while 2 arrive', async
   expect(map(cards, 'id').sort()).toEqual(map(logs, 'id').sort());
 });
 
+test('orders the cards of more followees than a page holds', async () => {
+  const followees = await Promise.all(
+    times(23, () => createFollowee(follower)),
+  );
+  const body = await buildLogBody(followee);
+  const expectedIds = [];
+  for (const author of [...followees, ...followees]) {
+    expectedIds.unshift((await createLog(author, body)).id);
+  }
+
+  expect(await getIds(follower, '/feed')).toEqual(expectedIds);
+});
+
 test('takes the same number of queries for 1 card as for 20', async () => {
-  await createLog(followee);
+  await createEntry(followee, await createList(followee));
   const singleCardQueryCount = await countFeedQueries();
 
   await Promise.all(times(7, () => createPosts(followee)));

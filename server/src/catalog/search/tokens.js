@@ -1,4 +1,4 @@
-import { sortBy, uniq, without } from 'lodash-es';
+import { uniq } from 'lodash-es';
 import { normalizeText, truncateText } from '../../lib/text.js';
 import { computeKey } from '../keys.js';
 
