@@ -1,22 +1,23 @@
 import sql from 'sql-template-tag';
 
 /** A CatalogItem, for a statement that joins `catalog_items`. */
-export const catalogItemJson = sql`
-  json_build_object(
-    'id', catalog_items.id,
-    'kind', catalog_items.kind,
-    'source', catalog_items.source,
-    'sourceId', catalog_items.source_id,
-    'title', catalog_items.title,
-    'artistName', catalog_items.artist_name,
-    'disambiguation', catalog_items.disambiguation,
-    'year', catalog_items.year,
-    'artUrl', catalog_items.art_url,
-    'artistId', catalog_items.artist_id,
-    'albumId', catalog_items.album_id,
-    'cachedAt', catalog_items.cached_at
-  )
-`;
+export const catalogItemJson = sql`(
+  SELECT row_to_json(item_fields)
+  FROM (
+    SELECT catalog_items.id,
+           catalog_items.kind,
+           catalog_items.source,
+           catalog_items.source_id AS "sourceId",
+           catalog_items.title,
+           catalog_items.artist_name AS "artistName",
+           catalog_items.disambiguation,
+           catalog_items.year,
+           catalog_items.art_url AS "artUrl",
+           catalog_items.artist_id AS "artistId",
+           catalog_items.album_id AS "albumId",
+           catalog_items.cached_at AS "cachedAt"
+  ) AS item_fields
+)`;
 
 /** Returns the CatalogItem with the id in `itemIdColumn`. */
 export function buildItemJson(itemIdColumn) {

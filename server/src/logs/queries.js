@@ -74,7 +74,7 @@ export function findFriendReviewPage(db, { itemId, viewerId, cursor }) {
   );
 }
 
-/** Inserts `log`, or updates its editable columns, and returns the stored Log. */
+/** Inserts `log`, or updates its editable columns, and returns the stored Log with `isBookmarked`. */
 export function upsertLog(db, log) {
   return db.getRow(sql`
     WITH written AS (
@@ -95,7 +95,13 @@ export function upsertLog(db, log) {
           updated_at = excluded.updated_at
       RETURNING *
     )
-    SELECT ${logColumns}
+    SELECT ${logColumns},
+           EXISTS (
+             SELECT
+             FROM bookmarks
+             WHERE bookmarks.user_id = logs.user_id
+               AND bookmarks.item_id = logs.item_id
+           ) AS is_bookmarked
     FROM written AS logs
   `);
 }

@@ -1,3 +1,4 @@
+import { omit } from 'lodash-es';
 import { clearLoggedBookmark } from '../bookmarks/service.js';
 import { mapConstraintErrors } from '../db/errors.js';
 import { buildPage } from '../http/pagination.js';
@@ -41,14 +42,20 @@ const logRepository = {
 
 export async function createLog(db, user, input) {
   assertNotFuture('listenedOn', input.listenedOn, input.utcOffsetMinutes);
-  const log = await createRow(db, logRepository, { user, input });
-  await clearLoggedBookmark(db, user, log.itemId);
+  const { isBookmarked, ...log } = await createRow(db, logRepository, {
+    user,
+    input,
+  });
+  if (isBookmarked) {
+    await clearLoggedBookmark(db, user, log.itemId);
+  }
   return log;
 }
 
-export function updateLog(db, user, logId, input) {
+export async function updateLog(db, user, logId, input) {
   assertNotFuture('listenedOn', input.listenedOn, input.utcOffsetMinutes);
-  return updateRow(db, logRepository, { user, rowId: logId, input });
+  const log = await updateRow(db, logRepository, { user, rowId: logId, input });
+  return omit(log, 'isBookmarked');
 }
 
 export function deleteLog(db, user, logId, input) {

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { buildItemJson } from '../../catalog/queries.js';
 import { concertColumns } from '../../concerts/queries.js';
+import { formatTimestamp } from '../../db/formatTimestamp.js';
 import { buildVisibilityCondition } from '../../users/visibility.js';
 import { venueJson } from '../../venues/queries.js';
 
@@ -26,7 +27,7 @@ function buildEntryQuery(rowQuery, viewerId) {
            CASE WHEN ${isVisible} THEN list_entries.ref_id END AS ref_id,
            list_entries.position,
            CASE WHEN ${isVisible} THEN list_entries.note END AS note,
-           list_entries.updated_at,
+           ${formatTimestamp(sql`list_entries.updated_at`)} AS updated_at,
            ${buildItemJson(sql`list_entries.item_id`)} AS item,
            (SELECT ${venueJson} FROM venues WHERE venues.id = list_entries.venue_id) AS venue,
            to_json(visible_concert) AS concert

@@ -101,7 +101,8 @@ export async function updateEntry(db, user, { listId, entryId }, input) {
 export async function deleteEntry(db, user, { listId, entryId }, input) {
   const { list, updatedAt } = await beginListWrite(db, user, listId, input);
   const storedEntry = await findEntryInList(db, list, entryId);
-  const hasLaterWrite = storedEntry && storedEntry.updatedAt > updatedAt;
+  const hasLaterWrite =
+    storedEntry && new Date(storedEntry.updatedAt) > updatedAt;
   if (!hasLaterWrite) {
     await deleteEntryRow(db, listId, entryId);
   }
