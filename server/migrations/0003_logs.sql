@@ -17,7 +17,7 @@ CREATE TABLE logs (
   CONSTRAINT logs_date_required CHECK (listened_on IS NOT NULL OR is_imported)
 );
 CREATE INDEX logs_user_time_index ON logs (user_id, created_at DESC, id DESC)
-  INCLUDE (item_id, listened_on, visibility, rating, is_imported);
+  INCLUDE (item_id, rating, visibility, is_imported);
 CREATE INDEX logs_user_item_index ON logs (user_id, item_id, listened_on DESC NULLS LAST, created_at DESC)
   INCLUDE (rating, visibility);
-CREATE INDEX logs_item_index ON logs (item_id, user_id);
+CREATE INDEX logs_item_index ON logs (item_id);
