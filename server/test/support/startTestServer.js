@@ -15,25 +15,26 @@ import { createStoredPushSender } from '../../src/notifications/storedPushSender
 import { serveApi, startListener } from '../../src/startServer.js';
 
 /** Creates a migrated database with a random name and returns its URL. */
-export async function createTestDatabase() {
+export async function createTestDatabase({ migrationCount } = {}) {
   const databaseUrl = replaceDatabaseName(
     loadDevelopmentConfig().databaseUrl,
     `earmark_test_${randomBytes(6).toString('hex')}`,
   );
   await createDatabaseIfMissing(databaseUrl);
-  await applyMigrations(databaseUrl);
+  await applyMigrations(databaseUrl, migrationCount);
   return databaseUrl;
 }
 
 /** Starts the API on a free loopback port, with a database that `stopServer` drops. */
-export async function startTestServer() {
-  const databaseUrl = await createTestDatabase();
+export async function startTestServer(environment = {}) {
+  const databaseUrl = environment.DATABASE_URL ?? (await createTestDatabase());
   const listener = await startListener({ host: '127.0.0.1', port: 0 });
   const config = loadDevelopmentConfig({
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: listener.url,
     // Tests set the client address with X-Forwarded-For.
     TRUST_PROXY: '1',
+    ...environment,
   });
   const pool = createPool(config.databaseUrl, config.publicUrl);
   const db = createDatabase(pool);
