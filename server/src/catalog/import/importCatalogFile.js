@@ -47,7 +47,6 @@ function selectFormat(filePath) {
 function decompressStream(fileStream) {
   // Z_SYNC_FLUSH outputs all data of a truncated file. The XML reader reports the truncation.
   const gunzip = createGunzip({
-    chunkSize: 256 * 1024,
     finishFlush: constants.Z_SYNC_FLUSH,
   });
   return pipeline(fileStream, gunzip, noop);

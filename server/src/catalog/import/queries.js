@@ -34,6 +34,21 @@ export function insertPendingCounts(db, counts) {
   `);
 }
 
+export function updateRanksAndYears(db, items) {
+  const ids = items.map(item => item.id);
+  const sourceRanks = items.map(item => item.sourceRank);
+  const years = items.map(item => item.year);
+  return db.execute(sql`
+    UPDATE catalog_items
+    SET source_rank = changes.source_rank,
+        year = changes.year,
+        cached_at = now()
+    FROM unnest(${ids}::uuid[], ${sourceRanks}::bigint[], ${years}::smallint[])
+      AS changes (id, source_rank, year)
+    WHERE catalog_items.id = changes.id
+  `);
+}
+
 /** Stores each track list unless its album has one with a lower rank. */
 export function upsertTrackLists(db, trackLists) {
   return db.execute(sql`

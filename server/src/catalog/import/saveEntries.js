@@ -3,15 +3,25 @@ import { upsertItems } from '../bulkQueries.js';
 import { matchEntries } from '../matching.js';
 import { saveIdempotencyKeys } from '../storage.js';
 import { mergeEntry } from './mergeEntry.js';
-import { insertPendingCounts } from './queries.js';
+import { insertPendingCounts, updateRanksAndYears } from './queries.js';
+
+/** Most releases of a stored item change only these, which need no new keys, search vector or vocabulary. */
+const RELEASE_FIELDS = ['releaseCount', 'sourceRank', 'year'];
 
 function requiresUpsert({ item, storedItem }) {
   return (
     storedItem === null ||
     Object.keys(storedItem).some(
       field =>
-        field !== 'releaseCount' && !isEqual(item[field], storedItem[field]),
+        !RELEASE_FIELDS.includes(field) &&
+        !isEqual(item[field], storedItem[field]),
     )
+  );
+}
+
+function hasNewRankOrYear({ item, storedItem }) {
+  return (
+    item.sourceRank !== storedItem.sourceRank || item.year !== storedItem.year
   );
 }
 
@@ -34,6 +44,10 @@ export async function saveEntries(db, entries) {
   await upsertItems(
     db,
     changedMatches.map(match => match.item),
+  );
+  await updateRanksAndYears(
+    db,
+    otherMatches.filter(hasNewRankOrYear).map(match => match.item),
   );
   await insertPendingCounts(db, buildPendingCounts(otherMatches));
   await saveIdempotencyKeys(db, entries, matches);
