@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import { promisify } from 'node:util';
 import multer from 'multer';
 import { createFieldProblem, Problem } from './problems.js';
@@ -46,5 +47,9 @@ export async function readUpload(request, response, { maxBytes }) {
     const message = `${FILE_FIELD} is required`;
     throw createFieldProblem('validation_failed', FILE_FIELD, message);
   }
-  return request.file;
+  // React Native percent-encodes the name. `unescape` accepts a `%` that starts no escape.
+  return {
+    ...request.file,
+    originalname: querystring.unescape(request.file.originalname),
+  };
 }
