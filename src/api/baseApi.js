@@ -1,22 +1,24 @@
 import { createAction } from '@reduxjs/toolkit';
 import { createApi } from '@reduxjs/toolkit/query/react';
-import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 
 const SECONDS_PER_WEEK = 7 * 24 * 60 * 60;
+
+export const SEARCH_CACHE_SECONDS = 60;
+
+const REMOVE_DATA = [{ op: 'replace', path: [], value: undefined }];
 
 export const responsesRestored = createAction('responses/restored');
 
 /** Returns the payload of `responsesRestored` for `queries`, with their tags in `apiState`. */
 export function buildRehydrationInfo(queries, apiState) {
-  const { tags, keys } = apiState.provided;
-  const filterCacheKeys = cacheKeys =>
-    cacheKeys.filter(cacheKey => cacheKey in queries);
+  const { keys } = apiState.provided;
   return {
     queries,
     mutations: {},
     provided: {
-      tags: mapValues(tags, keysById => mapValues(keysById, filterCacheKeys)),
+      // RTK Query rebuilds `tags` from `keys`.
+      tags: {},
       keys: pickBy(keys, (providedTags, cacheKey) => cacheKey in queries),
     },
   };
@@ -36,6 +38,8 @@ export const baseApi = createApi({
   endpoints: () => ({}),
   // A change to a follow or a block invalidates `Relationships`. Only the latter invalidates `Blocks`.
   tagTypes: ['Relationships', 'Blocks'],
+  // refetchActiveQueriesByTag requires a synchronous invalidation.
+  invalidationBehavior: 'immediately',
   // A cached response shows at once and offline, and is refetched whenever it is used.
   keepUnusedDataFor: SECONDS_PER_WEEK,
   refetchOnMountOrArgChange: true,
@@ -43,6 +47,15 @@ export const baseApi = createApi({
   extractRehydrationInfo: action =>
     responsesRestored.match(action) ? action.payload : undefined,
 });
+
+/** Returns the tags of a response that has the content of only `userId`. */
+export function buildOwnerTags(userId) {
+  return [{ type: 'Relationships', id: userId }];
+}
+
+export function removeResponse(endpointName, queryArg) {
+  return baseApi.util.patchQueryData(endpointName, queryArg, REMOVE_DATA);
+}
 
 /** Clears the eviction timers, which keep the store in memory. A query that ends starts one. */
 export function disposeQueries() {

@@ -1,9 +1,7 @@
-import { baseApi } from './baseApi';
+import { baseApi, SEARCH_CACHE_SECONDS } from './baseApi';
 import { definePagedQuery } from './pagination';
 
 /** @typedef {import('./generated/api').components['schemas']} Schemas */
-
-const SEARCH_CACHE_SECONDS = 60;
 
 const catalogApi = baseApi.injectEndpoints({
   endpoints: build => ({

@@ -1,22 +1,21 @@
 import remove from 'lodash/remove';
 import { baseApi } from './baseApi';
+import { dispatchOnSuccess } from './dispatchOnSuccess';
 import { definePagedQuery } from './pagination';
-import { getPostUrl, refetchPost } from './posts';
+import { getPostUrl, observePostRequest, refetchPost } from './posts';
 
-/** After a successful write, calls `updatePages(pages, responseBody)` on the cached comments and refetches the post's counts. */
-async function applyWrite(postKey, { dispatch, queryFulfilled }, updatePages) {
-  const result = await queryFulfilled.catch(() => null);
-  if (!result) {
-    return;
-  }
-  dispatch(
-    baseApi.util.updateQueryData('getComments', postKey, data => {
-      if (data) {
-        updatePages(data.pages, result.data);
-      }
-    }),
-  );
-  dispatch(refetchPost(postKey));
+/** Calls `updatePages(pages)` on the cached comments and refetches the post's counts. */
+function applyWrite(postKey, updatePages) {
+  return dispatch => {
+    dispatch(
+      baseApi.util.updateQueryData('getComments', postKey, data => {
+        if (data) {
+          updatePages(data.pages);
+        }
+      }),
+    );
+    dispatch(refetchPost(postKey));
+  };
 }
 
 const commentsApi = baseApi.injectEndpoints({
@@ -26,6 +25,7 @@ const commentsApi = baseApi.injectEndpoints({
         url: `${getPostUrl(postKey)}/comments`,
       })),
       providesTags: ['Relationships'],
+      onQueryStarted: observePostRequest,
     }),
     createComment: build.mutation({
       query: ({ postKey, id, text }) => ({
@@ -33,17 +33,22 @@ const commentsApi = baseApi.injectEndpoints({
         url: `${getPostUrl(postKey)}/comments`,
         data: { id, text },
       }),
-      onQueryStarted: ({ postKey }, lifecycle) =>
-        applyWrite(postKey, lifecycle, (pages, comment) =>
-          pages.at(-1).items.push(comment),
-        ),
+      async onQueryStarted({ postKey }, lifecycle) {
+        const comment = await observePostRequest(postKey, lifecycle);
+        if (comment) {
+          lifecycle.dispatch(
+            applyWrite(postKey, pages => pages.at(-1).items.push(comment)),
+          );
+        }
+      },
     }),
     deleteComment: build.mutation({
       query: ({ id }) => ({ method: 'delete', url: `/comments/${id}` }),
-      onQueryStarted: ({ postKey, id }, lifecycle) =>
-        applyWrite(postKey, lifecycle, pages =>
+      onQueryStarted: dispatchOnSuccess(({ postKey, id }) =>
+        applyWrite(postKey, pages =>
           pages.forEach(page => remove(page.items, { id })),
         ),
+      ),
     }),
   }),
 });

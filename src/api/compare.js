@@ -1,4 +1,4 @@
-import { baseApi } from './baseApi';
+import { baseApi, buildOwnerTags } from './baseApi';
 import { definePagedQuery } from './pagination';
 
 function getComparisonUrl(userId) {
@@ -22,7 +22,7 @@ const compareApi = baseApi.injectEndpoints({
         ...fields,
         ...commonItems,
       }),
-      providesTags: ['Relationships'],
+      providesTags: (result, error, userId) => buildOwnerTags(userId),
     }),
   }),
 });

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import unionBy from 'lodash/unionBy';
 import { z } from 'zod';
 import { baseApi } from './baseApi';
 import { zContactMatchRequest } from './generated/schemas';
@@ -32,10 +33,17 @@ const contactsApi = baseApi.injectEndpoints({
       }),
       // The default cache key would contain every hash.
       serializeQueryArgs: ({ endpointName }) => endpointName,
-      keepUnusedDataFor: 0,
-      providesTags: ['Blocks'],
+      merge: (cachedResult, { items, error }) => ({
+        items: error ? unionBy(items, cachedResult.items, 'id') : items,
+        error,
+      }),
     }),
   }),
 });
 
 export const { useLazyMatchContactsQuery } = contactsApi;
+
+/** Returns the matches of this session's latest sync without starting a request. */
+export function useContactMatches() {
+  return contactsApi.endpoints.matchContacts.useQueryState().data?.items ?? [];
+}

@@ -1,4 +1,4 @@
-import { baseApi } from './baseApi';
+import { baseApi, buildOwnerTags } from './baseApi';
 import { definePagedQuery } from './pagination';
 
 // The user's own diary is computed from the store.
@@ -9,7 +9,7 @@ const diaryApi = baseApi.injectEndpoints({
         url: `/users/${encodeURIComponent(userId)}/diary`,
         params: { kind },
       })),
-      providesTags: ['Relationships'],
+      providesTags: (result, error, { userId }) => buildOwnerTags(userId),
     }),
   }),
 });

@@ -1,8 +1,6 @@
 import { isRejectedWithValue } from '@reduxjs/toolkit';
-import { baseApi } from './baseApi';
+import { removeResponse } from './baseApi';
 import { isAccessError } from './errors';
-
-const REMOVE_DATA = [{ op: 'replace', path: [], value: undefined }];
 
 /** Middleware that removes a cached response after a 403 or 404. RTK Query would keep it. */
 export function evictOnAccessError({ dispatch }) {
@@ -14,9 +12,7 @@ export function evictOnAccessError({ dispatch }) {
       isAccessError(action.payload)
     ) {
       const { endpointName, originalArgs } = action.meta.arg;
-      dispatch(
-        baseApi.util.patchQueryData(endpointName, originalArgs, REMOVE_DATA),
-      );
+      dispatch(removeResponse(endpointName, originalArgs));
     }
     return result;
   };

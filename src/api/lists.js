@@ -9,17 +9,13 @@ export const MAX_ENTRY_COUNT = z.toJSONSchema(
 // The user's own lists are written through the sync queue and read from the store.
 const listsApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    getList: build.query({
-      query: listId => ({ url: `/lists/${encodeURIComponent(listId)}` }),
-      providesTags: ['Relationships'],
-    }),
     getListIdBySlug: build.query({
       query: slug => ({ url: `/lists/by-slug/${encodeURIComponent(slug)}` }),
-      // Only getList caches the content, so a later 403 leaves no copy.
+      // Only getPost caches the content, so a later 403 leaves no copy.
       transformResponse: list => list.id,
       providesTags: ['Relationships'],
     }),
   }),
 });
 
-export const { useGetListIdBySlugQuery, useGetListQuery } = listsApi;
+export const { useGetListIdBySlugQuery } = listsApi;

@@ -1,6 +1,12 @@
 const FIRST_PAGE_CURSOR = '';
 
 /**
+ * Options of a paged query's hook or `refetch` that request the first page and drop the others.
+ * A resume, a reconnection or an invalidation requests every loaded page, so a scrolled list keeps its rows.
+ */
+export const FIRST_PAGE_ONLY = { refetchCachedPages: false };
+
+/**
  * Returns the `build.infiniteQuery` definition of a `{ items, nextCursor }` collection.
  * `buildRequest(queryArg)` returns an axios config, to which the cursor is added.
  */
@@ -9,8 +15,6 @@ export function definePagedQuery(buildRequest) {
     infiniteQueryOptions: {
       initialPageParam: FIRST_PAGE_CURSOR,
       getNextPageParam: lastPage => lastPage.nextCursor,
-      // A refetch requests the first page and drops the others.
-      refetchCachedPages: false,
     },
     query({ queryArg, pageParam }) {
       const request = buildRequest(queryArg);

@@ -1,4 +1,4 @@
-import { baseApi } from './baseApi';
+import { baseApi, removeResponse } from './baseApi';
 import { isAccessError } from './errors';
 import { removeFeedCard, updateFeedCard } from './feed';
 import { definePagedQuery } from './pagination';
@@ -45,6 +45,36 @@ function storeEngagement(postKey, fields) {
   };
 }
 
+/** Stores the Engagement that a like returned, and again after each query in flight, whose response can be older. */
+function storeLike(postKey, { isLiked, likeCount }) {
+  const { getRunningQueryThunk } = baseApi.util;
+  return dispatch => {
+    const storeFields = () =>
+      dispatch(storeEngagement(postKey, { isLiked, likeCount }));
+    storeFields();
+    dispatch(getRunningQueryThunk('getPost', postKey))?.then(storeFields);
+    dispatch(getRunningQueryThunk('getFeed'))?.then(storeFields);
+  };
+}
+
+/**
+ * Resolves with the response body of a request for a post's likes or comments, or undefined when
+ * it fails. A 403 or 404 removes the cached post. The second parameter is that of `onQueryStarted`.
+ */
+export async function observePostRequest(
+  postKey,
+  { dispatch, queryFulfilled },
+) {
+  const { data, error } = await queryFulfilled.catch(result => result);
+  if (error && isAccessError(error)) {
+    dispatch(removeFeedCard(postKey.id));
+    dispatch(removeResponse('getPost', postKey));
+    // The post's screen shows the error of its own query.
+    dispatch(refetchPost(postKey));
+  }
+  return data;
+}
+
 const postsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getPost: build.query({
@@ -61,29 +91,19 @@ const postsApi = baseApi.injectEndpoints({
     }),
     getLikers: build.infiniteQuery({
       ...definePagedQuery(postKey => ({ url: `${getPostUrl(postKey)}/likes` })),
-      providesTags: ['Relationships'],
+      // A follow patches a loaded list and retries one that was refused.
+      providesTags: (result, error) => [error ? 'Relationships' : 'Blocks'],
+      onQueryStarted: observePostRequest,
     }),
-    // `isLiked` and `likeCount` are the values before the change.
-    toggleLike: build.mutation({
+    setLiked: build.mutation({
       query: ({ postKey, isLiked }) => ({
-        method: isLiked ? 'delete' : 'put',
+        method: isLiked ? 'put' : 'delete',
         url: `${getPostUrl(postKey)}/like`,
       }),
-      async onQueryStarted(
-        { postKey, isLiked, likeCount },
-        { dispatch, queryFulfilled },
-      ) {
-        dispatch(
-          storeEngagement(postKey, {
-            isLiked: !isLiked,
-            likeCount: likeCount + (isLiked ? -1 : 1),
-          }),
-        );
-        try {
-          const { data } = await queryFulfilled;
-          dispatch(storeEngagement(postKey, data));
-        } catch {
-          dispatch(storeEngagement(postKey, { isLiked, likeCount }));
+      async onQueryStarted({ postKey }, lifecycle) {
+        const engagement = await observePostRequest(postKey, lifecycle);
+        if (engagement) {
+          lifecycle.dispatch(storeLike(postKey, engagement));
         }
       },
     }),
@@ -93,7 +113,7 @@ const postsApi = baseApi.injectEndpoints({
 export const {
   useGetLikersInfiniteQuery,
   useGetPostQuery,
-  useToggleLikeMutation,
+  useSetLikedMutation,
 } = postsApi;
 
 export function refetchPost(postKey) {

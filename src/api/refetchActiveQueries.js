@@ -2,13 +2,13 @@ import pickBy from 'lodash/pickBy';
 import { baseApi, buildRehydrationInfo, responsesRestored } from './baseApi';
 
 /**
- * Refetches the queries of mounted screens. RTK Query's focus action also deletes
- * every other cached response, so those are restored for use offline.
+ * `refetchAction` refetches the queries of mounted screens. It also deletes the
+ * other responses that it matches, so those are restored for use offline.
  */
-export function refetchActiveQueries() {
+function keepInactiveResponses(refetchAction) {
   return (dispatch, getState) => {
     const previousState = getState().api;
-    dispatch(baseApi.internalActions.onFocus());
+    dispatch(refetchAction);
     const { queries } = getState().api;
     const deletedQueries = pickBy(
       previousState.queries,
@@ -18,4 +18,12 @@ export function refetchActiveQueries() {
       responsesRestored(buildRehydrationInfo(deletedQueries, previousState)),
     );
   };
+}
+
+export function refetchActiveQueries() {
+  return keepInactiveResponses(baseApi.internalActions.onFocus());
+}
+
+export function refetchActiveQueriesByTag(tag) {
+  return keepInactiveResponses(baseApi.util.invalidateTags([tag]));
 }

@@ -1,5 +1,5 @@
-import noop from 'lodash/noop';
 import { baseApi } from './baseApi';
+import { dispatchOnSuccess } from './dispatchOnSuccess';
 import { definePagedQuery, getPagedItems } from './pagination';
 
 function markRecipient({ listId, userId }) {
@@ -26,8 +26,7 @@ const sharesApi = baseApi.injectEndpoints({
         method: 'put',
         url: `/lists/${listId}/shares/${userId}`,
       }),
-      onQueryStarted: (share, { dispatch, queryFulfilled }) =>
-        queryFulfilled.then(() => dispatch(markRecipient(share)), noop),
+      onQueryStarted: dispatchOnSuccess(markRecipient),
     }),
   }),
 });

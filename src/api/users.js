@@ -1,42 +1,10 @@
-import { baseApi } from './baseApi';
-import { definePagedQuery, getPagedItems } from './pagination';
-
-const SEARCH_CACHE_SECONDS = 60;
-
-/**
- * Maps an endpoint name to a function that returns the RelatedUser objects of its response.
- * A follow patches these lists instead of refetching them, so that a row stays after a press.
- */
-const RELATED_USER_GETTERS = {
-  getFollows: getPagedItems,
-  getProfile: profile => [profile],
-  getSuggestedUsers: page => page.items,
-  matchContacts: page => page.items,
-  searchUsers: page => page.items,
-};
+import { baseApi, buildOwnerTags, SEARCH_CACHE_SECONDS } from './baseApi';
+import { dispatchOnSuccess } from './dispatchOnSuccess';
+import { definePagedQuery } from './pagination';
+import { applyBlockChange, applyFollowChange } from './relationships';
 
 function getUserUrl(userId) {
   return `/users/${encodeURIComponent(userId)}`;
-}
-
-function createFollowPatches(state, { userId, isFollowing }) {
-  const { selectCachedArgsForQuery, updateQueryData } = baseApi.util;
-  return Object.entries(RELATED_USER_GETTERS).flatMap(
-    ([endpointName, getUsers]) =>
-      selectCachedArgsForQuery(state, endpointName).map(queryArg =>
-        updateQueryData(endpointName, queryArg, data => {
-          const user = data && getUsers(data).find(({ id }) => id === userId);
-          if (user) {
-            user.isFollowing = isFollowing;
-          }
-        }),
-      ),
-  );
-}
-
-/** By default a failed mutation also invalidates, which would remove cached responses while offline. */
-function invalidateOnSuccess(tags) {
-  return (result, error) => (error ? [] : tags);
 }
 
 const usersApi = baseApi.injectEndpoints({
@@ -52,6 +20,11 @@ const usersApi = baseApi.injectEndpoints({
     }),
     getProfile: build.query({
       query: userId => ({ url: getUserUrl(userId) }),
+      providesTags: (result, error, userId) => buildOwnerTags(userId),
+    }),
+    getFollowingCount: build.query({
+      query: userId => ({ url: getUserUrl(userId) }),
+      transformResponse: profile => profile.followingCount,
       providesTags: ['Relationships'],
     }),
     getFollows: build.infiniteQuery({
@@ -66,7 +39,7 @@ const usersApi = baseApi.injectEndpoints({
       ...definePagedQuery(({ userId, collection }) => ({
         url: `${getUserUrl(userId)}/${collection}`,
       })),
-      providesTags: ['Relationships'],
+      providesTags: (result, error, { userId }) => buildOwnerTags(userId),
     }),
     getBlockedUsers: build.infiniteQuery({
       ...definePagedQuery(() => ({ url: '/blocks' })),
@@ -77,24 +50,21 @@ const usersApi = baseApi.injectEndpoints({
         method: isFollowing ? 'put' : 'delete',
         url: `/follow/${userId}`,
       }),
-      onQueryStarted(change, { dispatch, getState, queryFulfilled }) {
-        const patches = createFollowPatches(getState(), change).map(dispatch);
-        queryFulfilled.catch(() => patches.forEach(patch => patch.undo()));
-      },
-      invalidatesTags: invalidateOnSuccess(['Relationships']),
+      onQueryStarted: dispatchOnSuccess(applyFollowChange),
     }),
     setBlocked: build.mutation({
       query: ({ userId, isBlocked }) => ({
         method: isBlocked ? 'put' : 'delete',
         url: `/blocks/${userId}`,
       }),
-      invalidatesTags: invalidateOnSuccess(['Relationships', 'Blocks']),
+      onQueryStarted: dispatchOnSuccess(applyBlockChange),
     }),
   }),
 });
 
 export const {
   useGetBlockedUsersInfiniteQuery,
+  useGetFollowingCountQuery,
   useGetFollowsInfiniteQuery,
   useGetProfileQuery,
   useGetSuggestedUsersQuery,

@@ -1,6 +1,4 @@
-import { baseApi } from './baseApi';
-
-const SEARCH_CACHE_SECONDS = 60;
+import { baseApi, SEARCH_CACHE_SECONDS } from './baseApi';
 
 const venuesApi = baseApi.injectEndpoints({
   endpoints: build => ({

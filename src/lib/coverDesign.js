@@ -1,12 +1,14 @@
 import { COVER_PATTERNS, VARIATION_COUNT } from './coverPatterns';
 
+const NEAR_BLACK = '#1E1B1A';
+
 const PALETTES = [
   ['#1F3A5F', '#E8B04B', '#7FA6C9', '#F6EEDF'],
   ['#A8401F', '#F2C9A0', '#2A221C', '#FBF1E2'],
   ['#23473C', '#E9D9B4', '#D9783C', '#F6EEDF'],
   ['#E5B23F', '#2A221C', '#B8452A', '#2A221C'],
   ['#4A2545', '#E98A7A', '#F2D3A7', '#FBF1E2'],
-  ['#1E1B1A', '#D9542F', '#EADFC9', '#F6EEDF'],
+  [NEAR_BLACK, '#D9542F', '#EADFC9', '#F6EEDF'],
   ['#E7B7A6', '#8E2F3C', '#2F4858', '#2A221C'],
   ['#17616B', '#F0D9A8', '#E2704A', '#FBF1E2'],
   ['#B9C4A0', '#33452F', '#C8602F', '#22291E'],
@@ -19,6 +21,11 @@ const PALETTES = [
   secondary,
   text,
 }));
+
+// A near-black avatar is invisible on the dark theme's background.
+const USER_PALETTES = PALETTES.filter(
+  ({ background }) => background !== NEAR_BLACK,
+);
 
 // Changing these constants changes every generated cover.
 const HASH_MULTIPLIER = 48271;
@@ -38,8 +45,12 @@ function getSeed({ kind, title, artistName }) {
 }
 
 /** Returns `{ background, primary, secondary, text }` for any string. */
-export function getPalette(seed) {
-  return PALETTES[hashToIndex(seed, 'palette', PALETTES.length)];
+function getPalette(seed, palettes = PALETTES) {
+  return palettes[hashToIndex(seed, 'palette', palettes.length)];
+}
+
+export function getUserPalette(user) {
+  return getPalette(user.handle, USER_PALETTES);
 }
 
 export function getItemPalette(item) {

@@ -48,3 +48,8 @@ export function getChartColumns(pairs, maxCount) {
     theirOrder: sortBy(topPairs, 'theirs.position'),
   };
 }
+
+/** Returns the other user when only their list has the entries of `group`, or null. */
+export function getRecommender({ theirList }, group) {
+  return group === 'onlyTheirs' ? theirList.user : null;
+}

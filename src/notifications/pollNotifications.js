@@ -9,12 +9,12 @@ const cursorSchema = z.string().nullable();
 
 async function displayNotifications(notifications, userId, items) {
   const oldestFirst = [...items].reverse();
-  for (const { id, title, body, subjectType, subjectId } of oldestFirst) {
+  for (const { id, type, title, body, subjectType, subjectId } of oldestFirst) {
     await notifications.displayNotification({
       id,
       title,
       body,
-      data: { userId, subjectType, subjectId },
+      data: { userId, type, subjectType, subjectId },
     });
   }
 }

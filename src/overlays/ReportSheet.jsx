@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { zReportCreate } from '../api/generated/schemas';
 import { getMaxLength } from '../api/limits';
 import { useCreateReportMutation } from '../api/reports';
@@ -37,10 +38,11 @@ function ReasonField({ subjectType, value, error, onChange }) {
   );
 }
 
-function ReportForm({ subjectType, subjectId, onReported }) {
+/** `drafts` maps a subject's id to its unsent values. */
+function ReportForm({ subjectType, subjectId, drafts, onReported }) {
   const [createReport] = useCreateReportMutation();
   const form = useForm({
-    initialValues: { reason: null, details: '' },
+    initialValues: drafts.get(subjectId) ?? { reason: null, details: '' },
     schema: zReportCreate,
     messages: MESSAGES,
     getPayload: ({ reason, details }) => ({
@@ -51,10 +53,16 @@ function ReportForm({ subjectType, subjectId, onReported }) {
     }),
     async onSubmit(report) {
       await createReport(report).unwrap();
+      drafts.delete(subjectId);
       showToast('Report sent. Thank you.');
       onReported();
     },
   });
+
+  useEffect(() => {
+    drafts.set(subjectId, form.values);
+  }, [drafts, subjectId, form.values]);
+
   return (
     <>
       <ReasonField
@@ -74,6 +82,8 @@ function ReportForm({ subjectType, subjectId, onReported }) {
 
 /** `subjectType` is a key of REPORT_NOUNS. */
 export function ReportSheet({ isOpen, onClose, subjectType, subjectId }) {
+  // A dismissal unmounts the form.
+  const [drafts] = useState(() => new Map());
   return (
     <Sheet
       isOpen={isOpen}
@@ -84,6 +94,7 @@ export function ReportSheet({ isOpen, onClose, subjectType, subjectId }) {
       <ReportForm
         subjectType={subjectType}
         subjectId={subjectId}
+        drafts={drafts}
         onReported={onClose}
       />
     </Sheet>

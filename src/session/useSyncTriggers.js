@@ -19,12 +19,18 @@ export function useSyncTriggers() {
   }, [network, store]);
 
   useEffect(() => {
+    // iOS is also `inactive` beneath Control Center or a system alert, which needs no refetch.
+    let wasInBackground = AppState.currentState === 'background';
     const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        store.dispatch(requestSync());
-        store.dispatch(refetchActiveQueries());
-      } else {
+      if (appState !== 'active') {
+        wasInBackground ||= appState === 'background';
         store.flushState();
+        return;
+      }
+      store.dispatch(requestSync());
+      if (wasInBackground) {
+        wasInBackground = false;
+        store.dispatch(refetchActiveQueries());
       }
     });
     return () => subscription.remove();

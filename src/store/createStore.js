@@ -8,12 +8,14 @@ import { queueSlice } from '../sync/queueSlice';
 import { runSync } from '../sync/runSync';
 import { createScheduler } from '../sync/scheduler';
 import { connectivitySlice, updateConnectivity } from './connectivitySlice';
+import { pendingValuesSlice } from './pendingValuesSlice';
 import { recentSearchesSlice } from './recentSearchesSlice';
 
 const reducers = {
   api: baseApi.reducer,
   confirmed: confirmedReducer,
   connectivity: connectivitySlice.reducer,
+  pendingValues: pendingValuesSlice.reducer,
   queue: queueSlice.reducer,
   recentSearches: recentSearchesSlice.reducer,
 };

@@ -7,23 +7,16 @@ import {
   pressControl,
   setConnected,
 } from '../support/renderApp';
+import { signInWithCode } from '../support/signIn';
 import {
   createLog,
   createUser,
   findItem,
-  getLatestCode,
   getLogs,
   signInUser,
 } from '../support/testApi';
 
 const PASSWORD = 'side two at night';
-
-async function signInWithCode(email) {
-  await fillField('Email', email);
-  await pressButton('Email me a code');
-  await screen.findByText('Check your email');
-  await fillField('6-digit code', await getLatestCode(email));
-}
 
 async function queueLogOffline(user, query) {
   const item = await findItem(user, query);

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { postAlbumList } from '../support/listApi';
-import { launchApp, navigateTo, pressButton } from '../support/renderApp';
+import {
+  launchApp,
+  navigateTo,
+  pressButton,
+  setConnected,
+} from '../support/renderApp';
 import { createLog, createUser } from '../support/testApi';
 
 const ALBUM_TITLES = ['Aja', 'Blue', 'Ctrl', 'Dummy'];
@@ -29,13 +34,13 @@ async function openCompare(viewerRatings, friendRatings) {
   await navigateTo('Compare', { user: friend.session.user });
 }
 
-async function pressCompareOnFriendList() {
+async function openFriendList() {
   const list = await postAlbumList(friend, ['Aja', 'Blue'], {
     visibility: 'public',
   });
-  await launchApp({ session: viewer.session });
+  const services = await launchApp({ session: viewer.session });
   await navigateTo('ListView', { listId: list.id });
-  await pressButton('Compare');
+  return services;
 }
 
 test('four common items with differences 0, 1, 2 and 3 show 83%', async () => {
@@ -55,13 +60,42 @@ test('two common items ask for more instead of showing a match', async () => {
 test("recommends a friend's favorite when nothing is in common", async () => {
   await openCompare([], [10]);
 
-  expect(await screen.findByRole('button', { name: /Aja/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Aja' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['its tile', []],
+  ['Item Detail', ['Aja']],
+])(
+  'a recommendation that is saved from %s names the friend',
+  async (_source, buttonNames) => {
+    await openCompare([], [10]);
+
+    for (const name of [...buttonNames, 'Save Aja to Listen later']) {
+      await pressButton(name);
+    }
+    await navigateTo('ListenLater');
+
+    expect(await screen.findByText(/from Maya/i)).toBeOnTheScreen();
+  },
+);
+
+test('compares a list offline once it has been opened', async () => {
+  await postAlbumList(viewer, ['Blue', 'Aja']);
+  const services = await openFriendList();
+  await screen.findByRole('button', { name: 'Compare' });
+  await setConnected(services, false);
+
+  await pressButton('Compare');
+
+  expect(await screen.findByText('2 picks in common')).toBeOnTheScreen();
 });
 
 test('compares with the list that the viewer chooses', async () => {
   await postAlbumList(viewer, ['Blue', 'Aja'], { title: 'All time' });
   await postAlbumList(viewer, ['Ctrl'], { title: 'This year' });
-  await pressCompareOnFriendList();
+  await openFriendList();
+  await pressButton('Compare');
 
   await pressButton(/All time/);
 
@@ -69,7 +103,8 @@ test('compares with the list that the viewer chooses', async () => {
 });
 
 test('offers to start a list when the viewer has none of that kind', async () => {
-  await pressCompareOnFriendList();
+  await openFriendList();
+  await pressButton('Compare');
 
   await pressButton('Start a list');
 

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createDeferredHandler } from '../support/createFakeApi';
 import {
   fillField,
   launchApp,
@@ -49,6 +50,21 @@ describe('Settings', () => {
 
     await waitFor(async () =>
       expect((await user.get('/me')).body).toMatchObject(expected),
+    );
+  });
+
+  test('saves a choice that is made while another is in flight', async () => {
+    const { handleRequest, sendResponse } = createDeferredHandler();
+    services.interceptOnce('PATCH /me', forwardRequest =>
+      handleRequest().then(forwardRequest),
+    );
+    await pressControl('radio', 'Followers');
+    await pressControl('radio', 'Private');
+
+    await sendResponse();
+
+    await waitFor(async () =>
+      expect((await user.get('/me')).body.defaultVisibility).toBe('private'),
     );
   });
 

@@ -87,7 +87,7 @@ test('sending a list offline reports the failure', async () => {
   expect(await screen.findByText(/Can't reach Earmark/)).toBeOnTheScreen();
 });
 
-test('"Shared with me" shows a list that was sent to the user', async () => {
+test('"Shared with me" shows a list and when it was sent', async () => {
   const { owner, follower, list } = await createFollowedList();
   await owner.put(`/lists/${list.id}/shares/${follower.id}`);
   await launchApp({ session: follower.session });
@@ -98,4 +98,7 @@ test('"Shared with me" shows a list that was sent to the user', async () => {
   expect(
     await screen.findByRole('button', { name: /Favourites/ }),
   ).toBeOnTheScreen();
+  expect(
+    screen.getByRole('link', { name: /sent you a list/ }),
+  ).toHaveTextContent(/now$/);
 });

@@ -29,7 +29,7 @@ function setPhoneNumbers(page, numbers) {
 test.beforeEach(async ({ page }) => {
   await openApp(page, await signInUser('haruka@example.com'));
   await tapControl(page, 'tab', 'Profile');
-  await tapButton(page, 'Find friends');
+  await tapButton(page, 'Find Friends');
 });
 
 test('search', async ({ page }) => {

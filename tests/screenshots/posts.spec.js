@@ -29,7 +29,7 @@ async function openSeededPost(page, type, routeName) {
 test("a friend's log", async ({ page }) => {
   await openSeededPost(page, 'log', 'LogDetail');
   await captureScreen(page, 'post-log');
-  await tapButton(page, 'Who liked');
+  await tapButton(page, 'See likes');
   await captureScreen(page, 'post-likes');
 });
 

@@ -87,7 +87,7 @@ test("another user's profile", async ({ page }) => {
 test("another user's lists and shows", async ({ page }) => {
   await openOtherProfile(page, await signInUser('maya@example.com'));
   await getControl(page, 'button', 'Compare').waitFor();
-  await tapButton(page, /^Concerts/);
+  await tapButton(page, /^Shows/);
   await captureScreen(page, 'user-profile-shows');
   await tapButton(page, 'Back');
   await tapButton(page, 'Lists: See all');

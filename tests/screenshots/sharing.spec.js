@@ -5,7 +5,11 @@ import {
   openListEditor,
   openLists,
 } from '../support/browser/lists';
-import { disconnectApi } from '../support/browser/network';
+import {
+  disconnectApi,
+  failRequests,
+  suspendRequests,
+} from '../support/browser/network';
 import {
   getControl,
   getVisibleText,
@@ -78,6 +82,28 @@ test('lists that were sent to the user', async ({ page }) => {
   await getControl(page, 'button', /Favourites/).waitFor();
   await captureScreen(page, 'shared-lists');
 });
+
+for (const [state, interceptRequests] of [
+  ['loading', suspendRequests],
+  ['error', failRequests],
+  ['offline', disconnectApi],
+]) {
+  test(`"Send to a friend" in the ${state} state`, async ({ page }) => {
+    const { owner } = await createListOwner('public');
+    await openListEditor(page, owner);
+    await interceptRequests(page, '/lists/*/recipients');
+    await tapButton(page, 'Share');
+    await tapButton(page, /^Send to a friend/);
+    await captureScreen(page, `share-recipients-${state}`);
+  });
+
+  test(`"Shared with me" in the ${state} state`, async ({ page }) => {
+    await openLists(page, await createUser());
+    await interceptRequests(page, '/shared-lists');
+    await tapControl(page, 'tab', 'Shared with me');
+    await captureScreen(page, `shared-lists-${state}`);
+  });
+}
 
 for (const [visibility, expectedText] of [
   ['public', 'Hejira'],

@@ -1,8 +1,13 @@
+import { act } from '@testing-library/react-native';
 import { zSyncPage } from '../../src/api/generated/schemas';
 import { buildProblem } from './fixtures';
 
 export function buildResponse(data) {
   return { status: 200, data, headers: {} };
+}
+
+export function buildPageResponse(items, nextCursor = null) {
+  return buildResponse({ items, nextCursor });
 }
 
 export function buildProblemResponse(status, code) {
@@ -12,6 +17,15 @@ export function buildProblemResponse(status, code) {
 /** A handler whose request never ends, for loading states. */
 export function neverRespond() {
   return new Promise(() => {});
+}
+
+/** Returns a handler whose requests wait for `sendResponse`, which ends the oldest one. */
+export function createDeferredHandler() {
+  const resolvers = [];
+  return {
+    handleRequest: () => new Promise(resolve => resolvers.push(resolve)),
+    sendResponse: response => act(async () => resolvers.shift()(response)),
+  };
 }
 
 function buildSyncPage(rowsByEntity) {

@@ -8,8 +8,14 @@ import { CoverArt } from './CoverArt';
 export const TILE_SIZE = 106;
 
 /** A cover that opens its item. `caption` is a second line, `tag` is drawn on the cover and `children` are drawn over the tile. */
-export function CoverTile({ item, caption = item.artistName, tag, children }) {
-  const openItem = useOpenItem();
+export function CoverTile({
+  item,
+  caption = item.artistName,
+  tag,
+  fromUser,
+  children,
+}) {
+  const openItem = useOpenItem(fromUser);
   const align = item.kind === 'artist' ? 'center' : undefined;
   return (
     <Touchable onPress={() => openItem(item)} style={styles.tile}>

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useMemo, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { getPagedItems } from '../../api/pagination';
+import { FIRST_PAGE_ONLY, getPagedItems } from '../../api/pagination';
 import { selectIsOnline } from '../../store/connectivitySlice';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Notice } from '../states/Notice';
@@ -100,7 +100,7 @@ export function PagedList({
       data={rows}
       onEndReached={requestNextPage}
       onEndReachedThreshold={1}
-      onRefresh={() => query.refetch()}
+      onRefresh={() => query.refetch(FIRST_PAGE_ONLY)}
       header={
         <>
           {header}

@@ -1,5 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { Provider } from 'react-redux';
 import { neverRespond } from '../../../tests/support/createFakeApi';
@@ -7,6 +7,7 @@ import { buildProblem } from '../../../tests/support/fixtures';
 import { pressButton } from '../../../tests/support/renderApp';
 import { baseApi, disposeQueries } from '../../api/baseApi';
 import { definePagedQuery } from '../../api/pagination';
+import { refetchActiveQueries } from '../../api/refetchActiveQueries';
 import { connectivitySlice } from '../../store/connectivitySlice';
 import { Text } from '../ui/Text';
 import { PagedList } from './PagedList';
@@ -118,4 +119,18 @@ test('keeps the rows and says so when a refresh fails', async () => {
 
   expect(await screen.findByText(/^Couldn't refresh/)).toBeOnTheScreen();
   expect(screen.getByText('first')).toBeOnTheScreen();
+});
+
+test('keeps the later pages while an automatic refetch is in flight', async () => {
+  sendRequest
+    .mockResolvedValueOnce(buildPage('first', 'cursor-1'))
+    .mockResolvedValueOnce(buildPage('second'))
+    .mockResolvedValueOnce(buildPage('first', 'cursor-1'));
+  renderList();
+  await screen.findByText('second');
+
+  await act(async () => store.dispatch(refetchActiveQueries()));
+
+  await waitFor(() => expect(sendRequest).toHaveBeenCalledTimes(4));
+  expect(screen.getByText('second')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_GUTTER } from '../../theme/metrics';
@@ -6,6 +7,7 @@ import { Fade } from '../ui/Fade';
 import { ContentInsetsContext } from './ContentInsetsContext';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader } from './ScreenHeader';
+import { ScrollPropsContext } from './ScrollPropsContext';
 
 /**
  * The frame of a stack screen. `headerProps` are `title`, `actions`, `onDismiss`
@@ -14,6 +16,11 @@ import { ScreenHeader } from './ScreenHeader';
 export function Screen({ tintColor, footer, children, ...headerProps }) {
   const { colors } = useTheme();
   const safeArea = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const scrollProps = {
+    onScroll: ({ nativeEvent }) =>
+      setIsScrolled(nativeEvent.contentOffset.y > 0),
+  };
   const contentInsets = {
     top: 4,
     bottom: PAGE_GUTTER + (footer ? 0 : safeArea.bottom),
@@ -34,7 +41,14 @@ export function Screen({ tintColor, footer, children, ...headerProps }) {
       )}
       <ScreenHeader {...headerProps} />
       <ContentInsetsContext value={contentInsets}>
-        <View style={styles.screen}>{children}</View>
+        <View style={styles.screen}>
+          <ScrollPropsContext value={scrollProps}>
+            {children}
+          </ScrollPropsContext>
+          {isScrolled && (
+            <View style={[styles.edge, { backgroundColor: colors.border }]} />
+          )}
+        </View>
       </ContentInsetsContext>
       {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </View>
@@ -43,5 +57,6 @@ export function Screen({ tintColor, footer, children, ...headerProps }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  edge: { height: 1, position: 'absolute', width: '100%' },
   tint: { height: 380 },
 });

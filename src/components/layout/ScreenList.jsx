@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useContentPadding } from './ContentInsetsContext';
+import { useScrollProps } from './ScrollPropsContext';
 import { useKeyboardHeight } from './useKeyboardHeight';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -16,6 +17,7 @@ export function ScreenList({ header, empty, footer, onRefresh, ...listProps }) {
   const padding = useContentPadding();
   const paddingBottom = padding.paddingBottom + useKeyboardHeight();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollProps = useScrollProps();
   return (
     <FlashList
       keyExtractor={getRowId}
@@ -29,6 +31,7 @@ export function ScreenList({ header, empty, footer, onRefresh, ...listProps }) {
       }
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
+      {...scrollProps}
       {...listProps}
     />
   );

@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_MARGIN, PAGE_GUTTER, TOP_BAR_HEIGHT } from '../../theme/metrics';
@@ -6,6 +8,7 @@ import { Fade } from '../ui/Fade';
 import { Wordmark } from '../ui/Wordmark';
 import { ContentInsetsContext } from './ContentInsetsContext';
 import { FloatingBar } from './FloatingBar';
+import { ScrollPropsContext } from './ScrollPropsContext';
 import { useTabBarLayout } from './useTabBarLayout';
 
 const BAR_TOP_GAP = 6;
@@ -13,6 +16,8 @@ const BAR_TOP_GAP = 6;
 /** The frame of a tab. Its content scrolls beneath the top bar and the tab bar. */
 export function TabScreen({ barContent = <Wordmark />, actions, children }) {
   const { colors } = useTheme();
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
   const barTop = Math.max(useSafeAreaInsets().top + BAR_TOP_GAP, BAR_MARGIN);
   const contentInsets = {
     top: barTop + TOP_BAR_HEIGHT + BAR_MARGIN,
@@ -28,7 +33,9 @@ export function TabScreen({ barContent = <Wordmark />, actions, children }) {
         </FloatingBar>
       </View>
       <ContentInsetsContext value={contentInsets}>
-        {children}
+        <ScrollPropsContext value={{ ref: scrollRef }}>
+          {children}
+        </ScrollPropsContext>
       </ContentInsetsContext>
     </View>
   );

@@ -1,9 +1,9 @@
 import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { StyleSheet, View } from 'react-native';
-import { useToggleLikeMutation } from '../../api/posts';
+import { useSetLikedMutation } from '../../api/posts';
+import { useOptimisticValue } from '../../hooks/useOptimisticValue';
 import { formatCount, formatNumber } from '../../lib/format';
-import { showErrorToast } from '../../overlays/toast';
 import { useServices } from '../../services/ServicesContext';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { BookmarkButton } from '../bookmarks/BookmarkButton';
@@ -28,20 +28,20 @@ function CountButton({ icon, label, count, isActive = false, onPress }) {
   );
 }
 
-function LikeButton({ postKey, engagement: { isLiked, likeCount } }) {
+function LikeButton({ postKey, engagement }) {
   const { haptics } = useServices();
-  // The key shares `isLoading` between a post's card and its screen.
-  const [toggleLike, { isLoading }] = useToggleLikeMutation({
-    fixedCacheKey: `like/${postKey.id}`,
-  });
+  const [saveLike] = useSetLikedMutation();
+  const [isLiked, setIsLiked] = useOptimisticValue(
+    `like/${postKey.id}`,
+    engagement.isLiked,
+    value => saveLike({ postKey, isLiked: value }).unwrap(),
+  );
+  const likeCount =
+    engagement.likeCount - Number(engagement.isLiked) + Number(isLiked);
 
   function handlePress() {
-    // Two requests in flight could reach the server in either order.
-    if (isLoading) {
-      return;
-    }
     haptics.playSelection();
-    toggleLike({ postKey, isLiked, likeCount }).unwrap().catch(showErrorToast);
+    setIsLiked(!isLiked);
   }
 
   return (

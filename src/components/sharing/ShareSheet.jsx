@@ -3,12 +3,11 @@ import Link from 'lucide-react-native/icons/link';
 import Send from 'lucide-react-native/icons/send';
 import { View } from 'react-native';
 import { useShareLink } from '../../hooks/useShareLink';
+import { POST_NOUNS } from '../../lib/posts';
 import { Button } from '../ui/Button';
 import { IconBadge } from '../ui/IconBadge';
 import { MediaRow } from '../ui/MediaRow';
 import { Sheet } from '../ui/Sheet';
-
-const NOUNS = { list: 'list', log: 'log', concert: 'show' };
 
 const EDITOR_ROUTE_GETTERS = {
   list: list => ['ListDetails', { list }],
@@ -27,7 +26,7 @@ const UNSYNCED_MESSAGES = {
 export function ShareSheet({ subjectType, subject, syncState, ...sheetProps }) {
   const navigation = useNavigation();
   const shareLink = useShareLink();
-  const noun = NOUNS[subjectType];
+  const noun = POST_NOUNS[subjectType];
 
   function openScreen(routeName, params) {
     sheetProps.onClose();

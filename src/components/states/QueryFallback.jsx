@@ -31,12 +31,16 @@ export function QueryFallbackScreen(fallbackProps) {
 }
 
 /** A QueryFallback for a secondary part of a screen. Offline, the screen's notice replaces it. */
-export function SectionFallback({ query }) {
+export function SectionFallback({ query, subject }) {
   const isOnline = useSelector(selectIsOnline);
   if (!isOnline || query.isUninitialized) {
     return null;
   }
   return (
-    <QueryFallback query={query} skeleton={<RowsSkeleton rowCount={3} />} />
+    <QueryFallback
+      query={query}
+      subject={subject}
+      skeleton={<RowsSkeleton rowCount={3} />}
+    />
   );
 }

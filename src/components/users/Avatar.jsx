@@ -1,5 +1,5 @@
 import { Image, StyleSheet, Text, View } from 'react-native';
-import { getPalette } from '../../lib/coverDesign';
+import { getUserPalette } from '../../lib/coverDesign';
 import { radii } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { fonts } from '../../theme/typography';
@@ -7,7 +7,7 @@ import { fonts } from '../../theme/typography';
 /** Shows the user's photo over their initial, which remains while the photo loads or fails. */
 export function Avatar({ user, size = 44 }) {
   const { colors } = useTheme();
-  const palette = getPalette(user.handle);
+  const palette = getUserPalette(user);
   const [initial] = user.displayName.toUpperCase();
   return (
     <View

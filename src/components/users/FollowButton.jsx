@@ -1,27 +1,26 @@
 import { useSetFollowingMutation } from '../../api/users';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { showErrorToast } from '../../overlays/toast';
+import { useOptimisticValue } from '../../hooks/useOptimisticValue';
+import { requestPermissionOnce } from '../../notifications/permission';
+import { useServices } from '../../services/ServicesContext';
 import { useAccount } from '../../session/SessionContext';
 import { Button } from '../ui/Button';
 
 /** Follows or unfollows the RelatedUser `user`. Renders nothing for the signed-in user. */
 export function FollowButton({ user, ...buttonProps }) {
   const account = useAccount();
-  const [setFollowing, { isLoading }] = useSetFollowingMutation();
-  const { requestPermission } = useNotificationPermission();
-  const label = user.isFollowing ? 'Following' : 'Follow';
+  const services = useServices();
+  const [setFollowing] = useSetFollowingMutation();
+  const [isFollowing, setIsFollowing] = useOptimisticValue(
+    `follow/${user.id}`,
+    user.isFollowing,
+    saveFollow,
+  );
+  const label = isFollowing ? 'Following' : 'Follow';
 
-  async function toggleFollow() {
-    // Two requests in flight could reach the server in either order.
-    if (isLoading) {
-      return;
-    }
-    const isFollowing = !user.isFollowing;
-    const { error } = await setFollowing({ userId: user.id, isFollowing });
-    if (error) {
-      showErrorToast(error);
-    } else if (isFollowing) {
-      requestPermission();
+  async function saveFollow(value) {
+    await setFollowing({ userId: user.id, isFollowing: value }).unwrap();
+    if (value) {
+      requestPermissionOnce(services);
     }
   }
 
@@ -31,10 +30,10 @@ export function FollowButton({ user, ...buttonProps }) {
   return (
     <Button
       isCompact
-      variant={user.isFollowing ? 'outline' : 'primary'}
+      variant={isFollowing ? 'outline' : 'primary'}
       label={label}
       aria-label={`${label} ${user.displayName}`}
-      onPress={toggleFollow}
+      onPress={() => setIsFollowing(!isFollowing)}
       {...buttonProps}
     />
   );

@@ -3,16 +3,12 @@ import { FindFriendsScreen } from '../../screens/FindFriends/FindFriendsScreen';
 import { FollowsScreen } from '../../screens/Follows/FollowsScreen';
 import { UserProfileScreen } from '../../screens/Profile/UserProfileScreen';
 import { UserContentScreen } from '../../screens/UserContent/UserContentScreen';
-import { EDITOR_OPTIONS } from '../screenOptions';
+import { defineEditorRoute } from '../defineEditorRoute';
 
 export const peopleRoutes = [
   { name: 'UserProfile', component: UserProfileScreen },
   { name: 'UserContent', component: UserContentScreen },
   { name: 'Follows', component: FollowsScreen },
   { name: 'FindFriends', component: FindFriendsScreen },
-  {
-    name: 'EditProfile',
-    component: EditProfileScreen,
-    options: EDITOR_OPTIONS,
-  },
+  defineEditorRoute('EditProfile', EditProfileScreen),
 ];

@@ -1,7 +1,7 @@
 import { ListLinkScreen } from '../../screens/ListLink/ListLinkScreen';
 import { NotificationsScreen } from '../../screens/Notifications/NotificationsScreen';
 import { SendListScreen } from '../../screens/SendList/SendListScreen';
-import { EDITOR_OPTIONS } from '../screenOptions';
+import { defineEditorRoute } from '../defineEditorRoute';
 
 export const sharingRoutes = [
   {
@@ -10,5 +10,5 @@ export const sharingRoutes = [
     options: { animation: 'fade' },
   },
   { name: 'Notifications', component: NotificationsScreen },
-  { name: 'SendList', component: SendListScreen, options: EDITOR_OPTIONS },
+  defineEditorRoute('SendList', SendListScreen),
 ];

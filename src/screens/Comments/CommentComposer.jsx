@@ -12,7 +12,7 @@ import { MAX_COMMENT_LENGTH, useCommentDraft } from './useCommentDraft';
 const MIN_COUNTED_LENGTH = 0.8 * MAX_COMMENT_LENGTH;
 
 /** Calls `onSent` with the id of each comment that the server accepts. */
-export function CommentComposer({ postKey, inputRef, onSent }) {
+export function CommentComposer({ postKey, inputRef, onFocusChange, onSent }) {
   const { colors } = useTheme();
   const draft = useCommentDraft(postKey, onSent);
   return (
@@ -26,6 +26,8 @@ export function CommentComposer({ postKey, inputRef, onSent }) {
           placeholder="Add a comment"
           value={draft.text}
           onChangeText={draft.setText}
+          onFocus={() => onFocusChange(true)}
+          onBlur={() => onFocusChange(false)}
           style={[
             styles.input,
             draft.text === '' && styles.emptyInput,
@@ -49,7 +51,7 @@ export function CommentComposer({ postKey, inputRef, onSent }) {
       {draft.length >= MIN_COUNTED_LENGTH && (
         <LimitCounter count={draft.length} limit={MAX_COMMENT_LENGTH} />
       )}
-      <UnsavedChangesGuard form={draft} />
+      <UnsavedChangesGuard form={draft} onLeave={draft.removeStoredDraft} />
     </>
   );
 }

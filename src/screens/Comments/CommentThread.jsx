@@ -1,8 +1,9 @@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useGetCommentsInfiniteQuery } from '../../api/comments';
+import { isAccessError } from '../../api/errors';
 import { getPagedItems } from '../../api/pagination';
 import { refetchPost } from '../../api/posts';
 import { Screen } from '../../components/layout/Screen';
@@ -11,24 +12,26 @@ import { SectionFallback } from '../../components/states/QueryFallback';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { useSheets } from '../../hooks/useSheets';
+import { POST_NOUNS } from '../../lib/posts';
 import { showErrorToast } from '../../overlays/toast';
 import { selectIsOnline } from '../../store/connectivitySlice';
 import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';
 import { CommentSheets } from './CommentSheets';
+import { useThreadScroll } from './useThreadScroll';
 
 /** A sent comment is appended to the last loaded page, so a later page can repeat it. */
 function getComments(data) {
   return sortBy(uniqBy(getPagedItems(data), 'id'), 'createdAt');
 }
 
-function EmptyThread({ query }) {
+function EmptyThread({ query, subject }) {
   const isOnline = useSelector(selectIsOnline);
   if (query.currentData) {
     return <Text color="textSecondary">No comments yet.</Text>;
   }
   return isOnline ? (
-    <SectionFallback query={query} />
+    <SectionFallback query={query} subject={subject} />
   ) : (
     <Text color="textSecondary">Comments load when you're back online.</Text>
   );
@@ -54,19 +57,13 @@ export function CommentThread({
   ...screenProps
 }) {
   const dispatch = useDispatch();
-  const listRef = useRef(null);
   const { openSheet, getSheetProps } = useSheets();
   const [selectedComment, setSelectedComment] = useState(null);
-  const [sentCommentId, setSentCommentId] = useState(null);
   const query = useGetCommentsInfiniteQuery(postKey, { skip: !isOnServer });
   const { currentData } = query;
   const comments = useMemo(() => getComments(currentData), [currentData]);
-
-  useEffect(() => {
-    if (sentCommentId) {
-      listRef.current.scrollToEnd();
-    }
-  }, [sentCommentId]);
+  const { listRef, setIsComposing, setSentCommentId } = useThreadScroll(query);
+  const isRefused = query.isError && isAccessError(query.error);
 
   function refreshThread() {
     return Promise.all([query.refetch(), dispatch(refetchPost(postKey))]);
@@ -91,12 +88,13 @@ export function CommentThread({
       key={postKey.id}
       postKey={postKey}
       inputRef={inputRef}
+      onFocusChange={setIsComposing}
       onSent={showSentComment}
     />
   );
 
   return (
-    <Screen footer={isOnServer && composer} {...screenProps}>
+    <Screen footer={isOnServer && !isRefused && composer} {...screenProps}>
       <ScreenList
         ref={listRef}
         data={comments}
@@ -105,7 +103,11 @@ export function CommentThread({
         )}
         onRefresh={isOnServer ? refreshThread : undefined}
         header={children}
-        empty={isOnServer ? <EmptyThread query={query} /> : null}
+        empty={
+          isOnServer ? (
+            <EmptyThread query={query} subject={POST_NOUNS[postKey.type]} />
+          ) : null
+        }
         footer={query.hasNextPage ? <NextPageButton query={query} /> : null}
       />
       {selectedComment && (

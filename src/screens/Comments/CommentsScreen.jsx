@@ -1,13 +1,16 @@
+import { useSelector } from 'react-redux';
 import { PageHeading } from '../../components/layout/PageHeading';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
+import { selectList } from '../../store/lists';
 import { CommentThread } from './CommentThread';
 
-/** Params: `postKey` and the post's `title`. */
+/** Params: `postKey` and the post's `title`, which defaults to that of the user's own list. */
 export function CommentsScreen({ route }) {
   const { postKey, title } = route.params;
+  const ownList = useSelector(state => selectList(state, postKey.id));
   return (
     <CommentThread postKey={postKey}>
-      <PageHeading overline={title} title="Comments" />
+      <PageHeading overline={title ?? ownList?.title} title="Comments" />
       <OfflineNotice message="You're offline. Showing what loaded last." />
     </CommentThread>
   );

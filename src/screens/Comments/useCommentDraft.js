@@ -1,23 +1,48 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 import { useCreateCommentMutation } from '../../api/comments';
 import { zCommentCreate } from '../../api/generated/schemas';
 import { getMaxLength } from '../../api/limits';
 import { getErrorMessage } from '../../lib/errorMessages';
 import { countCodePoints } from '../../lib/text';
+import { requestPermissionOnce } from '../../notifications/permission';
+import { useServices } from '../../services/ServicesContext';
+import { useDraft } from '../Post/useDraft';
 
 export const MAX_COMMENT_LENGTH = getMaxLength(zCommentCreate.shape.text);
 
-const EMPTY_DRAFT = { id: null, text: '' };
+function createDraft(text = '') {
+  return { id: generateUuid(), text };
+}
+
+/** Returns what was typed into `text` while `sentText` was in flight. */
+function removeSentText(text, sentText) {
+  return text.startsWith(sentText)
+    ? text.slice(sentText.length).trimStart()
+    : text;
+}
 
 /** Holds a comment until the server accepts it. A retry of the same text has the same id, so it posts once. */
 export function useCommentDraft(postKey, onSent) {
-  const [draft, setDraft] = useState(EMPTY_DRAFT);
-  const [createComment, { isLoading, error }] = useCreateCommentMutation();
+  const services = useServices();
+  const [draft, setDraft] = useState(createDraft);
+  const [createComment, { isLoading, error, reset }] =
+    useCreateCommentMutation();
   const trimmedText = draft.text.trim();
   const length = countCodePoints(trimmedText);
   const isTooLong = length > MAX_COMMENT_LENGTH;
+  const isDirty = length > 0;
+  const removeStoredDraft = useDraft(
+    { isDirty, values: draft, setValues: setDraft },
+    `comment:${postKey.id}`,
+  );
+
+  function setText(text) {
+    setDraft(createDraft(text));
+    if (error) {
+      reset();
+    }
+  }
 
   async function sendDraft() {
     const result = await createComment({
@@ -28,10 +53,9 @@ export function useCommentDraft(postKey, onSent) {
     if (result.error) {
       return;
     }
-    // Text that was typed during the request stays.
-    setDraft(current => (current === draft ? EMPTY_DRAFT : current));
-    Keyboard.dismiss();
+    setDraft(({ text }) => createDraft(removeSentText(text, draft.text)));
     onSent(draft.id);
+    requestPermissionOnce(services);
   }
 
   return {
@@ -40,11 +64,12 @@ export function useCommentDraft(postKey, onSent) {
     errorMessage: isTooLong
       ? `Keep it to ${MAX_COMMENT_LENGTH} characters`
       : error && `Not sent. ${getErrorMessage(error)}`,
-    canSend: length > 0 && !isTooLong,
+    canSend: isDirty && !isTooLong,
     isSending: isLoading,
-    isDirty: length > 0,
+    isDirty,
     canSkipConfirmation: () => false,
-    setText: text => setDraft({ id: generateUuid(), text }),
+    removeStoredDraft,
+    setText,
     sendDraft,
   };
 }

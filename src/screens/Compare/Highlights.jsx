@@ -6,6 +6,7 @@ import { joinDetails } from '../../lib/format';
 import { SECTION_GAP } from '../../theme/metrics';
 import { RatingGap, RatingGapLegend } from './RatingGap';
 import { RatingPairRow } from './RatingPairRow';
+import { RecommendationTile } from './RecommendationTile';
 
 /** A section title with `children` that say whose ratings the rows show. */
 function RatingsHeading({ title, children }) {
@@ -37,17 +38,13 @@ function Disagreements({ pairs, user }) {
   );
 }
 
-function Favorites({ rows, ...sectionProps }) {
+function ItemRailSection({ rows, renderTile, ...sectionProps }) {
   if (rows.length === 0) {
     return null;
   }
   return (
     <Section {...sectionProps}>
-      <CoverRail>
-        {rows.map(({ item }) => (
-          <CoverTile key={item.id} item={item} />
-        ))}
-      </CoverRail>
+      <CoverRail>{rows.map(renderTile)}</CoverRail>
     </Section>
   );
 }
@@ -58,15 +55,19 @@ export function Highlights({ comparison }) {
   return (
     <View style={styles.sections}>
       <Disagreements pairs={disagreements} user={user} />
-      <Favorites
+      <ItemRailSection
         title="You both love"
         subtitle="A 9 or 10 from each of you"
         rows={bothLove}
+        renderTile={({ item }) => <CoverTile key={item.id} item={item} />}
       />
-      <Favorites
+      <ItemRailSection
         title="Try next"
         subtitle={`${user.displayName}'s 9s and 10s, new to you`}
         rows={tryNext}
+        renderTile={({ item }) => (
+          <RecommendationTile key={item.id} item={item} user={user} />
+        )}
       />
       {commonCount > 0 && (
         <RatingsHeading title="You both rated">

@@ -16,7 +16,7 @@ export function useAvatarEditor() {
   const [removeAvatar, { isLoading: isRemoving }] = useRemoveAvatarMutation();
   const [errorMessage, setErrorMessage] = useState(null);
 
-  async function reportResult(request, successMessage) {
+  async function showRequestOutcome(request, successMessage) {
     setErrorMessage(null);
     const { error } = await request;
     if (error) {
@@ -30,7 +30,7 @@ export function useAvatarEditor() {
     try {
       const photo = await photoPicker.pickPhoto();
       if (photo) {
-        await reportResult(uploadAvatar(photo), 'Photo saved');
+        await showRequestOutcome(uploadAvatar(photo), 'Photo saved');
       }
     } catch {
       setErrorMessage(PICKER_ERROR_MESSAGE);
@@ -39,7 +39,7 @@ export function useAvatarEditor() {
 
   return {
     choosePhoto,
-    removePhoto: () => reportResult(removeAvatar(), 'Photo removed'),
+    removePhoto: () => showRequestOutcome(removeAvatar(), 'Photo removed'),
     isUploading,
     isRemoving,
     errorMessage,

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useGetFollowingCountQuery } from '../../api/users';
 import { CoverFan } from '../../components/catalog/CoverFan';
 import { DECORATIVE_COVERS } from '../../components/catalog/decorativeCovers';
 import { EmptyState } from '../../components/states/EmptyState';
 import { Button } from '../../components/ui/Button';
+import { useAccount } from '../../session/SessionContext';
 import { selectLogs } from '../../store/logs';
 
 const WINDOW_HEIGHT_RATIO = 0.68;
@@ -14,12 +16,17 @@ export function EmptyFeed() {
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
   const hasLogs = useSelector(state => selectLogs(state).length > 0);
+  const { data: followingCount } = useGetFollowingCountQuery(useAccount().id);
   return (
     <View style={{ minHeight: height * WINDOW_HEIGHT_RATIO }}>
       <EmptyState
         illustration={<CoverFan items={DECORATIVE_COVERS} />}
         title="Follow friends to fill your feed"
-        message="See what they have on repeat, which shows they caught and what to skip."
+        message={
+          followingCount > 0
+            ? 'Nothing new from the people you follow yet. What they log next will show up here.'
+            : 'See what they have on repeat, which shows they caught and what to skip.'
+        }
       >
         <Button
           icon={UserPlus}

@@ -1,5 +1,4 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useGetFeedInfiniteQuery, useGetTrendingQuery } from '../../api/feed';
 import { PagedList } from '../../components/layout/PagedList';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
@@ -9,6 +8,7 @@ import { EmptyFeed } from './EmptyFeed';
 import { FeedCard } from './FeedCard';
 import { FeedCardsSkeleton } from './FeedSkeletons';
 import { Trending } from './Trending';
+import { useFeed } from './useFeed';
 
 function renderCard({ item: card }) {
   return (
@@ -21,20 +21,14 @@ function getCardType(card) {
 }
 
 export function FeedScreen({ navigation }) {
-  const feedQuery = useGetFeedInfiniteQuery();
-  const trendingQuery = useGetTrendingQuery();
-
-  function refetchQueries() {
-    return Promise.all([feedQuery.refetch(), trendingQuery.refetch()]);
-  }
-
+  const { feedQuery, trendingQuery, onScroll } = useFeed();
   return (
     <TabScreen
       actions={
         <>
           <IconButton
             icon={UserPlus}
-            label="Find friends"
+            label="Find Friends"
             onPress={() => navigation.navigate('FindFriends')}
           />
           <NotificationBell />
@@ -42,7 +36,8 @@ export function FeedScreen({ navigation }) {
       }
     >
       <PagedList
-        query={{ ...feedQuery, refetch: refetchQueries }}
+        query={feedQuery}
+        onScroll={onScroll}
         renderItem={renderCard}
         getItemType={getCardType}
         // Each response updates the elapsed time of cards that are otherwise unchanged.

@@ -1,42 +1,29 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import {
+  buildPageResponse,
   buildProblemResponse,
   buildResponse,
+  createDeferredHandler,
 } from '../../../tests/support/createFakeApi';
+import { buildAccount, buildItem } from '../../../tests/support/fixtures';
 import {
-  buildAccount,
-  buildItem,
-  buildLog,
-  FIXTURE_TIMESTAMP,
-} from '../../../tests/support/fixtures';
-import { pressButton, renderScreen } from '../../../tests/support/renderApp';
-import { zFeedCard, zTrendingItem } from '../../api/generated/schemas';
+  pressButton,
+  pressControl,
+  renderScreen,
+} from '../../../tests/support/renderApp';
+import {
+  buildCard,
+  buildLogDetail,
+  buildProfile,
+} from '../../../tests/support/socialFixtures';
+import { zTrendingItem } from '../../api/generated/schemas';
 import { PostByline } from '../../components/posts/PostByline';
 
 // Each render of a card renders its byline once.
 jest.mock('../../components/posts/PostByline', () => ({
   PostByline: jest.fn(() => null),
 }));
-
-function buildCard({ likeCount = 0, ...logFields } = {}) {
-  const log = buildLog(logFields);
-  return zFeedCard.parse({
-    id: log.id,
-    type: 'log',
-    postedAt: FIXTURE_TIMESTAMP,
-    user: buildAccount({ id: log.userId }),
-    likeCount,
-    commentCount: 0,
-    isLiked: false,
-    log,
-    concert: null,
-    list: null,
-  });
-}
-
-function buildPageResponse(items) {
-  return buildResponse({ items, nextCursor: null });
-}
 
 function renderFeed(cards, handlers) {
   return renderScreen('Tabs', {
@@ -73,18 +60,13 @@ test('only a trending item that friends advise against has the skip tag', async 
 
 /** Likes `card`, which has 2 likes, and sends `response` once the like is shown. */
 async function likeCard(cards, card, response) {
-  let sendResponse;
-  await renderFeed(cards, {
-    [`PUT /logs/${card.id}/like`]: () =>
-      new Promise(resolve => {
-        sendResponse = resolve;
-      }),
-  });
+  const { handleRequest, sendResponse } = createDeferredHandler();
+  await renderFeed(cards, { [`PUT /logs/${card.id}/like`]: handleRequest });
   await screen.findByRole('button', { name: 'Like, 2 likes' });
   PostByline.mockClear();
   await pressButton('Like, 2 likes');
   await screen.findByRole('button', { name: 'Unlike, 3 likes' });
-  await act(async () => sendResponse(response));
+  await sendResponse(response);
 }
 
 test('a like renders only the liked card', async () => {
@@ -102,8 +84,7 @@ test('a like renders only the liked card', async () => {
       PostByline.mock.calls.filter(([props]) => props.user.id === card.user.id)
         .length,
   );
-  // The optimistic count and the server's count are one render each.
-  expect(renderCounts).toEqual([0, 2, 0]);
+  expect(renderCounts).toEqual([0, 1, 0]);
 });
 
 test('a like shows at once and reverts when it fails', async () => {
@@ -117,6 +98,45 @@ test('a like shows at once and reverts when it fails', async () => {
   expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
 });
 
+test('a response that is older than a like does not undo it', async () => {
+  const card = buildCard();
+  const { handleRequest, sendResponse } = createDeferredHandler();
+  await renderFeed([card], {
+    [`GET /logs/${card.id}`]: handleRequest,
+    [`PUT /logs/${card.id}/like`]: () =>
+      buildResponse({ likeCount: 5, commentCount: 0, isLiked: true }),
+  });
+  await pressButton('Blue');
+  await pressButton('Like, 0 likes');
+  await screen.findByRole('button', { name: 'Unlike, 5 likes' });
+
+  await sendResponse(buildResponse(buildLogDetail(card)));
+
+  expect(screen.getByLabelText('Unlike, 5 likes')).toBeOnTheScreen();
+  await pressButton('Back');
+  expect(screen.getByLabelText('Unlike, 5 likes')).toBeOnTheScreen();
+});
+
+test('an unlike during a like shows at once and is sent after it', async () => {
+  const card = buildCard();
+  const { handleRequest, sendResponse } = createDeferredHandler();
+  const onUnlike = jest.fn(handleRequest);
+  await renderFeed([card], {
+    [`PUT /logs/${card.id}/like`]: handleRequest,
+    [`DELETE /logs/${card.id}/like`]: onUnlike,
+  });
+  await pressButton('Like, 0 likes');
+  await pressButton('Unlike, 1 like');
+  expect(onUnlike).not.toHaveBeenCalled();
+
+  await sendResponse(
+    buildResponse({ likeCount: 1, commentCount: 0, isLiked: true }),
+  );
+
+  await waitFor(() => expect(onUnlike).toHaveBeenCalled());
+  expect(screen.getByLabelText('Like, 0 likes')).toBeOnTheScreen();
+});
+
 test('a card opens its whole review before the API responds', async () => {
   const review = 'Every winter. '.repeat(20).trim();
   await renderFeed([buildCard({ review })]);
@@ -126,17 +146,76 @@ test('a card opens its whole review before the API responds', async () => {
   expect(await screen.findByText(review)).toBeOnTheScreen();
 });
 
-test('a post that became private leaves the feed', async () => {
-  const card = buildCard();
-  await renderFeed([card], {
-    [`GET /logs/${card.id}`]: () =>
-      buildProblemResponse(403, 'private_content'),
+test.each([
+  ['Blue', ''],
+  ['Comment, 0 comments', '/comments'],
+])(
+  'a post that became private leaves the feed after a press on "%s"',
+  async (buttonName, path) => {
+    const card = buildCard();
+    await renderFeed([card], {
+      [`GET /logs/${card.id}${path}`]: () =>
+        buildProblemResponse(403, 'private_content'),
+    });
+
+    await pressButton(buttonName);
+    await pressButton('Back to your feed');
+
+    expect(
+      await screen.findByText('Follow friends to fill your feed'),
+    ).toBeOnTheScreen();
+  },
+);
+
+test('the empty feed says when followed people have posted nothing', async () => {
+  const account = buildAccount();
+
+  await renderScreen('Tabs', {
+    account,
+    handlers: {
+      'GET /feed': () => buildPageResponse([]),
+      [`GET /users/${account.id}`]: () =>
+        buildResponse(buildProfile({ followingCount: 2 })),
+    },
   });
 
-  await pressButton('Blue');
-  await pressButton('Back to your feed');
-
-  expect(
-    await screen.findByText('Follow friends to fill your feed'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(/^Nothing new from/)).toBeOnTheScreen();
 });
+
+test('returning to the feed after two minutes shows new cards', async () => {
+  const cards = [];
+  await renderFeed([], { 'GET /feed': () => buildPageResponse([...cards]) });
+  await screen.findByText('Follow friends to fill your feed');
+  await pressControl('tab', 'Lists');
+  cards.push(buildCard());
+  const getTime = jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(new Date().getTime() + 120_000);
+
+  await pressControl('tab', 'Feed');
+  getTime.mockRestore();
+
+  expect(await screen.findByRole('button', { name: 'Blue' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['inactive', 1],
+  ['background', 2],
+])(
+  'after a resume from %s the feed has had %i requests',
+  async (appState, expectedCount) => {
+    const onRead = jest.fn(() => buildPageResponse([]));
+    AppState.addEventListener.mockClear();
+    await renderFeed([], { 'GET /feed': onRead });
+    await screen.findByText('Follow friends to fill your feed');
+
+    await act(async () => {
+      for (const [, listener] of AppState.addEventListener.mock.calls) {
+        listener(appState);
+        listener('active');
+      }
+    });
+
+    expect(onRead).toHaveBeenCalledTimes(expectedCount);
+  },
+);

@@ -28,7 +28,7 @@ export function FindFriendsScreen() {
         renderItem={({ item }) => <FollowableUserRow user={item} />}
         header={
           <>
-            <PageHeading title="Find friends" />
+            <PageHeading title="Find Friends" />
             <SearchField
               icon={AtSign}
               label="Search by handle or name"

@@ -1,35 +1,36 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import range from 'lodash/range';
 import {
+  buildPageResponse,
   buildProblemResponse,
   buildResponse,
 } from '../../../tests/support/createFakeApi';
 import { buildAccount } from '../../../tests/support/fixtures';
 import {
+  navigateTo,
   pressButton,
   renderScreen,
   setConnected,
 } from '../../../tests/support/renderApp';
-import { zRelatedUser } from '../../api/generated/schemas';
+import {
+  buildProfile,
+  buildRelatedUser,
+} from '../../../tests/support/socialFixtures';
 
 const MATCH_ROUTE = 'POST /contacts/match';
 
-const friend = zRelatedUser.parse({
-  ...buildAccount({ displayName: 'Maya', handle: 'maya' }),
-  isFollowing: false,
-  followsYou: false,
-});
-
-function buildMatchResponse(items = []) {
-  return buildResponse({ items, nextCursor: null });
-}
+const friend = buildRelatedUser();
 
 async function renderFindFriends({
   numberCount = 1,
-  onMatch = () => buildMatchResponse(),
+  onMatch = () => buildPageResponse([]),
 } = {}) {
   const services = await renderScreen('FindFriends', {
-    handlers: { [MATCH_ROUTE]: onMatch },
+    handlers: {
+      [MATCH_ROUTE]: onMatch,
+      [`GET /users/${friend.id}`]: () => buildResponse(buildProfile(friend)),
+      [`PUT /blocks/${friend.id}`]: () => buildResponse({}),
+    },
   });
   services.contacts.setPhoneNumbers(
     range(numberCount).map(index => `+1202555${1000 + index}`),
@@ -55,7 +56,7 @@ test('sends the hashes in batches of 1,000', async () => {
 test('keeps the earlier matches when a batch reaches the daily limit', async () => {
   const onMatch = jest
     .fn(() => buildProblemResponse(429, 'rate_limited'))
-    .mockReturnValueOnce(buildMatchResponse([friend]));
+    .mockReturnValueOnce(buildPageResponse([friend]));
   await renderFindFriends({ numberCount: 1001, onMatch });
 
   await pressButton('Sync contacts');
@@ -94,4 +95,45 @@ test("shares a link to the user's profile", async () => {
   await pressButton(/^Share your profile/);
 
   expect(services.sharing.sharedLinks[0].url).toContain(account.id);
+});
+
+describe('after a match', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderFindFriends({
+      onMatch: () => buildPageResponse([friend]),
+    });
+    await pressButton('Sync contacts');
+    await screen.findByText('Maya');
+  });
+
+  test('an offline sync keeps the match', async () => {
+    await setConnected(services, false);
+
+    await userEvent.press(await screen.findByText('Sync again'));
+
+    await screen.findByText('Matching needs a connection');
+    expect(screen.getByText('Maya')).toBeOnTheScreen();
+  });
+
+  test('the next visit shows the match', async () => {
+    await pressButton('Back');
+
+    await navigateTo('FindFriends');
+
+    expect(await screen.findByText('Maya')).toBeOnTheScreen();
+  });
+
+  test('a block removes the match without sending the hashes again', async () => {
+    await pressButton('Maya');
+    await pressButton('More');
+    await pressButton('Block');
+
+    await pressButton('Yes, block');
+
+    await screen.findByRole('button', { name: 'Sync contacts' });
+    expect(screen.queryByText('Maya')).toBeNull();
+    expect(getBatchSizes(services)).toEqual([1]);
+  });
 });

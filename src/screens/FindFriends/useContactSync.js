@@ -1,5 +1,8 @@
 import { useState } from 'react';
-import { useLazyMatchContactsQuery } from '../../api/contacts';
+import {
+  useContactMatches,
+  useLazyMatchContactsQuery,
+} from '../../api/contacts';
 import { hashPhoneNumbers } from '../../lib/phoneNumbers';
 import { useServices } from '../../services/ServicesContext';
 
@@ -18,13 +21,14 @@ function getResultStatus(access, { items, error }) {
   if (access === 'limited') {
     return 'limited';
   }
-  return items.length > 0 ? 'matched' : 'unmatched';
+  return items.length > 0 ? 'idle' : 'unmatched';
 }
 
 /** `status` is a key of CONTACT_SYNC_STATES. `matches` are RelatedUser objects. */
 export function useContactSync() {
   const { contacts, locale } = useServices();
-  const [matchContacts, { data }] = useLazyMatchContactsQuery(QUERY_OPTIONS);
+  const [matchContacts] = useLazyMatchContactsQuery(QUERY_OPTIONS);
+  const matches = useContactMatches();
   const [status, setStatus] = useState('idle');
 
   async function findMatches() {
@@ -42,5 +46,6 @@ export function useContactSync() {
     setStatus(await findMatches().catch(() => 'failed'));
   }
 
-  return { status, matches: data?.items ?? [], syncContacts };
+  const isMatched = status === 'idle' && matches.length > 0;
+  return { status: isMatched ? 'matched' : status, matches, syncContacts };
 }

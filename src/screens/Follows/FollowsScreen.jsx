@@ -51,7 +51,7 @@ export function FollowsScreen({ navigation, route }) {
           <EmptyState icon={Users} title={EMPTY_TITLES[collection]}>
             {isOwn && (
               <Button
-                label="Find friends"
+                label="Find Friends"
                 onPress={() => navigation.push('FindFriends')}
               />
             )}

@@ -18,7 +18,7 @@ import { OwnLogs } from './OwnLogs';
 import { RelatedItems } from './RelatedItems';
 import { useItemDetail } from './useItemDetail';
 
-/** Params: `itemId`, and `item` when the caller has it. */
+/** Params: `itemId`, `item` when the caller has it, and `fromUser` for a friend's recommendation. */
 export function ItemDetailScreen({ navigation, route }) {
   const { item, detail, query } = useItemDetail(route.params);
 
@@ -32,7 +32,7 @@ export function ItemDetailScreen({ navigation, route }) {
       tintColor={getItemPalette(item).background}
       actions={
         <>
-          <BookmarkButton item={item} />
+          <BookmarkButton item={item} fromUser={route.params.fromUser} />
           {detail?.source === 'manual' && (
             <ReportMenuButton
               subjectType="item"

@@ -5,13 +5,8 @@ import { PageHeading } from '../../components/layout/PageHeading';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { RowsSkeleton } from '../../components/states/Skeleton';
-import { FollowButton } from '../../components/users/FollowButton';
-import { UserRow } from '../../components/users/UserRow';
+import { FollowableUserRow } from '../../components/users/FollowableUserRow';
 import { POST_NOUNS } from '../../lib/posts';
-
-function renderLiker({ item: user }) {
-  return <UserRow user={user} action={<FollowButton user={user} />} />;
-}
 
 /** Params: `postKey` and the post's `title`. */
 export function LikesScreen({ route }) {
@@ -22,7 +17,7 @@ export function LikesScreen({ route }) {
       <PagedList
         query={query}
         subject={POST_NOUNS[postKey.type]}
-        renderItem={renderLiker}
+        renderItem={({ item }) => <FollowableUserRow user={item} />}
         header={<PageHeading overline={title} title="Likes" />}
         skeleton={<RowsSkeleton isRound />}
         empty={<EmptyState icon={Heart} title="No likes yet" />}

@@ -3,6 +3,7 @@ import { ScreenList } from '../../components/layout/ScreenList';
 import { EntryRow } from '../../components/lists/EntryRow';
 import { Text } from '../../components/ui/Text';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
+import { getRecommender } from '../../lib/listComparison';
 import { ComparisonHeading } from './ComparisonHeading';
 
 function getGroupEntries(comparison, group) {
@@ -17,7 +18,7 @@ function getGroupEntries(comparison, group) {
 
 /** Lists every entry of one `group` of the comparison. */
 export function ComparedEntries({ comparison, group }) {
-  const openEntry = useOpenEntry();
+  const openEntry = useOpenEntry(getRecommender(comparison, group));
   const { displayName } = comparison.theirList.user;
 
   function renderEntry({ item: entry }) {

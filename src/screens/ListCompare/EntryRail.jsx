@@ -8,13 +8,14 @@ import { Touchable } from '../../components/ui/Touchable';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
 import { getEntryDisplay } from '../../lib/entryDisplay';
 import { formatCount } from '../../lib/format';
+import { getRecommender } from '../../lib/listComparison';
 import { getGroupTitle } from './ComparisonHeading';
 
 const MAX_TILE_COUNT = 10;
 const TILE_SIZE = 104;
 
-function EntryTile({ entry }) {
-  const openEntry = useOpenEntry();
+function EntryTile({ entry, fromUser }) {
+  const openEntry = useOpenEntry(fromUser);
   const { cover, title } = getEntryDisplay(entry);
   return (
     <Touchable
@@ -51,7 +52,11 @@ export function EntryRail({ comparison, group, onOpenGroup }) {
     >
       <CoverRail>
         {entries.slice(0, MAX_TILE_COUNT).map(entry => (
-          <EntryTile key={entry.id} entry={entry} />
+          <EntryTile
+            key={entry.id}
+            entry={entry}
+            fromUser={getRecommender(comparison, group)}
+          />
         ))}
       </CoverRail>
     </Section>

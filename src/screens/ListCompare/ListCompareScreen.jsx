@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { useGetListQuery } from '../../api/lists';
+import { useGetPostQuery } from '../../api/posts';
 import { MissingListScreen } from '../../components/lists/MissingListScreen';
 import { QueryFallbackScreen } from '../../components/states/QueryFallback';
 import { compareEntries } from '../../lib/listComparison';
@@ -28,19 +28,16 @@ function ListComparison({ yourList, theirList, group }) {
 export function ListCompareScreen({ route }) {
   const { yourListId, theirListId, group } = route.params;
   const yourList = useSelector(state => selectList(state, yourListId));
-  const query = useGetListQuery(theirListId);
+  const query = useGetPostQuery({ type: 'list', id: theirListId });
+  const theirList = query.currentData?.post;
 
-  if (!query.currentData) {
+  if (!theirList) {
     return <QueryFallbackScreen query={query} subject="list" />;
   }
   if (!yourList) {
     return <MissingListScreen />;
   }
   return (
-    <ListComparison
-      yourList={yourList}
-      theirList={query.currentData}
-      group={group}
-    />
+    <ListComparison yourList={yourList} theirList={theirList} group={group} />
   );
 }

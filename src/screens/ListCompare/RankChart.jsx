@@ -16,13 +16,14 @@ export const MAX_CHART_PAIR_COUNT = 6;
 const ROW_HEIGHT = 58;
 const LINE_INSET = 4;
 const MIN_REGULAR_WIDTH = 360;
-const REGULAR_SIZES = { coverSize: 44, linesWidth: 64 };
-const COMPACT_SIZES = { coverSize: 34, linesWidth: 40 };
+const COVER_SIZE = 44;
+const REGULAR_LAYOUT = { hasCovers: true, linesWidth: 64 };
+const COMPACT_LAYOUT = { hasCovers: false, linesWidth: 84 };
 
-function useChartSizes() {
+function useChartLayout() {
   const { width, fontScale } = useWindowDimensions();
   return {
-    ...(width < MIN_REGULAR_WIDTH ? COMPACT_SIZES : REGULAR_SIZES),
+    ...(width < MIN_REGULAR_WIDTH ? COMPACT_LAYOUT : REGULAR_LAYOUT),
     rowHeight: ROW_HEIGHT * Math.max(fontScale, 1),
   };
 }
@@ -41,7 +42,7 @@ function ColumnHeading({ user, name, side }) {
 /** `side` is `yours` or `theirs`. */
 function Column({ pairs, side, user }) {
   const openEntry = useOpenEntry();
-  const { coverSize, rowHeight } = useChartSizes();
+  const { hasCovers, rowHeight } = useChartLayout();
   const align = side === 'yours' ? 'left' : 'right';
 
   function renderCell(pair) {
@@ -54,7 +55,7 @@ function Column({ pairs, side, user }) {
         onPress={() => openEntry(entry)}
         style={[styles.cell, styles[side], { height: rowHeight }]}
       >
-        <CoverArt item={cover} size={coverSize} />
+        {hasCovers && <CoverArt item={cover} size={COVER_SIZE} />}
         <View style={styles.column}>
           <Text variant="control" align={align} numberOfLines={2}>
             {title}
@@ -78,7 +79,7 @@ function Column({ pairs, side, user }) {
 /** Connects each pair's row in `yourOrder` to its row in `theirOrder`. */
 function Lines({ yourOrder, theirOrder }) {
   const { colors } = useTheme();
-  const { linesWidth, rowHeight } = useChartSizes();
+  const { linesWidth, rowHeight } = useChartLayout();
   const middleX = linesWidth / 2;
 
   function renderLine(pair, index) {

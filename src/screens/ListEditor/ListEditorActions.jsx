@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -8,9 +7,9 @@ import { useDispatch } from 'react-redux';
 import { ShareButton } from '../../components/sharing/ShareButton';
 import { SyncBadge } from '../../components/sync/SyncBadge';
 import { IconButton } from '../../components/ui/IconButton';
+import { MenuButton } from '../../components/ui/MenuButton';
 import { useSheets } from '../../hooks/useSheets';
 import { ConfirmationSheet } from '../../overlays/ConfirmationSheet';
-import { MenuSheet } from '../../overlays/MenuSheet';
 import { showErrorToast, showToast } from '../../overlays/toast';
 import { deleteList } from '../../store/lists';
 
@@ -52,16 +51,7 @@ export function ListEditorActions({ list }) {
         onPress={() => navigation.navigate('ListView', { listId: list.id })}
       />
       <ShareButton subjectType="list" subject={list} />
-      <IconButton
-        icon={Ellipsis}
-        label="More"
-        onPress={() => openSheet('menu')}
-      />
-      <MenuSheet
-        {...getSheetProps('menu')}
-        title={list.title}
-        actions={menuActions}
-      />
+      <MenuButton title={list.title} actions={menuActions} />
       <ConfirmationSheet
         {...getSheetProps('delete')}
         title="Delete this list?"

@@ -65,7 +65,11 @@ export function ListViewScreen({ navigation, route }) {
         data={list.entries}
         header={header}
         renderItem={({ item: entry }) => (
-          <ViewedEntryRow entry={entry} ownerRatings={list.ownerRatings} />
+          <ViewedEntryRow
+            entry={entry}
+            ownerRatings={list.ownerRatings}
+            fromUser={isOwn ? null : author}
+          />
         )}
         empty={
           <EmptyState

@@ -15,8 +15,8 @@ function selectViewerRating(state, { refId, venue }) {
 }
 
 /** Shows the rating of the list's owner. The user's own list has no `ownerRatings`. */
-export function ViewedEntryRow({ entry, ownerRatings }) {
-  const openEntry = useOpenEntry();
+export function ViewedEntryRow({ entry, ownerRatings, fromUser }) {
+  const openEntry = useOpenEntry(fromUser);
   const ownerRating = useSelector(state =>
     ownerRatings ? ownerRatings[entry.refId] : selectViewerRating(state, entry),
   );

@@ -8,6 +8,7 @@ import { ListCardsSkeleton } from '../../components/lists/ListCardsSkeleton';
 import { PostByline } from '../../components/posts/PostByline';
 import { EmptyState } from '../../components/states/EmptyState';
 import { Button } from '../../components/ui/Button';
+import { formatElapsedTime } from '../../lib/dates';
 
 export function SharedLists({ header }) {
   const navigation = useNavigation();
@@ -22,7 +23,7 @@ export function SharedLists({ header }) {
           <PostByline
             user={list.user}
             description="sent you a list"
-            timestamp={list.sharedAt}
+            elapsedTime={formatElapsedTime(list.sharedAt)}
           />
           <ListCard
             list={list}

@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import { useEffect } from 'react';
 import { useGetNotificationsInfiniteQuery } from '../../api/notifications';
 import { PagedList } from '../../components/layout/PagedList';
 import { PageHeading } from '../../components/layout/PageHeading';
@@ -7,13 +8,23 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { RowsSkeleton } from '../../components/states/Skeleton';
 import { Button } from '../../components/ui/Button';
 import { getSubjectRoute } from '../../navigation/subjectRoutes';
+import { useNotifications } from '../../notifications/NotificationsContext';
 import { NotificationRow } from './NotificationRow';
 import { PermissionPrompt } from './PermissionPrompt';
 import { useMarkRead } from './useMarkRead';
 
 export function NotificationsScreen({ navigation }) {
   const query = useGetNotificationsInfiniteQuery();
+  const { refetch } = query;
+  const { unreadCount } = useNotifications();
   useMarkRead(query.currentData?.pages[0]);
+
+  // A poll raises the count when it finds a new notification.
+  useEffect(() => {
+    if (unreadCount > 0) {
+      refetch();
+    }
+  }, [unreadCount, refetch]);
 
   return (
     <Screen>

@@ -16,7 +16,7 @@ export function PermissionPrompt() {
         <ActionRow
           icon={BellRing}
           label="Turn on alerts"
-          description="Hear about new followers and lists."
+          description="Hear about likes, comments, followers and lists."
           onPress={requestPermission}
         />
       </RowGroup>

@@ -23,7 +23,7 @@ export function PostEngagement({ detail, onOpenComments }) {
         <Button
           variant="text"
           isCompact
-          label="Who liked"
+          label="See likes"
           onPress={() =>
             navigation.push('Likes', { postKey, title: getTitle(post) })
           }

@@ -22,7 +22,7 @@ export function OtherProfile({ profile }) {
     navigation.push('UserContent', { userId, displayName, collection });
   const openCompare = () =>
     navigation.push('Compare', { user: pick(profile, USER_SUMMARY_FIELDS) });
-  const links = {
+  const navigationHandlers = {
     openOnRepeat: () => openContent('on-repeat'),
     openDiary: () => navigation.push('UserDiary', { userId, displayName }),
     openLists: () => openContent('lists'),
@@ -31,7 +31,10 @@ export function OtherProfile({ profile }) {
 
   return (
     <>
-      <ProfileCounts profile={profile} links={links} />
+      <ProfileCounts
+        profile={profile}
+        navigationHandlers={navigationHandlers}
+      />
       <View style={styles.buttons}>
         <FollowButton user={profile} isCompact={false} style={styles.button} />
         <Button
@@ -43,7 +46,10 @@ export function OtherProfile({ profile }) {
         />
       </View>
       <OfflineNotice message="You're offline. Showing what loaded last." />
-      <ProfileSections profile={profile} links={links} />
+      <ProfileSections
+        profile={profile}
+        navigationHandlers={navigationHandlers}
+      />
       {isEmpty && (
         <EmptyState
           icon={Disc3}

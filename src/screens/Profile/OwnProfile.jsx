@@ -18,7 +18,7 @@ export function OwnProfile() {
   const { profile, refreshProfile } = useOwnProfile();
   const hasLogs = profile.recentLogs.length > 0;
   const openTab = screen => navigation.popTo('Tabs', { screen });
-  const links = {
+  const navigationHandlers = {
     openOnRepeat: () => navigation.push('OnRepeat'),
     openDiary: () => navigation.push('Diary'),
     openLists: () => openTab('Lists'),
@@ -39,7 +39,10 @@ export function OwnProfile() {
           />
         }
       />
-      <ProfileCounts profile={profile} links={links} />
+      <ProfileCounts
+        profile={profile}
+        navigationHandlers={navigationHandlers}
+      />
       <OfflineNotice />
       <FailedChangesNotice />
       <ProfileShortcuts />
@@ -60,7 +63,7 @@ export function OwnProfile() {
       )}
       <ProfileSections
         profile={profile}
-        links={links}
+        navigationHandlers={navigationHandlers}
         onRepeatHint={
           hasLogs && 'Turn on “On repeat” in a log to keep it here.'
         }

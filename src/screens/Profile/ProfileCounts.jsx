@@ -19,26 +19,30 @@ function Count({ label, count, onPress }) {
       >
         {isKnown ? formatNumber(count) : '–'}
       </Text>
-      <Text variant="label" color="textSecondary">
+      <Text variant="label" color="textSecondary" style={styles.label}>
         {label}
       </Text>
     </Touchable>
   );
 }
 
-/** A count that `profile` lacks shows as a dash. `links` are those of ProfileSections. */
-export function ProfileCounts({ profile, links }) {
+/** A count that `profile` lacks shows as a dash. `navigationHandlers` are those of ProfileSections. */
+export function ProfileCounts({ profile, navigationHandlers }) {
   const navigation = useNavigation();
   const { id: userId, displayName } = profile;
   const openFollows = collection =>
     navigation.push('Follows', { userId, displayName, collection });
   return (
     <View style={styles.row}>
-      <Count label="Logs" count={profile.logCount} onPress={links.openDiary} />
       <Count
-        label="Concerts"
+        label="Logs"
+        count={profile.logCount}
+        onPress={navigationHandlers.openDiary}
+      />
+      <Count
+        label="Shows"
         count={profile.concertCount}
-        onPress={links.openConcerts}
+        onPress={navigationHandlers.openConcerts}
       />
       <Count
         label="Followers"
@@ -55,11 +59,12 @@ export function ProfileCounts({ profile, links }) {
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: 4, flexDirection: 'row', flexWrap: 'wrap' },
+  row: { columnGap: 12, flexDirection: 'row', flexWrap: 'wrap' },
   count: {
     alignItems: 'center',
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
-    minWidth: '19%',
+    minWidth: '17%',
   },
+  label: { letterSpacing: 0.3 },
 });

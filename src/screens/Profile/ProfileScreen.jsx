@@ -15,7 +15,7 @@ export function ProfileScreen({ navigation }) {
           <ShareButton subjectType="user" subject={account} />
           <IconButton
             icon={UserPlus}
-            label="Find friends"
+            label="Find Friends"
             onPress={() => navigation.push('FindFriends')}
           />
           <IconButton

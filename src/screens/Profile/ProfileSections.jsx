@@ -6,10 +6,10 @@ import { Text } from '../../components/ui/Text';
 import { UserListCard } from '../../components/users/UserListCard';
 
 /**
- * The non-empty sections of a Profile. `links` are `openOnRepeat`, `openDiary`, `openLists`
+ * The non-empty sections of a Profile. `navigationHandlers` are `openOnRepeat`, `openDiary`, `openLists`
  * and `openConcerts`. `onRepeatHint` is the text of an empty On repeat section.
  */
-export function ProfileSections({ profile, links, onRepeatHint }) {
+export function ProfileSections({ profile, navigationHandlers, onRepeatHint }) {
   const { onRepeat, recentLogs, lists, recentConcerts } = profile;
   const hasOnRepeat = onRepeat.length > 0;
   return (
@@ -17,7 +17,7 @@ export function ProfileSections({ profile, links, onRepeatHint }) {
       {(hasOnRepeat || !!onRepeatHint) && (
         <Section
           title="On repeat"
-          link={{ label: 'See all', onPress: links.openOnRepeat }}
+          link={{ label: 'See all', onPress: navigationHandlers.openOnRepeat }}
         >
           {hasOnRepeat ? (
             <CoverRail>
@@ -33,7 +33,7 @@ export function ProfileSections({ profile, links, onRepeatHint }) {
       {recentLogs.length > 0 && (
         <Section
           title="Recent logs"
-          link={{ label: 'Diary', onPress: links.openDiary }}
+          link={{ label: 'Diary', onPress: navigationHandlers.openDiary }}
         >
           {recentLogs.map(log => (
             <LogRow key={log.id} log={log} />
@@ -43,7 +43,7 @@ export function ProfileSections({ profile, links, onRepeatHint }) {
       {lists.length > 0 && (
         <Section
           title="Lists"
-          link={{ label: 'See all', onPress: links.openLists }}
+          link={{ label: 'See all', onPress: navigationHandlers.openLists }}
         >
           {lists.map(list => (
             <UserListCard key={list.id} list={list} />
@@ -53,7 +53,7 @@ export function ProfileSections({ profile, links, onRepeatHint }) {
       {recentConcerts.length > 0 && (
         <Section
           title="Recent shows"
-          link={{ label: 'See all', onPress: links.openConcerts }}
+          link={{ label: 'See all', onPress: navigationHandlers.openConcerts }}
         >
           {recentConcerts.map(concert => (
             <ConcertRow key={concert.id} concert={concert} />

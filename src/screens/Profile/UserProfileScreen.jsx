@@ -3,7 +3,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { ShareButton } from '../../components/sharing/ShareButton';
 import { QueryFallback } from '../../components/states/QueryFallback';
-import { getPalette } from '../../lib/coverDesign';
+import { getUserPalette } from '../../lib/coverDesign';
 import { useAccount } from '../../session/SessionContext';
 import { OtherProfile } from './OtherProfile';
 import { OwnProfile } from './OwnProfile';
@@ -27,7 +27,7 @@ export function UserProfileScreen({ route }) {
   }
   return (
     <Screen
-      tintColor={user && getPalette(user.handle).background}
+      tintColor={user && getUserPalette(user).background}
       actions={
         profile && (
           <>

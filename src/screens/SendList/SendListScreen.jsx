@@ -14,10 +14,13 @@ import { RowsSkeleton } from '../../components/states/Skeleton';
 import { Button } from '../../components/ui/Button';
 import { UserRow } from '../../components/users/UserRow';
 import { useShareLink } from '../../hooks/useShareLink';
+import { requestPermissionOnce } from '../../notifications/permission';
 import { showErrorToast } from '../../overlays/toast';
+import { useServices } from '../../services/ServicesContext';
 import { selectList } from '../../store/lists';
 
 function SendButton({ listId, recipient }) {
+  const services = useServices();
   const [sendList, { isLoading }] = useSendListMutation();
   if (recipient.isShared) {
     return (
@@ -40,7 +43,7 @@ function SendButton({ listId, recipient }) {
       onPress={() =>
         sendList({ listId, userId: recipient.id })
           .unwrap()
-          .catch(showErrorToast)
+          .then(() => requestPermissionOnce(services), showErrorToast)
       }
     />
   );

@@ -8,7 +8,7 @@ test('opens from Profile with the latest year first', async () => {
   );
   await renderScreen('Profile', { rows: { concerts } });
 
-  await pressButton('Shows');
+  await pressButton(/^Shows \d/);
 
   const [first, second] = await screen.findAllByRole('heading', {
     name: /^\d{4}$/,

@@ -1,6 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useGetDiaryInfiniteQuery } from '../../api/diary';
+import { FIRST_PAGE_ONLY } from '../../api/pagination';
 import { diaryListProps } from '../../components/history/diaryListProps';
 import { DIARY_KIND_FILTERS } from '../../components/history/kindFilters';
 import { PagedList } from '../../components/layout/PagedList';
@@ -27,7 +28,7 @@ function buildRows(items) {
 export function UserDiaryScreen({ route }) {
   const { userId, displayName } = route.params;
   const [kind, setKind] = useState(null);
-  const query = useGetDiaryInfiniteQuery({ userId, kind });
+  const query = useGetDiaryInfiniteQuery({ userId, kind }, FIRST_PAGE_ONLY);
 
   return (
     <Screen>

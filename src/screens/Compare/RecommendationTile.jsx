@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { BookmarkButton } from '../../components/bookmarks/BookmarkButton';
+import { CoverTile } from '../../components/catalog/CoverRail';
+import { radii } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+
+/** A CoverTile with a button that saves `item` to Listen later as a recommendation by `user`. */
+export function RecommendationTile({ item, user }) {
+  const { colors } = useTheme();
+  return (
+    <View>
+      <CoverTile item={item} fromUser={user} />
+      <View style={styles.bookmark}>
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.background,
+            { backgroundColor: colors.surface },
+          ]}
+        />
+        <BookmarkButton item={item} fromUser={user} size={16} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bookmark: { position: 'absolute', right: -2, top: 0 },
+  background: { borderRadius: radii.round, margin: 7 },
+});

@@ -1,0 +1,72 @@
+import { act, screen } from '@testing-library/react-native';
+import { v4 as generateUuid } from 'uuid';
+import {
+  buildPageResponse,
+  buildResponse,
+} from '../../../tests/support/createFakeApi';
+import { FIXTURE_TIMESTAMP } from '../../../tests/support/fixtures';
+import { pressButton, renderScreen } from '../../../tests/support/renderApp';
+import {
+  buildCard,
+  buildComment,
+  buildLogDetail,
+  buildRelatedUser,
+} from '../../../tests/support/socialFixtures';
+import { zNotification } from '../../api/generated/schemas';
+
+const TITLE = 'Maya commented';
+
+const card = buildCard();
+
+function buildNotification(subjectType) {
+  return zNotification.parse({
+    id: generateUuid(),
+    type: 'comment',
+    title: TITLE,
+    body: 'Blue',
+    actor: buildRelatedUser(),
+    subjectType,
+    subjectId: card.id,
+    isRead: false,
+    createdAt: FIXTURE_TIMESTAMP,
+  });
+}
+
+test.each(['log', 'list'])(
+  'a notification of a comment on a %s opens the latest comment',
+  async subjectType => {
+    await renderScreen('Notifications', {
+      handlers: {
+        'GET /notifications': () =>
+          buildPageResponse([buildNotification(subjectType)]),
+        [`GET /logs/${card.id}`]: () => buildResponse(buildLogDetail(card)),
+        [`GET /${subjectType}s/${card.id}/comments`]: ({ params }) =>
+          params?.cursor
+            ? buildPageResponse([buildComment({ text: 'Latest.' })])
+            : buildPageResponse([buildComment()], 'cursor-1'),
+      },
+    });
+
+    await pressButton(TITLE);
+
+    expect(await screen.findByText('Latest.')).toBeOnTheScreen();
+  },
+);
+
+test('lists a notification that a poll finds while the screen is open', async () => {
+  let items = [];
+  const getPage = () =>
+    buildResponse({ items, nextCursor: null, unreadCount: items.length });
+  const { backgroundFetch } = await renderScreen('Notifications', {
+    handlers: {
+      'GET /notifications': getPage,
+      'GET /notifications/new': getPage,
+    },
+  });
+  await screen.findByText('All quiet for now');
+  items = [buildNotification('log')];
+
+  await act(backgroundFetch.runScheduledTask);
+
+  expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+});
