@@ -12,7 +12,7 @@ test.use({ viewport: { width: 320, height: 300 } });
 
 for (const [tabName, topText] of [
   ['Feed', 'Trending among friends'],
-  ['Search', 'Album'],
+  ['Search', /^Album$/],
   ['Lists', 'Your lists'],
   ['Profile', '@noor'],
 ]) {
@@ -21,7 +21,7 @@ for (const [tabName, topText] of [
   }) => {
     await openApp(page, await signInUser('noor@example.com'));
     await tapControl(page, 'tab', tabName);
-    const topElement = getVisibleText(page, topText).first();
+    const topElement = getVisibleText(page, topText);
     await topElement.hover();
     await expect(async () => {
       await page.mouse.wheel(0, 400);

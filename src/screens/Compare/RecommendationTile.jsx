@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '../../components/bookmarks/BookmarkButton';
-import { CoverTile } from '../../components/catalog/CoverRail';
+import { CoverTile, TILE_SIZE } from '../../components/catalog/CoverRail';
 import { radii } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -25,6 +25,6 @@ export function RecommendationTile({ item, user }) {
 }
 
 const styles = StyleSheet.create({
-  bookmark: { position: 'absolute', right: -2, top: 0 },
+  bookmark: { position: 'absolute', right: -2, top: TILE_SIZE - 40 },
   background: { borderRadius: radii.round, margin: 7 },
 });
