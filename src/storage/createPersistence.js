@@ -1,4 +1,3 @@
-import debounce from 'lodash/debounce';
 import { persistReducer, persistStore } from 'redux-persist';
 import {
   readConfirmedCache,
@@ -8,28 +7,7 @@ import {
 import { getUserKeys } from './keys';
 import { createQueueConfig, createRecentSearchesConfig } from './persistConfig';
 import { restoreResponseCache, writeResponseCache } from './responseCache';
-
-const CACHE_WRITE_DELAY_MS = 3000;
-
-/** Calls `writeCache`, debounced, whenever the result of `selectValue` changes. */
-function watchCache(store, selectValue, writeCache) {
-  const scheduleWrite = debounce(writeCache, CACHE_WRITE_DELAY_MS);
-  let previousValue = selectValue(store.getState());
-  const unsubscribe = store.subscribe(() => {
-    const value = selectValue(store.getState());
-    if (value !== previousValue) {
-      previousValue = value;
-      scheduleWrite();
-    }
-  });
-  return {
-    flushWrite: scheduleWrite.flush,
-    stopWatching() {
-      unsubscribe();
-      scheduleWrite.cancel();
-    },
-  };
-}
+import { watchCache } from './watchCache';
 
 /**
  * Stores the state of one user. redux-persist writes the small slices on each change.

@@ -7,9 +7,14 @@ import { runSync } from '../../src/sync/runSync';
 import { createTestServices } from './createTestServices';
 import { buildItem, buildLogValues } from './fixtures';
 
-const openStores = [];
+const openStores = new Set();
 
-afterEach(() => openStores.splice(0).forEach(store => store.closeStore()));
+function closeStore(store) {
+  openStores.delete(store);
+  store.closeStore();
+}
+
+afterEach(() => openStores.forEach(closeStore));
 
 function copyStorage(storage) {
   const copy = createFakeStorage();
@@ -28,21 +33,25 @@ export async function createDevice(
     userId: session.user.id,
     getCurrentTime,
   });
-  openStores.push(store);
+  openStores.add(store);
 
   return {
     services,
     dispatch: store.dispatch,
     flushState: store.flushState,
+    closeStore: () => closeStore(store),
     select: (selector, ...parameters) =>
       selector(store.getState(), ...parameters),
     syncOnce: () => store.dispatch(runSync()).catch(noop),
     /** Returns a new device with what is in storage now, as after the process was killed. */
-    restartProcess: () =>
-      createDevice(session, {
-        services: { ...services, storage: copyStorage(services.storage) },
+    restartProcess(nextSession = session) {
+      const storage = copyStorage(services.storage);
+      closeStore(store);
+      return createDevice(nextSession, {
+        services: { ...services, storage },
         getCurrentTime,
-      }),
+      });
+    },
   };
 }
 
