@@ -1,6 +1,6 @@
 import { isRetryableError, isSessionError } from '../api/errors';
 import { selectConfirmedRows } from './confirmedRows';
-import { createTimestamp } from './enqueueMutation';
+import { entities } from './entities';
 import { getMutationType } from './mutations/mutationTypes';
 import { findNextMutation } from './queueRules';
 import {
@@ -13,11 +13,18 @@ import {
 /** `row` is the server's version, or null when it is deleted. Its id differs when it already existed. */
 function acknowledgeRow(mutation, row) {
   const { entity } = getMutationType(mutation);
-  const id = row?.id ?? mutation.rowId;
+  const { id: mutationId, rowId: id } = mutation;
+  if (!row || row.id === id) {
+    return mutationAcknowledged({ mutationId, changes: [{ entity, id, row }] });
+  }
+  const changes = [{ entity, id, row: null }];
+  if (!entities[entity].isShared) {
+    changes.push({ entity, id: row.id, row });
+  }
   return mutationAcknowledged({
-    mutationId: mutation.id,
-    changes: [{ entity, id, row }],
-    idAliases: id === mutation.rowId ? undefined : { [mutation.rowId]: id },
+    mutationId,
+    changes,
+    idAliases: { [id]: row.id },
   });
 }
 
@@ -35,14 +42,6 @@ function acknowledgeSubject(mutation, subject) {
   };
 }
 
-/** The creation stays queued. Sent again with `existingId`, it returns the existing subject. */
-function recordExistingId({ subjectId }, existingId) {
-  return dispatch => {
-    const updatedAt = dispatch(createTimestamp());
-    dispatch(existingSubjectFound({ subjectId, existingId, updatedAt }));
-  };
-}
-
 function recordRefusal(mutation, { code, existingId }) {
   if (code === 'row_deleted') {
     return acknowledgeRow(mutation, null);
@@ -51,7 +50,8 @@ function recordRefusal(mutation, { code, existingId }) {
     return acknowledgeSubject(mutation, null);
   }
   if (existingId && existingId !== mutation.subjectId) {
-    return recordExistingId(mutation, existingId);
+    // The creation stays queued. Sent again with `existingId`, it returns the existing subject.
+    return existingSubjectFound({ subjectId: mutation.subjectId, existingId });
   }
   return mutationFailed({ mutationId: mutation.id, code });
 }

@@ -96,8 +96,18 @@ function appendWrite(mutations, mutation) {
   return [...remaining, { ...mutation, ...correction }];
 }
 
-/** Returns the queue with `mutation` at its end, without the mutations that it supersedes. */
+/**
+ * Returns the queue with `mutation` at its end, without the mutations that it supersedes.
+ * A creation takes the index of a queued creation of the same subject.
+ */
 export function appendMutation(mutations, mutation) {
+  const isSameCreation = queued =>
+    isCreation(queued) && queued.subjectId === mutation.subjectId;
+  if (isCreation(mutation) && mutations.some(isSameCreation)) {
+    return mutations.map(queued =>
+      isSameCreation(queued) ? mutation : queued,
+    );
+  }
   if (isReplacement(mutation)) {
     return [
       ...mutations.filter(queued => queued.subjectId !== mutation.subjectId),
@@ -149,24 +159,10 @@ export function replaceIds(value, idAliases) {
   return cloneDeepWith(value, part => aliases.get(part));
 }
 
-/**
- * Returns the queue with `existingId` instead of `subjectId`. Unless the user deleted the
- * subject again, its mutations get `updatedAt`, so that the server does not ignore them as
- * older than the existing subject. An earlier deletion of `existingId` no longer applies.
- */
-export function moveToExistingSubject(
-  mutations,
-  { subjectId, existingId, updatedAt },
-) {
-  const isDeletionOf = (mutation, id) =>
-    mutation.subjectId === id && isDeletion(mutation);
-  const isKept = !mutations.some(queued => isDeletionOf(queued, subjectId));
-  const remaining = mutations
-    .filter(queued => !isDeletionOf(queued, existingId))
-    .map(queued =>
-      isKept && queued.subjectId === subjectId
-        ? { ...queued, updatedAt }
-        : queued,
-    );
+/** Returns the queue with `existingId` instead of `subjectId`. An earlier deletion of `existingId` no longer applies. */
+export function moveToExistingSubject(mutations, { subjectId, existingId }) {
+  const remaining = mutations.filter(
+    queued => !(queued.subjectId === existingId && isDeletion(queued)),
+  );
   return replaceIds(remaining, { [subjectId]: existingId });
 }

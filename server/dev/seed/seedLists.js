@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import sql from 'sql-template-tag';
-import { createEntry } from '../../src/lists/entries/service.js';
+import { findOrCreateEntry } from '../../src/lists/entries/service.js';
 import { createList } from '../../src/lists/service.js';
 import { findItemId } from './catalog.js';
 import { getPastMoment } from './time.js';
@@ -57,7 +57,7 @@ export async function seedLists(db, user) {
       updatedAt,
     });
     for (const entry of await resolveEntries(db, user, definition)) {
-      await createEntry(db, user, list.id, { ...entry, updatedAt });
+      await findOrCreateEntry(db, user, list.id, { ...entry, updatedAt });
     }
   }
 }

@@ -1,4 +1,3 @@
-import { omit } from 'lodash-es';
 import { clearLoggedBookmark } from '../bookmarks/service.js';
 import { mapConstraintErrors } from '../db/errors.js';
 import { buildPage } from '../http/pagination.js';
@@ -40,22 +39,24 @@ const logRepository = {
   recreateSchema: logRecreateSchema,
 };
 
-export async function createLog(db, user, input) {
-  assertNotFuture('listenedOn', input.listenedOn, input.utcOffsetMinutes);
-  const { isBookmarked, ...log } = await createRow(db, logRepository, {
-    user,
-    input,
-  });
+/** Returns the Log of a stored row. An update can also clear a bookmark, because it can recreate the log. */
+async function completeLogWrite(db, user, { isBookmarked, ...log }) {
   if (isBookmarked) {
     await clearLoggedBookmark(db, user, log.itemId);
   }
   return log;
 }
 
+export async function createLog(db, user, input) {
+  assertNotFuture('listenedOn', input.listenedOn, input.utcOffsetMinutes);
+  const row = await createRow(db, logRepository, { user, input });
+  return completeLogWrite(db, user, row);
+}
+
 export async function updateLog(db, user, logId, input) {
   assertNotFuture('listenedOn', input.listenedOn, input.utcOffsetMinutes);
-  const log = await updateRow(db, logRepository, { user, rowId: logId, input });
-  return omit(log, 'isBookmarked');
+  const row = await updateRow(db, logRepository, { user, rowId: logId, input });
+  return completeLogWrite(db, user, row);
 }
 
 export function deleteLog(db, user, logId, input) {

@@ -90,3 +90,14 @@ export function findDeletedRowFields(db, rowId) {
     sql`SELECT is_imported FROM sync_records WHERE row_id = ${rowId}`,
   );
 }
+
+export async function isRowDeleted(db, { entity, rowId, userId }) {
+  const record = await db.getRow(sql`
+    SELECT is_deleted
+    FROM sync_records
+    WHERE row_id = ${rowId}
+      AND entity = ${entity}
+      AND user_id = ${userId}
+  `);
+  return record?.isDeleted ?? false;
+}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { filter, keyBy } from 'lodash-es';
 import { beforeEach, expect, test } from 'vitest';
 import { listSchema } from '../../src/lists/schemas.js';
@@ -74,4 +75,38 @@ test('applies a deletion of the list that is older than an edit of its concert',
   await fixture.deleteList({ updatedAt: getTimestamp('10:00') });
 
   await fixture.user.get(`/lists/${fixture.list.id}`).expect(404);
+});
+
+test('answers a new entry of a deleted concert and its note with entry_deleted', async () => {
+  await fixture.user.delete(concertUrl);
+  fixture.entries.C = { id: randomUUID(), refId: fixture.entries.A.refId };
+
+  const responses = [
+    await fixture.addEntry(fixture.entries.C),
+    await fixture.updateEntry('C', { note: 'Loud' }),
+  ];
+
+  expect(responses.map(({ body }) => body.code)).toEqual([
+    'entry_deleted',
+    'entry_deleted',
+  ]);
+});
+
+test('creates a list without the initial entry of a deleted concert', async () => {
+  await fixture.user.delete(concertUrl);
+  const entries = Object.values(fixture.entries).map(({ refId }) => ({
+    refId,
+  }));
+
+  const list = await createList(fixture.user, { kind: 'concert', entries });
+
+  expect(list.entries).toMatchObject([entries[1]]);
+});
+
+test('keeps an entry that was added again after its queued deletion', async () => {
+  await fixture.addEntry({ refId: fixture.entries.A.refId });
+
+  await fixture.deleteEntry('A', { updatedAt: getTimestamp('10:00') });
+
+  expect(await fixture.getRanking()).toBe('1:A 2:B');
 });

@@ -129,14 +129,24 @@ export function insertEntry(db, list, entry) {
   `);
 }
 
-/** Sets the note unless the entry has a later write. */
+/** Sets the note unless it has a later update. */
 export function updateEntryNote(db, entryId, { note, updatedAt }) {
   return db.execute(sql`
     UPDATE list_entries
     SET note = nullif(${note}, ''),
-        updated_at = ${updatedAt}
+        note_updated_at = ${updatedAt},
+        updated_at = greatest(updated_at, ${updatedAt})
     WHERE id = ${entryId}
-      AND updated_at <= ${updatedAt}
+      AND (note_updated_at IS NULL OR note_updated_at <= ${updatedAt})
+  `);
+}
+
+export function advanceEntryTimestamp(db, entryId, updatedAt) {
+  return db.execute(sql`
+    UPDATE list_entries
+    SET updated_at = ${updatedAt}
+    WHERE id = ${entryId}
+      AND updated_at < ${updatedAt}
   `);
 }
 

@@ -17,6 +17,7 @@ export const entryRoutes = [
     body: entryCreateSchema,
     response: entrySchema,
     status: 201,
+    isTransactional: false,
     handler: ({ db, user, params, body }) =>
       createEntry(db, user, params.id, body),
   },

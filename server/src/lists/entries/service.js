@@ -6,8 +6,10 @@ import {
   createWrongKindProblem,
   Problem,
 } from '../../http/problems.js';
+import { isRowDeleted } from '../../sync/rowQueries.js';
 import { beginListWrite } from '../beginListWrite.js';
 import {
+  advanceEntryTimestamp,
   deleteEntryRow,
   findEntry,
   findEntryKeys,
@@ -32,9 +34,13 @@ async function findEntryInList(db, list, entryId) {
   return entry;
 }
 
+function createDeletedEntryProblem(entryId) {
+  return new Problem('entry_deleted', `list entry ${entryId} was deleted`);
+}
+
 async function assertEntryNotDeleted(db, listId, entryId) {
   if (await hasTombstone(db, listId, entryId)) {
-    throw new Problem('entry_deleted', `list entry ${entryId} was deleted`);
+    throw createDeletedEntryProblem(entryId);
   }
 }
 
@@ -48,16 +54,6 @@ async function assertRefKind(db, list, refId) {
   }
 }
 
-function assertRefIsNew(entryKeys, refId) {
-  const duplicate = entryKeys.find(entry => entry.refId === refId);
-  if (duplicate) {
-    const detail = `refId must not be in the list already, received ${refId}`;
-    throw new Problem('duplicate_entry', detail, {
-      extensions: { existingId: duplicate.id },
-    });
-  }
-}
-
 function assertListNotFull(listId, entryCount) {
   if (entryCount >= MAX_ENTRY_COUNT) {
     const detail = `list ${listId} already has the maximum of ${MAX_ENTRY_COUNT} entries`;
@@ -65,7 +61,15 @@ function assertListNotFull(listId, entryCount) {
   }
 }
 
-export async function createEntry(db, user, listId, input) {
+async function isDeletedConcert(db, { kind, userId }, rowId) {
+  return (
+    kind === 'concert' &&
+    isRowDeleted(db, { entity: 'concerts', rowId, userId })
+  );
+}
+
+/** Returns the list's entry for `input.refId`, new or existing, or undefined when that is a deleted concert. */
+export async function findOrCreateEntry(db, user, listId, input) {
   const { id = randomUUID(), refId, note } = input;
   const { list, updatedAt } = await beginListWrite(db, user, listId, input);
   await assertEntryNotDeleted(db, listId, id);
@@ -74,9 +78,20 @@ export async function createEntry(db, user, listId, input) {
     return storedEntry;
   }
 
+  if (await isDeletedConcert(db, list, refId)) {
+    // The tombstone answers the writes that the phone queued after this one.
+    await deleteEntryRow(db, listId, id);
+    return undefined;
+  }
+
   await assertRefKind(db, list, refId);
   const entryKeys = await findEntryKeys(db, listId);
-  assertRefIsNew(entryKeys, refId);
+  const duplicate = entryKeys.find(entry => entry.refId === refId);
+  if (duplicate) {
+    // An older deletion must not undo this write.
+    await advanceEntryTimestamp(db, duplicate.id, updatedAt);
+    return findEntry(db, duplicate.id, user.id);
+  }
   assertListNotFull(listId, entryKeys.length);
 
   const position = Math.min(input.position ?? Infinity, entryKeys.length + 1);
@@ -85,6 +100,24 @@ export async function createEntry(db, user, listId, input) {
     { list_entries_pkey: () => createOwnershipProblem(id) },
   );
   return findEntry(db, id, user.id);
+}
+
+/** `db` must not be a transaction: what `findOrCreateEntry` wrote is committed before a refusal. */
+export async function createEntry(db, user, listId, input) {
+  const { id = randomUUID(), refId } = input;
+  const entry = await db.runTransaction(transaction =>
+    findOrCreateEntry(transaction, user, listId, { ...input, id }),
+  );
+  if (!entry) {
+    throw createDeletedEntryProblem(id);
+  }
+  if (entry.id !== id) {
+    const detail = `refId must not be in the list already, received ${refId}`;
+    throw new Problem('duplicate_entry', detail, {
+      extensions: { existingId: entry.id },
+    });
+  }
+  return entry;
 }
 
 export async function updateEntry(db, user, { listId, entryId }, input) {
