@@ -1,15 +1,21 @@
+import { randomUUID } from 'node:crypto';
 import { times } from 'lodash-es';
-import { expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { importFile } from './imports/support.js';
 import { createUser } from './support/api.js';
-import { createItem, createLog } from './support/factories.js';
+import { createItem, createLog, createVenue } from './support/factories.js';
+
+let itemId;
+
+beforeAll(async () => {
+  itemId = (await createItem(await createUser())).id;
+});
 
 async function pullPage(user, cursor) {
   return (await user.get('/sync', { cursor }).expect(200)).body;
 }
 
 async function createLogs(user, count) {
-  const itemId = (await createItem(user)).id;
   for (let index = 0; index < count; index++) {
     await createLog(user, { itemId });
   }
@@ -17,7 +23,7 @@ async function createLogs(user, count) {
 
 test("returns only the user's own rows", async () => {
   const user = await createUser();
-  const log = await createLog(user);
+  const log = await createLog(user, { itemId });
   await createLog(await createUser());
 
   const page = await pullPage(user);
@@ -27,9 +33,9 @@ test("returns only the user's own rows", async () => {
 
 test('returns only the changes after the cursor', async () => {
   const user = await createUser();
-  await createLog(user);
+  await createLog(user, { itemId });
   const { nextCursor } = await pullPage(user);
-  const laterLog = await createLog(user);
+  const laterLog = await createLog(user, { itemId });
 
   const page = await pullPage(user, nextCursor);
 
@@ -38,7 +44,7 @@ test('returns only the changes after the cursor', async () => {
 
 test('returns a deleted log without content', async () => {
   const user = await createUser();
-  const log = await createLog(user, { review: 'Regret' });
+  const log = await createLog(user, { itemId, review: 'Regret' });
   await user.delete(`/logs/${log.id}`);
 
   const page = await pullPage(user);
@@ -98,4 +104,46 @@ test('ends a page at the list that brings it to 1,000 entries', async () => {
 
   expect([firstPage.items.length, firstPage.hasMore]).toEqual([2, true]);
   expect([lastPage.items.length, lastPage.hasMore]).toEqual([1, false]);
+});
+
+const SHARED_ENTITIES = [
+  ['items', createItem],
+  ['venues', createVenue],
+];
+
+test.each(SHARED_ENTITIES)(
+  'returns the %s that the user added',
+  async (entity, createRow) => {
+    const user = await createUser();
+    const row = await createRow(user);
+
+    const page = await pullPage(user);
+
+    expect(page.items).toEqual([{ entity, id: row.id, row }]);
+  },
+);
+
+test.each(SHARED_ENTITIES)(
+  'omits the existing %s that a creation matched',
+  async (entity, createRow) => {
+    const user = await createUser();
+    const { id, ...fields } = await createRow(await createUser());
+    await createRow(user, fields);
+
+    const page = await pullPage(user);
+
+    expect(page.items).toEqual([]);
+  },
+);
+
+test.each([
+  ['whose version the user has not reached', '3'],
+  ['whose version now belongs to another row', `1.${randomUUID()}`],
+])('refuses a cursor %s', async (description, cursor) => {
+  const user = await createUser();
+  await createLogs(user, 2);
+
+  const response = await user.get('/sync', { cursor });
+
+  expect(response.body).toMatchObject({ status: 409, code: 'unknown_cursor' });
 });

@@ -69,6 +69,7 @@ export async function createSessionStore({
     preloadedState: persistence.preloadedState,
     extraArgument: {
       flushQueue: persistence.flushQueue,
+      flushState: persistence.flushState,
       getCurrentTime,
       onAccountChange,
       sendRequest,

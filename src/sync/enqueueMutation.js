@@ -23,6 +23,16 @@ export function createTimestamp(previousUpdatedAt) {
   };
 }
 
+export function buildMutation(fields) {
+  return {
+    id: generateUuid(),
+    subjectId: fields.rowId,
+    dependencyIds: [],
+    failure: null,
+    ...fields,
+  };
+}
+
 /**
  * Adds a mutation to the sync queue and resolves once the queue is in storage.
  * Rejects with the code `storage_unavailable`, and changes nothing, when it cannot be stored.
@@ -30,15 +40,7 @@ export function createTimestamp(previousUpdatedAt) {
 export function enqueueMutation(fields) {
   return async (dispatch, getState, { flushQueue, syncScheduler }) => {
     const previousMutations = selectMutations(getState());
-    dispatch(
-      mutationQueued({
-        id: generateUuid(),
-        subjectId: fields.rowId,
-        dependencyIds: [],
-        failure: null,
-        ...fields,
-      }),
-    );
+    dispatch(mutationQueued(buildMutation(fields)));
     try {
       await flushQueue();
     } catch (error) {

@@ -1,12 +1,13 @@
+import { buildRecoveryMutations } from './buildRecoveryMutations';
 import { changesPulled, selectSyncCursor } from './confirmedRows';
-import { clockOffsetMeasured } from './queueSlice';
+import { clockOffsetMeasured, recoveryMutationsQueued } from './queueSlice';
 
 // A longer round trip includes a suspension of the app, which would distort the offset.
 const MAX_CLOCK_SAMPLE_MS = 15_000;
 
-function pullPage() {
+/** Calls `handlePage` with each page of changes after `cursor`, and resolves with the last cursor. */
+function fetchPages(cursor, handlePage) {
   return async (dispatch, getState, { getCurrentTime, sendRequest }) => {
-    const cursor = selectSyncCursor(getState());
     const sentAt = getCurrentTime();
     const page = await sendRequest({ url: '/sync', params: { cursor } });
     const receivedAt = getCurrentTime();
@@ -14,18 +15,36 @@ function pullPage() {
       dispatch(clockOffsetMeasured(Date.parse(page.serverTime) - receivedAt));
     }
     if (page.nextCursor !== cursor) {
-      dispatch(changesPulled({ changes: page.items, cursor: page.nextCursor }));
+      handlePage(page);
     }
-    return page.hasMore;
+    return page.hasMore
+      ? dispatch(fetchPages(page.nextCursor, handlePage))
+      : page.nextCursor;
   };
 }
 
 /** Fetches every change to the user's rows since the stored cursor. */
 export function pullChanges() {
-  return async dispatch => {
-    let hasMore = true;
-    while (hasMore) {
-      hasMore = await dispatch(pullPage());
-    }
+  return (dispatch, getState) =>
+    dispatch(
+      fetchPages(selectSyncCursor(getState()), ({ items, nextCursor }) =>
+        dispatch(changesPulled({ changes: items, cursor: nextCursor })),
+      ),
+    );
+}
+
+/** Fetches every row of a restored database, and queues the writes that it lost before applying them. */
+export function pullRestoredDatabase() {
+  return async (dispatch, getState, { flushQueue, flushState }) => {
+    const changes = [];
+    const cursor = await dispatch(
+      fetchPages(null, page => changes.push(...page.items)),
+    );
+    const { tables } = getState().confirmed;
+    dispatch(recoveryMutationsQueued(buildRecoveryMutations(tables, changes)));
+    await flushQueue();
+    dispatch(changesPulled({ changes, cursor }));
+    // The repeated writes can make the stored cursor valid again, although it skips changes.
+    flushState();
   };
 }

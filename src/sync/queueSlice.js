@@ -31,6 +31,12 @@ export const queueSlice = createSlice({
     mutationsRolledBack(state, { payload: previousMutations }) {
       state.mutations = previousMutations;
     },
+    /** The queued mutations may have failed only because the server lacked these writes. */
+    recoveryMutationsQueued(state, { payload: mutations }) {
+      state.mutations = [...mutations, ...original(state).mutations].map(
+        mutation => ({ ...mutation, failure: null }),
+      );
+    },
     mutationAcknowledged(state, { payload }) {
       const { mutationId, changes, idAliases } = payload;
       const remaining = original(state).mutations.filter(
@@ -53,6 +59,16 @@ export const queueSlice = createSlice({
         payload,
       );
       state.idAliases[payload.subjectId] = payload.existingId;
+    },
+    /** Drops the creation of `subjectId` and moves what depends on it to `existingId`. */
+    existingSubjectChosen(state, { payload: { subjectId, existingId } }) {
+      state.mutations = replaceIds(
+        original(state).mutations.filter(
+          queued => queued.subjectId !== subjectId,
+        ),
+        { [subjectId]: existingId },
+      );
+      state.idAliases[subjectId] = existingId;
     },
     mutationFailed(state, { payload: { mutationId, code } }) {
       state.mutations = recordFailure(original(state).mutations, mutationId, {
@@ -87,6 +103,7 @@ export const queueSlice = createSlice({
 export const {
   clockOffsetMeasured,
   confirmedRowsCached,
+  existingSubjectChosen,
   existingSubjectFound,
   failedMutationsDiscarded,
   failuresCleared,
@@ -94,6 +111,7 @@ export const {
   mutationFailed,
   mutationQueued,
   mutationsRolledBack,
+  recoveryMutationsQueued,
 } = queueSlice.actions;
 
 export const { selectClockOffsetMs, selectMutations, selectResolvedId } =

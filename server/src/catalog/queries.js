@@ -59,6 +59,13 @@ export function findItemWithCreator(db, itemId) {
   `);
 }
 
+export function findItemsByIds(db, itemIds) {
+  return getItems(
+    db,
+    sql`SELECT ${catalogItemJson} AS item FROM catalog_items WHERE id = ANY(${itemIds})`,
+  );
+}
+
 export async function findItem(db, itemId) {
   const row = await findItemWithCreator(db, itemId);
   return row?.item;

@@ -1,6 +1,7 @@
 import { orderBy } from 'lodash-es';
 import { createNotFoundProblem, Problem } from '../http/problems.js';
 import { findFriendsItemRating } from '../ratings/queries.js';
+import { recordCreation } from '../sync/writes.js';
 import { lockCatalog } from './bulkQueries.js';
 import {
   findAlbumTracks,
@@ -28,7 +29,11 @@ export async function createManualItem(db, user, input) {
   const [match] = await findOrCreateItems(db, [
     { ...input, idempotencyKey, createdBy: user.id },
   ]);
-  return findItem(db, match.item.id);
+  const rowId = match.item.id;
+  if (match.storedItem === null) {
+    await recordCreation(db, { entity: 'items', rowId, userId: user.id });
+  }
+  return findItem(db, rowId);
 }
 
 async function listReleases(db, artistId) {

@@ -17,6 +17,7 @@ const STATUS_BY_CODE = {
   not_found: 404,
   duplicate_entry: 409,
   handle_taken: 409,
+  unknown_cursor: 409,
   entry_deleted: 410,
   link_expired: 410,
   row_deleted: 410,

@@ -72,6 +72,8 @@ export function findEmbeddingRows(db, refId) {
     )
     SELECT 'logs' AS entity, id AS row_id, user_id FROM logs WHERE item_id = ${refId}
     UNION
+    SELECT entity, row_id, user_id FROM sync_records WHERE row_id = ${refId}
+    UNION
     SELECT 'bookmarks', id, user_id FROM bookmarks WHERE item_id = ${refId}
     UNION
     SELECT 'concerts', id, user_id FROM embedding_concerts

@@ -54,3 +54,17 @@ export function findSyncRecords(db, { userId, afterVersion, limit }) {
     LIMIT ${limit}
   `);
 }
+
+/** Returns whether the user's record of `rowId`, by default of any row, has reached `version`. */
+export async function hasReachedVersion(db, { userId, version, rowId }) {
+  const row = await db.getRow(sql`
+    SELECT version
+    FROM sync_records
+    WHERE user_id = ${userId}
+      AND version >= ${version}
+      AND row_id::text = coalesce(${rowId}, row_id::text)
+    ORDER BY version
+    LIMIT 1
+  `);
+  return row !== undefined;
+}

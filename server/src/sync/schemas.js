@@ -18,8 +18,11 @@ const changeSchema = z
 export const syncQuerySchema = z.object({
   cursor: z
     .string()
-    .regex(/^\d{1,9}$/)
-    .default('0'),
+    .regex(/^\d{1,9}(\.[0-9a-f-]{36})?$/)
+    .default('0')
+    .describe(
+      'A cursor that is ahead of the database, as after a restore from a backup, is refused with `unknown_cursor`.',
+    ),
 });
 
 export const syncPageSchema = z

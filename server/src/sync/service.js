@@ -1,6 +1,7 @@
 import { groupBy, takeWhile } from 'lodash-es';
+import { Problem } from '../http/problems.js';
 import { syncEntities } from './entities.js';
-import { findSyncRecords } from './queries.js';
+import { findSyncRecords, hasReachedVersion } from './queries.js';
 
 const SYNC_PAGE_SIZE = 500;
 /** A page ends with the list that brings its entries to this count. */
@@ -13,6 +14,24 @@ function limitEntryCount(records) {
     entryCount += record.entryCount;
     return !isPageFull;
   });
+}
+
+/** The row id exposes a restored database even after new writes have reused the version. */
+function formatCursor({ version, rowId }) {
+  return `${version}.${rowId}`;
+}
+
+async function resolveCursorVersion(db, userId, cursor) {
+  const [versionText, rowId] = cursor.split('.');
+  const version = Number(versionText);
+  if (
+    version === 0 ||
+    (await hasReachedVersion(db, { userId, version, rowId }))
+  ) {
+    return version;
+  }
+  const detail = `cursor must not be ahead of the user's changes, received ${cursor}`;
+  throw new Problem('unknown_cursor', detail);
 }
 
 async function loadRowsById(db, records, userId) {
@@ -35,7 +54,7 @@ async function loadRowsById(db, records, userId) {
 export async function listChanges(db, user, cursor) {
   const candidates = await findSyncRecords(db, {
     userId: user.id,
-    afterVersion: cursor,
+    afterVersion: await resolveCursorVersion(db, user.id, cursor),
     limit: SYNC_PAGE_SIZE,
   });
   const records = limitEntryCount(candidates);
@@ -46,7 +65,7 @@ export async function listChanges(db, user, cursor) {
       id: rowId,
       row: rowsById.get(rowId) ?? null,
     })),
-    nextCursor: String(records.at(-1)?.version ?? cursor),
+    nextCursor: records.length > 0 ? formatCursor(records.at(-1)) : cursor,
     hasMore:
       records.length < candidates.length || records.length === SYNC_PAGE_SIZE,
     serverTime: new Date(),

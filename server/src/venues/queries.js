@@ -33,6 +33,13 @@ export function findVenue(db, venueId) {
   return findVenueWhere(db, sql`id = ${venueId}`);
 }
 
+export async function findVenuesByIds(db, venueIds) {
+  const rows = await db.getRows(
+    sql`SELECT ${venueJson} AS venue FROM venues WHERE id = ANY(${venueIds})`,
+  );
+  return rows.map(row => row.venue);
+}
+
 export function findMatchingVenue(db, { name, city }) {
   return findVenueWhere(
     db,

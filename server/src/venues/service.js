@@ -5,6 +5,7 @@ import { findConcertsAtVenue } from '../concerts/queries.js';
 import { PAGE_SIZE } from '../http/pagination.js';
 import { createNotFoundProblem, Problem } from '../http/problems.js';
 import { findFriendsVenueRating } from '../ratings/queries.js';
+import { recordCreation } from '../sync/writes.js';
 import {
   findMatchingVenue,
   findVenue,
@@ -17,11 +18,20 @@ const MAX_RESULT_COUNT = 100;
 /** Returns the venue with the name and city of `input`, which is created when none exists. */
 export async function createVenue(db, user, input) {
   // The insert waits for a concurrent insert of the same venue, so the query finds the winner.
-  await insertMissingVenues(db, [{ ...input, createdBy: user.id }]);
+  const insertedCount = await insertMissingVenues(db, [
+    { ...input, createdBy: user.id },
+  ]);
   const venue = await findMatchingVenue(db, input);
   if (!venue) {
     const detail = `id must not identify another venue, received ${input.id}`;
     throw new Problem('not_owner', detail);
+  }
+  if (insertedCount > 0) {
+    await recordCreation(db, {
+      entity: 'venues',
+      rowId: venue.id,
+      userId: user.id,
+    });
   }
   return venue;
 }

@@ -31,14 +31,14 @@ export async function importFile(user, content, options) {
   return response.body;
 }
 
-/** Returns the rows that a phone has after a full pull. */
+/** Returns the logs, concerts, lists and bookmarks that a phone has after a full pull. */
 export async function pullRows(user) {
   const rows = { logs: [], concerts: [], lists: [], bookmarks: [] };
   let page = { nextCursor: '0', hasMore: true };
   while (page.hasMore) {
     page = (await user.get('/sync', { cursor: page.nextCursor })).body;
     for (const { entity, row } of page.items.filter(change => change.row)) {
-      rows[entity].push(row);
+      rows[entity]?.push(row);
     }
   }
   return rows;

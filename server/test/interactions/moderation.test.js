@@ -92,7 +92,11 @@ test('makes devices pull the rows that embed a removed venue', async () => {
     runModeration('remove', reportId),
   );
 
-  expect(map(changes, 'entity').sort()).toEqual(['concerts', 'lists']);
+  expect(map(changes, 'entity').sort()).toEqual([
+    'concerts',
+    'lists',
+    'venues',
+  ]);
 });
 
 test('keeps the content of a dismissed report', async () => {

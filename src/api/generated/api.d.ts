@@ -3887,6 +3887,7 @@ export interface paths {
         get: {
             parameters: {
                 query?: {
+                    /** @description A cursor that is ahead of the database, as after a restore from a backup, is refused with `unknown_cursor`. */
                     cursor?: string;
                 };
                 header?: never;
@@ -4512,7 +4513,7 @@ export interface components {
             title: string;
             status: number;
             /** @enum {string} */
-            code: "malformed_request" | "authentication_required" | "invalid_code" | "invalid_credentials" | "account_suspended" | "followers_only" | "handle_required" | "not_owner" | "private_content" | "reauthentication_failed" | "not_found" | "duplicate_entry" | "handle_taken" | "entry_deleted" | "link_expired" | "row_deleted" | "payload_too_large" | "too_many_columns" | "too_many_rows" | "empty_file" | "invalid_backup" | "malformed_csv" | "missing_header" | "not_utf8" | "options_required" | "spreadsheet_file" | "unsupported_file" | "unsupported_version" | "zip_file" | "common_password" | "foreign_entry" | "future_date" | "ineligible_recipient" | "invalid_image" | "list_full" | "unknown_reference" | "validation_failed" | "wrong_kind" | "rate_limited" | "internal_error" | "database_unavailable" | "mail_unavailable";
+            code: "malformed_request" | "authentication_required" | "invalid_code" | "invalid_credentials" | "account_suspended" | "followers_only" | "handle_required" | "not_owner" | "private_content" | "reauthentication_failed" | "not_found" | "duplicate_entry" | "handle_taken" | "unknown_cursor" | "entry_deleted" | "link_expired" | "row_deleted" | "payload_too_large" | "too_many_columns" | "too_many_rows" | "empty_file" | "invalid_backup" | "malformed_csv" | "missing_header" | "not_utf8" | "options_required" | "spreadsheet_file" | "unsupported_file" | "unsupported_version" | "zip_file" | "common_password" | "foreign_entry" | "future_date" | "ineligible_recipient" | "invalid_image" | "list_full" | "unknown_reference" | "validation_failed" | "wrong_kind" | "rate_limited" | "internal_error" | "database_unavailable" | "mail_unavailable";
             detail: string;
             errors: {
                 field: string;
@@ -5489,6 +5490,18 @@ export interface components {
             /** Format: uuid */
             id: string;
             row: components["schemas"]["Bookmark"] | null;
+        } | {
+            /** @enum {string} */
+            entity: "items";
+            /** Format: uuid */
+            id: string;
+            row: components["schemas"]["CatalogItem"] | null;
+        } | {
+            /** @enum {string} */
+            entity: "venues";
+            /** Format: uuid */
+            id: string;
+            row: components["schemas"]["Venue"] | null;
         };
         SuggestedUserPage: {
             items: components["schemas"]["SuggestedUser"][];

@@ -70,7 +70,10 @@ export async function createAccount({ url }) {
         .send({ id, itemId: item.id, listenedOn: '2024-06-14' }),
     async pullLogIds(api) {
       const response = await supertest(api.url).get('/sync').set(headers);
-      return response.body.items?.map(change => change.id).sort();
+      return response.body.items
+        ?.filter(change => change.entity === 'logs')
+        .map(change => change.id)
+        .sort();
     },
   };
 }
