@@ -8,12 +8,16 @@ export function readJson(storage, key, schema) {
   }
 }
 
-/** Stores a value that the app can do without, and returns whether it was stored. */
-export function tryWriteJson(storage, key, value) {
+/** Stores text that the app can do without, and returns whether it was stored. */
+export function tryWriteText(storage, key, text) {
   try {
-    storage.setItem(key, JSON.stringify(value));
+    storage.setItem(key, text);
     return true;
   } catch {
     return false;
   }
+}
+
+export function tryWriteJson(storage, key, value) {
+  return tryWriteText(storage, key, JSON.stringify(value));
 }

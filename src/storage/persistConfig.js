@@ -1,18 +1,32 @@
+import isEqual from 'lodash/isEqual';
 import { z } from 'zod';
-import { readJson } from './json';
+import { MUTATION_TYPES } from '../sync/mutations/mutationTypes';
+import { readJson, tryWriteText } from './json';
 import { getBackupKey } from './keys';
 
 /** Increment this, and add a redux-persist `migrate`, when the shape of a persisted slice changes. */
 const STORAGE_VERSION = 1;
 
-const storedQueueSchema = z.object({
-  mutations: z.array(
-    z.object({ type: z.string(), dependencyIds: z.array(z.string()) }),
-  ),
-  uncachedChanges: z.array(z.object({ entity: z.string(), id: z.string() })),
+const mutationSchema = z.object({
+  type: z.enum(Object.keys(MUTATION_TYPES)),
+  dependencyIds: z.array(z.string()),
+  updatedAt: z.iso.datetime({ offset: true }),
 });
 
-const storedSearchesSchema = z.object({
+/** Drops each invalid part, so that it cannot take the valid mutations with it. */
+const storedQueueSchema = z.looseObject({
+  mutations: z
+    .array(z.unknown())
+    .transform(mutations =>
+      mutations.filter(mutation => mutationSchema.safeParse(mutation).success),
+    ),
+  uncachedChanges: z
+    .array(z.looseObject({ entity: z.string(), id: z.string() }))
+    .catch([]),
+  clockOffsetMs: z.number().catch(0),
+});
+
+const storedSearchesSchema = z.looseObject({
   searches: z.array(z.object({ kind: z.string(), query: z.string() })),
 });
 
@@ -21,11 +35,13 @@ function createStorageAdapter(storage, schema) {
     async getItem(key) {
       const text = storage.getItem(key);
       const value = readJson(storage, key, schema);
-      // redux-persist overwrites a value that fails to load.
-      if (text !== undefined && value === undefined) {
-        storage.setItem(getBackupKey(key), text);
+      const validValue = value && schema.parse(value);
+      const isIntact = value !== undefined && isEqual(value, validValue);
+      // redux-persist overwrites what fails to load.
+      if (text !== undefined && !isIntact) {
+        tryWriteText(storage, getBackupKey(key), text);
       }
-      return value;
+      return validValue;
     },
     setItem: async (key, value) => storage.setItem(key, JSON.stringify(value)),
     removeItem: async key => storage.removeItem(key),

@@ -13,7 +13,10 @@ const cacheSchema = z.object({
   responses: z.object({
     queries: z.record(z.string(), z.object({ endpointName: z.string() })),
     mutations: z.object({}),
-    provided: z.object({ tags: z.object({}), keys: z.object({}) }),
+    provided: z.object({
+      tags: z.record(z.string(), z.record(z.string(), z.array(z.string()))),
+      keys: z.object({}),
+    }),
   }),
 });
 

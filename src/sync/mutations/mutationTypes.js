@@ -34,7 +34,7 @@ const venueMutations = defineRowMutations('venues', '/venues');
 const concertMutations = defineRowMutations('concerts', '/concerts');
 const bookmarkMutations = defineRowMutations('bookmarks', '/bookmarks');
 
-const MUTATION_TYPES = {
+export const MUTATION_TYPES = {
   'items/create': itemMutations.create,
   'logs/create': logMutations.create,
   'logs/update': logMutations.update,
