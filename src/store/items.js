@@ -8,38 +8,40 @@ import { selectConcerts } from './concerts';
 import { selectLists } from './lists';
 import { selectItemSummaries } from './logs';
 
-const selectManualItems = createRowsSelector('items');
-
-/** Returns the catalog items that are available offline, most recently used first. */
-export const selectLocalItems = createSelector(
-  [
-    selectItemSummaries,
-    selectManualItems,
-    selectConcerts,
-    selectLists,
-    selectBookmarks,
-  ],
-  (summaries, manualItems, concerts, lists, bookmarks) => {
-    const items = [
-      ...[...summaries.values()].map(summary => summary.item),
+/** Manual items come first, because a queued row can embed one as it was before a correction. */
+const selectItemsOutsideLogs = createSelector(
+  [createRowsSelector('items'), selectConcerts, selectLists, selectBookmarks],
+  (manualItems, concerts, lists, bookmarks) =>
+    [
       ...manualItems,
       ...concerts.map(concert => concert.headliner),
       ...lists.flatMap(list => list.entries.map(entry => entry.item)),
       ...bookmarks.map(bookmark => bookmark.item),
-    ];
-    return uniqBy(items.filter(Boolean), 'id');
-  },
+    ].filter(Boolean),
+);
+
+/** Returns the catalog items that are available offline, most recently used first. */
+export const selectLocalItems = createSelector(
+  [selectItemSummaries, selectItemsOutsideLogs],
+  (summaries, otherItems) =>
+    uniqBy(
+      [...summaries.values()].map(summary => summary.item).concat(otherItems),
+      'id',
+    ),
 );
 
 export const selectLocalItem = createSelector(
-  [selectLocalItems, (state, itemId) => itemId],
-  (items, itemId) => items.find(item => item.id === itemId),
+  [selectItemsOutsideLogs, selectItemSummaries, (state, itemId) => itemId],
+  (items, summaries, itemId) =>
+    items.find(item => item.id === itemId) ?? summaries.get(itemId)?.item,
 );
 
-/** Resolves with the new item. `values` are `kind`, `title`, `artistName` and `year`. */
-export function createManualItem(values) {
+/**
+ * Resolves with the new item. `values` are `kind`, `title`, `artistName` and `year`.
+ * The `id` of an item that the server refused corrects that item.
+ */
+export function createManualItem(values, id = generateUuid()) {
   return async dispatch => {
-    const id = generateUuid();
     const updatedAt = dispatch(createTimestamp());
     const row = {
       ...values,

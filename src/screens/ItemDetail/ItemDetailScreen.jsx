@@ -7,19 +7,19 @@ import {
   QueryFallbackScreen,
   SectionFallback,
 } from '../../components/states/QueryFallback';
-import { SyncFailureCard } from '../../components/sync/SyncFailureCard';
 import { getItemPalette } from '../../lib/coverDesign';
 import { ArtistShows } from './ArtistShows';
 import { FriendReviews } from './FriendReviews';
 import { ItemActions } from './ItemActions';
 import { ItemHero, ItemHeroSkeleton } from './ItemHero';
 import { ItemStats } from './ItemStats';
+import { ItemSyncFailure } from './ItemSyncFailure';
 import { OwnLogs } from './OwnLogs';
 import { RelatedItems } from './RelatedItems';
 import { useItemDetail } from './useItemDetail';
 
 /** Params: `itemId`, `item` when the caller has it, and `fromUser` for a friend's recommendation. */
-export function ItemDetailScreen({ navigation, route }) {
+export function ItemDetailScreen({ route }) {
   const { item, detail, query } = useItemDetail(route.params);
 
   if (!item) {
@@ -46,7 +46,7 @@ export function ItemDetailScreen({ navigation, route }) {
       <ScreenScrollView>
         <ItemHero item={item} />
         <ItemActions item={item} />
-        <SyncFailureCard rowId={item.id} onDiscarded={navigation.goBack} />
+        <ItemSyncFailure item={item} />
         <ItemStats item={item} detail={detail} />
         <OfflineNotice />
         {item.kind === 'artist' && <ArtistShows artist={item} />}

@@ -5,32 +5,24 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { Notice } from '../../components/states/Notice';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { useAddEntry } from '../../hooks/useAddEntry';
 import { ITEM_KIND_OPTIONS } from '../../lib/items';
-import { showToast } from '../../overlays/toast';
 import { UnsavedChangesGuard } from '../../overlays/UnsavedChangesGuard';
 import { LikelyMatches } from './LikelyMatches';
 import { useNewItemForm } from './useNewItemForm';
+import { useSelectItem } from './useSelectItem';
 
-/** Params: `kind` and `title`, the initial values, and `listId` to add the item to that list instead of logging it. */
-export function NewItemScreen({ navigation, route }) {
-  const { kind, title, listId } = route.params;
-  const addContent = useAddEntry(listId);
-
-  async function addToList(item) {
-    if (await addContent({ item })) {
-      showToast(`Added ${item.title}`);
-    }
-    navigation.popTo('ListEditor', { listId });
-  }
-
-  function startLogging(item) {
-    navigation.replace('ItemDetail', { itemId: item.id, item });
-    navigation.push('LogEditor', { item });
-  }
-
-  const selectItem = listId ? addToList : startLogging;
-  const form = useNewItemForm({ kind, title, onCreated: selectItem });
+/**
+ * Params: `kind` and `title`, the initial values, and `listId` to add the item to that list
+ * instead of logging it. With `refusedItem`, the screen corrects that item.
+ */
+export function NewItemScreen({ route }) {
+  const { kind, title, listId, refusedItem } = route.params;
+  const selectItem = useSelectItem({ listId, refusedItem });
+  const form = useNewItemForm({
+    item: refusedItem ?? { kind, title },
+    onCreated: selectItem,
+  });
+  const submitLabel = `${refusedItem ? 'Save' : 'Add'} ${form.values.kind}`;
   const isArtist = form.values.kind === 'artist';
 
   function selectMatch(item) {
@@ -40,12 +32,12 @@ export function NewItemScreen({ navigation, route }) {
 
   return (
     <Screen
-      title="Add it yourself"
+      title={refusedItem ? `Edit ${refusedItem.kind}` : 'Add it yourself'}
       dismissal="close"
-      footer={<SubmitButton form={form} label={`Add ${form.values.kind}`} />}
+      footer={<SubmitButton form={form} label={submitLabel} />}
     >
       <ScreenScrollView>
-        {!listId && (
+        {!listId && !refusedItem && (
           <SegmentedControl
             label="Kind"
             options={ITEM_KIND_OPTIONS}
@@ -57,7 +49,11 @@ export function NewItemScreen({ navigation, route }) {
           autoCapitalize="words"
           {...form.getFieldProps('title')}
         />
-        <LikelyMatches values={form.values} onSelect={selectMatch} />
+        <LikelyMatches
+          values={form.values}
+          excludedId={refusedItem?.id}
+          onSelect={selectMatch}
+        />
         {!isArtist && (
           <>
             <TextField

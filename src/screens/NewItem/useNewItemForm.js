@@ -16,10 +16,17 @@ function getPayload({ kind, title, artistName, year }) {
   };
 }
 
-export function useNewItemForm({ kind, title, onCreated }) {
+/** `item` has the initial values, and an `id` when the form corrects it. */
+export function useNewItemForm({ item, onCreated }) {
+  const { id, kind, title, artistName, year } = item;
   const dispatch = useDispatch();
   return useForm({
-    initialValues: { kind, title, artistName: '', year: '' },
+    initialValues: {
+      kind,
+      title,
+      artistName: artistName ?? '',
+      year: String(year ?? ''),
+    },
     schema: zCatalogItemCreate,
     messages: {
       title: `Enter a name of up to ${maxLength} characters`,
@@ -28,6 +35,6 @@ export function useNewItemForm({ kind, title, onCreated }) {
     },
     getPayload,
     onSubmit: async payload =>
-      onCreated(await dispatch(createManualItem(payload))),
+      onCreated(await dispatch(createManualItem(payload, id))),
   });
 }
