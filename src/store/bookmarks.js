@@ -10,7 +10,13 @@ import { selectItemLogs, selectLogs } from './logs';
 /** Returns the user's bookmarks, newest first. */
 export const selectBookmarks = createSelector(
   [createRowsSelector('bookmarks'), selectLogs],
-  omitLoggedBookmarks,
+  (bookmarks, logs) => {
+    const itemIds = new Set(bookmarks.map(bookmark => bookmark.itemId));
+    return omitLoggedBookmarks(
+      bookmarks,
+      logs.filter(log => itemIds.has(log.itemId)),
+    );
+  },
 );
 
 const selectBookmarksByItemId = createSelector([selectBookmarks], bookmarks =>

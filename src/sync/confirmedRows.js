@@ -1,6 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 import mapValues from 'lodash/mapValues';
 import { entities } from './entities';
+import { insertSorted } from './insertSorted';
 import { mutationAcknowledged } from './queueSlice';
 
 /** @typedef {{ entity: string, id: string, row: object | null }} Change A null `row` is a deletion. */
@@ -24,10 +25,11 @@ export function applyChanges(rows, entity, changes) {
   if (changedRows.size === 0) {
     return rows;
   }
-  return [...changedRows.values()]
-    .filter(Boolean)
-    .concat(rows.filter(row => !changedRows.has(row.id)))
-    .sort(entities[entity].compareRows);
+  return insertSorted(
+    rows.filter(row => !changedRows.has(row.id)),
+    [...changedRows.values()].filter(Boolean),
+    entities[entity].compareRows,
+  );
 }
 
 function applyToTables(tables, changes) {

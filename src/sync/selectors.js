@@ -15,12 +15,16 @@ function isApplied(mutation) {
 }
 
 function applyMutations(confirmedRows, entity, mutations) {
-  const changedRows = new Map();
+  if (mutations.length === 0) {
+    return confirmedRows;
+  }
+  const rowIds = new Set(mutations.map(mutation => mutation.rowId));
+  const changedRows = new Map(
+    confirmedRows.filter(row => rowIds.has(row.id)).map(row => [row.id, row]),
+  );
   for (const mutation of mutations) {
     const { rowId } = mutation;
-    const row = changedRows.has(rowId)
-      ? changedRows.get(rowId)
-      : confirmedRows.find(({ id }) => id === rowId);
+    const row = changedRows.get(rowId);
     changedRows.set(rowId, getMutationType(mutation).applyToRow(row, mutation));
   }
   const changes = [...changedRows].map(([id, row]) => ({ entity, id, row }));
