@@ -14,6 +14,7 @@ import {
   createVenue,
   followUser,
 } from '../../support/factories.js';
+import { getBody } from '../../support/reads.js';
 import { requestCode } from '../../support/signIn.js';
 import { buildExportInputs, buildImportInputs, createImport } from './files.js';
 
@@ -137,7 +138,10 @@ const VALUE_BUILDERS = {
     return { file: { name: 'photo', content: await createPhoto(format) } };
   },
   'get /catalog/search': buildOffsetCursor,
-  'get /sync': buildOffsetCursor,
+  'get /sync': async ({ user }) => {
+    await createLog(user);
+    return { cursor: (await getBody(user, '/sync')).nextCursor };
+  },
   'get /venues': buildOffsetCursor,
   'get /compare/:userId/items': () => ({ cursor: `20_${MIN_ID}` }),
   'get /users/:id/diary': () => ({ cursor: `${DATE}_${TIME_CURSOR}` }),

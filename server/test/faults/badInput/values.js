@@ -45,8 +45,12 @@ const TIMES = [
 ];
 const UTC_OFFSETS = ['Z', '+23:59', '-23:59', '+16:00', ''];
 
+const SYNC_CURSOR = /^\d+\./;
+
 const UNUSED_IDS = [
   MIN_ID,
+  '-'.repeat(36),
+  'f'.repeat(36),
   'ffffffff-ffff-ffff-ffff-ffffffffffff',
   '7E57AB1E-0000-4000-8000-000000000000',
 ];
@@ -68,11 +72,12 @@ function generateTimestamp({ pickElement }) {
 
 function generateSimilarString(random, text, ids) {
   const { pickElement, getInteger } = random;
-  if (text.includes(CURSOR_SEPARATOR)) {
-    const parts = text.split(CURSOR_SEPARATOR);
+  const separator = SYNC_CURSOR.test(text) ? '.' : CURSOR_SEPARATOR;
+  if (text.includes(separator)) {
+    const parts = text.split(separator);
     const index = getInteger(0, parts.length - 1);
     const part = generateSimilarString(random, parts[index], ids);
-    return parts.with(index, part).join(CURSOR_SEPARATOR);
+    return parts.with(index, part).join(separator);
   }
   if (/^[\da-f-]{36}$/.test(text)) {
     return pickElement([...UNUSED_IDS, ...ids, text.toUpperCase()]);
