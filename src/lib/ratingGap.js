@@ -5,15 +5,16 @@ import { MAX_RATING, MIN_RATING } from './ratings';
  * higher marker is shifted by `markerSize`, so that adjacent ratings never overlap.
  */
 export function getMarkerOffsets(
-  { yourRating, theirRating },
+  { viewerRating, otherRating },
   trackWidth,
   markerSize,
 ) {
   const stepWidth = (trackWidth - 2 * markerSize) / (MAX_RATING - MIN_RATING);
-  const getOffset = (rating, otherRating) =>
-    (rating - MIN_RATING) * stepWidth + (rating > otherRating ? markerSize : 0);
+  const getOffset = (rating, comparedRating) =>
+    (rating - MIN_RATING) * stepWidth +
+    (rating > comparedRating ? markerSize : 0);
   return {
-    yourOffset: getOffset(yourRating, theirRating),
-    theirOffset: getOffset(theirRating, yourRating),
+    viewerOffset: getOffset(viewerRating, otherRating),
+    otherOffset: getOffset(otherRating, viewerRating),
   };
 }

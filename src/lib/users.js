@@ -1,7 +1,7 @@
 import { formatCount, joinDetails, joinWords } from './format';
 
-export function describeUser({ handle, followsYou }) {
-  return joinDetails(`@${handle}`, followsYou && 'follows\u00A0you');
+export function describeUser({ handle, followsViewer }) {
+  return joinDetails(`@${handle}`, followsViewer && 'follows\u00A0you');
 }
 
 /** Returns "Followed by Maya and 2 others" for a SuggestedUser. */

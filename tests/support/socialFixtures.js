@@ -11,7 +11,7 @@ export function buildRelatedUser(fields) {
   return zRelatedUser.parse({
     ...buildAccount({ displayName: 'Maya', handle: 'maya' }),
     isFollowing: false,
-    followsYou: false,
+    followsViewer: false,
     ...fields,
   });
 }

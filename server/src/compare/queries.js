@@ -10,8 +10,8 @@ const FAVORITE_COUNT = 10;
 // The aliases are those of the API, because these rows are also converted to JSON.
 const pairColumns = sql`
   ${buildItemJson(sql`pairs.item_id`)} AS item,
-  your_rating AS "yourRating",
-  their_rating AS "theirRating"
+  viewer_rating AS "viewerRating",
+  other_rating AS "otherRating"
 `;
 
 const disagreementsQuery = sql`
@@ -25,30 +25,30 @@ const disagreementsQuery = sql`
 const commonFavoritesQuery = sql`
   SELECT ${pairColumns}
   FROM pairs
-  WHERE least(your_rating, their_rating) >= ${MIN_FAVORITE_RATING}
+  WHERE least(viewer_rating, other_rating) >= ${MIN_FAVORITE_RATING}
   ORDER BY rating_sum DESC, item_id
   LIMIT ${FAVORITE_COUNT}
 `;
 
-/** Defines `their_ratings`, and `pairs` with one row for each item that both users rated. */
+/** Defines `other_ratings`, and `pairs` with one row for each item that both users rated. */
 function buildWithClause({ viewerId, otherId }) {
   return sql`
-    WITH your_ratings AS (
+    WITH viewer_ratings AS (
       ${buildLatestRatingsQuery(sql`logs.user_id = ${viewerId}`, viewerId)}
-    ), their_ratings AS (
+    ), other_ratings AS (
       ${buildLatestRatingsQuery(sql`logs.user_id = ${otherId}`, viewerId)}
     ), all_ratings AS MATERIALIZED (
       -- A full join is never planned as a nested loop, which is quadratic for two long histories.
-      SELECT item_id, your_ratings.rating AS your_rating, their_ratings.rating AS their_rating
-      FROM your_ratings
-      FULL JOIN their_ratings USING (item_id)
+      SELECT item_id, viewer_ratings.rating AS viewer_rating, other_ratings.rating AS other_rating
+      FROM viewer_ratings
+      FULL JOIN other_ratings USING (item_id)
     ), pairs AS (
       SELECT *,
-             your_rating + their_rating AS rating_sum,
-             abs(your_rating - their_rating) AS difference
+             viewer_rating + other_rating AS rating_sum,
+             abs(viewer_rating - other_rating) AS difference
       FROM all_ratings
-      WHERE your_rating IS NOT NULL
-        AND their_rating IS NOT NULL
+      WHERE viewer_rating IS NOT NULL
+        AND other_rating IS NOT NULL
     )
   `;
 }
@@ -66,9 +66,9 @@ function buildPairPageQuery(cursor) {
 
 function buildRecommendationsQuery(viewerId) {
   return sql`
-    SELECT ${buildItemJson(sql`their_ratings.item_id`)} AS item,
-           rating AS "theirRating"
-    FROM their_ratings
+    SELECT ${buildItemJson(sql`other_ratings.item_id`)} AS item,
+           rating AS "otherRating"
+    FROM other_ratings
     WHERE rating >= ${MIN_FAVORITE_RATING}
       AND item_id NOT IN (SELECT item_id FROM logs WHERE user_id = ${viewerId})
     ORDER BY rating DESC, item_id
@@ -86,8 +86,8 @@ export function findComparison(db, userIds, cursor) {
     SELECT (SELECT count(*) FROM pairs) AS common_count,
            (SELECT sum(difference) FROM pairs) AS difference_sum,
            ${buildJsonArray(disagreementsQuery)} AS disagreements,
-           ${buildJsonArray(commonFavoritesQuery)} AS both_love,
-           ${buildJsonArray(buildRecommendationsQuery(userIds.viewerId))} AS try_next,
+           ${buildJsonArray(commonFavoritesQuery)} AS common_favorites,
+           ${buildJsonArray(buildRecommendationsQuery(userIds.viewerId))} AS recommendations,
            ${buildJsonArray(buildPairPageQuery(cursor))} AS page_rows
   `);
 }

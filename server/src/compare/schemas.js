@@ -15,11 +15,11 @@ export const ratingPairQuerySchema = z.object({
 });
 
 const recommendationSchema = z
-  .object({ item: catalogItemSchema, theirRating: ratingSchema })
+  .object({ item: catalogItemSchema, otherRating: ratingSchema })
   .meta({ id: 'Recommendation' });
 
 const ratingPairSchema = z
-  .object({ ...recommendationSchema.shape, yourRating: ratingSchema })
+  .object({ ...recommendationSchema.shape, viewerRating: ratingSchema })
   .meta({ id: 'RatingPair' });
 
 export const ratingPairPageSchema = createPageSchema(ratingPairSchema).meta({
@@ -36,13 +36,17 @@ export const comparisonSchema = z
     commonCount: z.int().describe('The number of items that both rated.'),
     disagreements: z
       .array(ratingPairSchema)
-      .describe('Up to 5 items with different ratings, widest gap first.'),
-    bothLove: z
+      .describe(
+        'Up to 5 items with different ratings, largest difference first.',
+      ),
+    commonFavorites: z
       .array(ratingPairSchema)
       .describe('Up to 10 items that both rated 9 or 10.'),
-    tryNext: z
+    recommendations: z
       .array(recommendationSchema)
-      .describe('Up to 10 of their 9s and 10s that the viewer has not logged.'),
+      .describe(
+        'Up to 10 items that `user` rated 9 or 10 and the viewer has not logged.',
+      ),
     commonItems: ratingPairPageSchema,
   })
   .meta({

@@ -41,7 +41,11 @@ const trendingItemSchema = z
       .nullable()
       .describe("The unrounded mean of each friend's latest rating."),
     ratingCount: z.int(),
-    isSkip: z.boolean(),
+    isLowRated: z
+      .boolean()
+      .describe(
+        '`ratingCount` is at least 2 and `averageRating` is at most 4.',
+      ),
   })
   .meta({ id: 'TrendingItem' });
 

@@ -3,8 +3,8 @@ import { buildPage, buildSinglePage } from '../http/pagination.js';
 import { embedCoverEntries } from '../lists/queries.js';
 import { findFeedPage, findTrendingItems } from './queries.js';
 
-const MAX_SKIP_AVERAGE = 4;
-const MIN_SKIP_RATING_COUNT = 2;
+const MAX_LOW_AVERAGE = 4;
+const MIN_LOW_RATING_COUNT = 2;
 
 export async function listFeedCards(db, viewer, cursor) {
   const cards = await findFeedPage(db, viewer.id, cursor);
@@ -15,13 +15,15 @@ export async function listFeedCards(db, viewer, cursor) {
   );
 }
 
-function isSkip({ averageRating, ratingCount }) {
+function isLowRated({ averageRating, ratingCount }) {
   return (
-    ratingCount >= MIN_SKIP_RATING_COUNT && averageRating <= MAX_SKIP_AVERAGE
+    ratingCount >= MIN_LOW_RATING_COUNT && averageRating <= MAX_LOW_AVERAGE
   );
 }
 
 export async function listTrendingItems(db, viewer) {
   const rows = await findTrendingItems(db, viewer.id);
-  return buildSinglePage(rows.map(row => ({ ...row, isSkip: isSkip(row) })));
+  return buildSinglePage(
+    rows.map(row => ({ ...row, isLowRated: isLowRated(row) })),
+  );
 }

@@ -88,12 +88,13 @@ const countsSchema = z
     }),
     newItems: z.int(),
     newVenues: z.int(),
-    alreadyThere: z.int(),
+    existing: z.int().describe('The rows that the account already has.'),
     skipped: z.int(),
   })
   .meta({
     id: 'ImportCounts',
-    description: 'The first five count added rows.',
+    description:
+      '`logs`, `concerts`, `lists`, `bookmarks` and `comments` count added rows.',
   });
 
 const rowNumberSchema = z.int().nullable().meta({

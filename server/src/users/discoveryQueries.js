@@ -39,7 +39,7 @@ export function findUsersByText(db, { handlePrefix, searchQuery, viewerId }) {
       AND ${buildProfileCondition(viewerId)}
     ORDER BY users.handle = ${handlePrefix} DESC,
              "isFollowing" DESC,
-             "followsYou" DESC,
+             "followsViewer" DESC,
              starts_with(users.handle, ${handlePrefix}) DESC,
              users.handle
     LIMIT ${MAX_RESULT_COUNT}

@@ -35,7 +35,7 @@ export function buildRelatedUserColumns(viewerId) {
   return sql`
     ${userSummaryColumns},
     ${buildFollowCondition(viewerId, sql`users.id`)} AS "isFollowing",
-    ${buildFollowCondition(sql`users.id`, viewerId)} AS "followsYou"
+    ${buildFollowCondition(sql`users.id`, viewerId)} AS "followsViewer"
   `;
 }
 

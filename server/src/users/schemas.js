@@ -20,7 +20,7 @@ export const relatedUserSchema = z
   .object({
     ...userSummarySchema.shape,
     isFollowing: z.boolean().describe('The viewer follows this user.'),
-    followsYou: z.boolean().describe('This user follows the viewer.'),
+    followsViewer: z.boolean().describe('This user follows the viewer.'),
   })
   .meta({ id: 'RelatedUser' });
 

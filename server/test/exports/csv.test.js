@@ -62,7 +62,7 @@ test.each(IMPORTABLE_FILE_NAMES)(
     const { sampleRows, counts } = await previewFile(owner, files[fileName]);
 
     expect(sampleRows).toEqual([]);
-    expect(counts.alreadyThere).toBeGreaterThan(0);
+    expect(counts.existing).toBeGreaterThan(0);
   },
 );
 

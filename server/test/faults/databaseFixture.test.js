@@ -116,7 +116,11 @@ test.each([
     { items: [{ type: 'comment' }, { type: 'like' }, { type: 'follow' }] },
   ],
   ['/blocks', 'noor', { items: [{ handle: 'blake' }] }],
-  ['/imports', 'ines', { items: [{ fileName: 'history.csv' }] }],
+  [
+    '/imports',
+    'ines',
+    { items: [{ fileName: 'history.csv', counts: { existing: 0 } }] },
+  ],
   ['/sync', 'ines', { items: [{ entity: 'bookmarks' }, { entity: 'logs' }] }],
   ['/catalog/search?q=rivre', 'ines', { items: [{ title: 'River' }] }],
   ['/venues?q=elysee', 'ines', { items: [{ name: 'Élysée Montmartre' }] }],

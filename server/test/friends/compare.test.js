@@ -36,24 +36,24 @@ test.each([
 test('lists the five largest disagreements', async () => {
   const { disagreements } = await compareWithDifferences([1, 6, 2, 5, 3, 4]);
 
-  expect(map(disagreements, 'theirRating')).toEqual([4, 5, 6, 7, 8]);
+  expect(map(disagreements, 'otherRating')).toEqual([4, 5, 6, 7, 8]);
 });
 
 test('lists the items that both rated 9 or 10', async () => {
-  const { bothLove } = await compareWithDifferences([2, 1, 0]);
+  const { commonFavorites } = await compareWithDifferences([2, 1, 0]);
 
-  expect(map(bothLove, 'theirRating')).toEqual([10, 9]);
+  expect(map(commonFavorites, 'otherRating')).toEqual([10, 9]);
 });
 
-test('recommends their 9s and 10s that the viewer has not logged', async () => {
+test('recommends the items rated 9 or 10 that the viewer has not logged', async () => {
   const { item } = await createLog(otherUser, { rating: 9 });
   await createLog(otherUser, { rating: 8 });
   const { itemId } = await createLog(otherUser, { rating: 10 });
   await createLog(viewer, { itemId });
 
-  const { tryNext } = await getBody(viewer, `/compare/${otherUser.id}`);
+  const { recommendations } = await getBody(viewer, `/compare/${otherUser.id}`);
 
-  expect(tryNext).toEqual([{ item, theirRating: 9 }]);
+  expect(recommendations).toEqual([{ item, otherRating: 9 }]);
 });
 
 test('continues the common items from the embedded page', async () => {

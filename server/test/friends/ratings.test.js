@@ -103,11 +103,13 @@ describe('trending', () => {
     [[[1, 1]], false],
     [[[null], [null]], false],
   ])(
-    'with the ratings %j sets isSkip to %s',
-    async (ratingsByFriend, isSkip) => {
+    'with the ratings %j sets isLowRated to %s',
+    async (ratingsByFriend, isLowRated) => {
       await createRatedItem(...ratingsByFriend);
 
-      expect(await getItems(viewer, '/trending')).toMatchObject([{ isSkip }]);
+      expect(await getItems(viewer, '/trending')).toMatchObject([
+        { isLowRated },
+      ]);
     },
   );
 

@@ -30,7 +30,7 @@ test('reports the direction of a follow in search results', async () => {
 
   const [result] = await getItems(followee, '/users', { q: follower.handle });
 
-  expect(result).toMatchObject({ isFollowing: false, followsYou: true });
+  expect(result).toMatchObject({ isFollowing: false, followsViewer: true });
 });
 
 test("suggests the followees' followees, most shared first", async () => {
@@ -61,7 +61,7 @@ test('restores neither follow when a block ends', async () => {
 
   expect(await getBody(follower, `/users/${followee.id}`)).toMatchObject({
     isFollowing: false,
-    followsYou: false,
+    followsViewer: false,
   });
 });
 

@@ -32,7 +32,7 @@ test('makes one bookmark of two editions of an album', async () => {
     '2,Low,Trust,0,w',
   ]);
 
-  expect(counts).toMatchObject({ bookmarks: 1, alreadyThere: 1 });
+  expect(counts).toMatchObject({ bookmarks: 1, existing: 1 });
 });
 
 test('does not restore a bookmark that a log has cleared', async () => {

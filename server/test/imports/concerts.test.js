@@ -154,5 +154,5 @@ test('adds no concert when the file is repeated', async () => {
 
   const { counts } = await importFile(user, [HEADER, line]);
 
-  expect(counts).toMatchObject({ concerts: 0, alreadyThere: 1 });
+  expect(counts).toMatchObject({ concerts: 0, existing: 1 });
 });

@@ -35,7 +35,7 @@ test('adds only the 5 new rows of a file that repeats 100', async () => {
 
   const { counts } = await importFile(user, buildAlbumFile(105));
 
-  expect(counts).toMatchObject({ logs: 5, alreadyThere: 100 });
+  expect(counts).toMatchObject({ logs: 5, existing: 100 });
   expect((await pullRows(user)).logs).toHaveLength(105);
 });
 
@@ -75,7 +75,7 @@ test.each([
   expect(counts).toMatchObject({
     logs: 0,
     newItems: 0,
-    alreadyThere: lines.length,
+    existing: lines.length,
   });
 });
 

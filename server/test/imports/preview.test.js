@@ -101,7 +101,7 @@ test('reports the counts that the import then has', async () => {
     logs: 3,
     matched: 1,
     newItems: 1,
-    alreadyThere: 1,
+    existing: 1,
     skipped: 1,
   });
   expect(result.counts).toEqual(preview.counts);

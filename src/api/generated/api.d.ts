@@ -4756,12 +4756,12 @@ export interface components {
             tasteMatch: number | null;
             /** @description The number of items that both rated. */
             commonCount: number;
-            /** @description Up to 5 items with different ratings, widest gap first. */
+            /** @description Up to 5 items with different ratings, largest difference first. */
             disagreements: components["schemas"]["RatingPair"][];
             /** @description Up to 10 items that both rated 9 or 10. */
-            bothLove: components["schemas"]["RatingPair"][];
-            /** @description Up to 10 of their 9s and 10s that the viewer has not logged. */
-            tryNext: components["schemas"]["Recommendation"][];
+            commonFavorites: components["schemas"]["RatingPair"][];
+            /** @description Up to 10 items that `user` rated 9 or 10 and the viewer has not logged. */
+            recommendations: components["schemas"]["Recommendation"][];
             commonItems: components["schemas"]["RatingPairPage"];
         };
         RelatedUser: {
@@ -4773,16 +4773,16 @@ export interface components {
             /** @description The viewer follows this user. */
             isFollowing: boolean;
             /** @description This user follows the viewer. */
-            followsYou: boolean;
+            followsViewer: boolean;
         };
         RatingPair: {
             item: components["schemas"]["CatalogItem"];
-            theirRating: number;
-            yourRating: number;
+            otherRating: number;
+            viewerRating: number;
         };
         Recommendation: {
             item: components["schemas"]["CatalogItem"];
-            theirRating: number;
+            otherRating: number;
         };
         RatingPairPage: {
             items: components["schemas"]["RatingPair"][];
@@ -5045,7 +5045,8 @@ export interface components {
             /** @description The unrounded mean of each friend's latest rating. */
             averageRating: number | null;
             ratingCount: number;
-            isSkip: boolean;
+            /** @description `ratingCount` is at least 2 and `averageRating` is at most 4. */
+            isLowRated: boolean;
         };
         /** @description `options` has the values of the request and those that the file implies. */
         ImportPreview: {
@@ -5098,7 +5099,7 @@ export interface components {
             rowNumber: number;
             example: string;
         };
-        /** @description The first five count added rows. */
+        /** @description `logs`, `concerts`, `lists`, `bookmarks` and `comments` count added rows. */
         ImportCounts: {
             logs: number;
             concerts: number;
@@ -5109,7 +5110,8 @@ export interface components {
             matched: number;
             newItems: number;
             newVenues: number;
-            alreadyThere: number;
+            /** @description The rows that the account already has. */
+            existing: number;
             skipped: number;
         };
         ImportSampleRow: {
@@ -5517,7 +5519,7 @@ export interface components {
             /** @description The viewer follows this user. */
             isFollowing: boolean;
             /** @description This user follows the viewer. */
-            followsYou: boolean;
+            followsViewer: boolean;
             mutualCount: number;
             followedBy: components["schemas"]["UserSummary"];
         };
@@ -5531,7 +5533,7 @@ export interface components {
             /** @description The viewer follows this user. */
             isFollowing: boolean;
             /** @description This user follows the viewer. */
-            followsYou: boolean;
+            followsViewer: boolean;
             logCount: number;
             concertCount: number;
             listCount: number;

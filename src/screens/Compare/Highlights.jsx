@@ -51,20 +51,21 @@ function ItemRailSection({ rows, renderTile, ...sectionProps }) {
 
 /** The sections between the taste match and the rows of common items. */
 export function Highlights({ comparison }) {
-  const { user, disagreements, bothLove, tryNext, commonCount } = comparison;
+  const { user, disagreements, commonFavorites, recommendations, commonCount } =
+    comparison;
   return (
     <View style={styles.sections}>
       <Disagreements pairs={disagreements} user={user} />
       <ItemRailSection
         title="You both love"
         subtitle="A 9 or 10 from each of you"
-        rows={bothLove}
+        rows={commonFavorites}
         renderTile={({ item }) => <CoverTile key={item.id} item={item} />}
       />
       <ItemRailSection
         title="Try next"
         subtitle={`${user.displayName}'s 9s and 10s, new to you`}
-        rows={tryNext}
+        rows={recommendations}
         renderTile={({ item }) => (
           <RecommendationTile key={item.id} item={item} user={user} />
         )}

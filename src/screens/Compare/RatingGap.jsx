@@ -6,8 +6,8 @@ import { useTheme } from '../../theme/ThemeProvider';
 
 const MARKER_SIZE = 24;
 const TRACK_WIDTH_RATIO = 0.34;
-const YOUR_COLOR = 'accent';
-const THEIR_COLOR = 'textPrimary';
+const VIEWER_COLOR = 'accent';
+const OTHER_COLOR = 'textPrimary';
 
 function Marker({ rating, color, left }) {
   const { colors } = useTheme();
@@ -24,15 +24,15 @@ function Marker({ rating, color, left }) {
 export function RatingGap({ pair }) {
   const { colors } = useTheme();
   const width = useWindowDimensions().width * TRACK_WIDTH_RATIO;
-  const { yourOffset, theirOffset } = getMarkerOffsets(
+  const { viewerOffset, otherOffset } = getMarkerOffsets(
     pair,
     width,
     MARKER_SIZE,
   );
   const gapStyle = {
     backgroundColor: colors.textSecondary,
-    marginLeft: Math.min(yourOffset, theirOffset) + MARKER_SIZE / 2,
-    width: Math.abs(yourOffset - theirOffset),
+    marginLeft: Math.min(viewerOffset, otherOffset) + MARKER_SIZE / 2,
+    width: Math.abs(viewerOffset - otherOffset),
   };
   return (
     <View style={[styles.scale, { width }]}>
@@ -40,11 +40,15 @@ export function RatingGap({ pair }) {
         <View style={[styles.gap, gapStyle]} />
       </View>
       <Marker
-        rating={pair.theirRating}
-        color={THEIR_COLOR}
-        left={theirOffset}
+        rating={pair.otherRating}
+        color={OTHER_COLOR}
+        left={otherOffset}
       />
-      <Marker rating={pair.yourRating} color={YOUR_COLOR} left={yourOffset} />
+      <Marker
+        rating={pair.viewerRating}
+        color={VIEWER_COLOR}
+        left={viewerOffset}
+      />
     </View>
   );
 }
@@ -69,8 +73,8 @@ function LegendKey({ name, color }) {
 export function RatingGapLegend({ user }) {
   return (
     <View aria-hidden style={styles.legend}>
-      <LegendKey name="You" color={YOUR_COLOR} />
-      <LegendKey name={user.displayName} color={THEIR_COLOR} />
+      <LegendKey name="You" color={VIEWER_COLOR} />
+      <LegendKey name={user.displayName} color={OTHER_COLOR} />
     </View>
   );
 }

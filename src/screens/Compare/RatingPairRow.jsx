@@ -6,17 +6,17 @@ import { useOpenItem } from '../../hooks/useOpenItem';
 /** An item with the viewer's rating and that of `user`. `children` replace the two rings. */
 export function RatingPairRow({ pair, user, children }) {
   const openItem = useOpenItem();
-  const { item, yourRating, theirRating } = pair;
+  const { item, viewerRating, otherRating } = pair;
   const ratings = (
     <View
       accessible
       role="img"
-      aria-label={`You rated it ${yourRating}, ${user.displayName} rated it ${theirRating}`}
+      aria-label={`You rated it ${viewerRating}, ${user.displayName} rated it ${otherRating}`}
     >
       {children ?? (
         <View aria-hidden style={styles.rings}>
-          <RatingRing rating={yourRating} />
-          <RatingRing rating={theirRating} />
+          <RatingRing rating={viewerRating} />
+          <RatingRing rating={otherRating} />
         </View>
       )}
     </View>

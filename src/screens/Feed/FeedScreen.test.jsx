@@ -41,11 +41,11 @@ test('a card ends its review with the whole emoji', async () => {
 
 test('only a trending item that friends advise against has the skip tag', async () => {
   const trends = [
-    { item: buildItem(), averageRating: 9, isSkip: false },
+    { item: buildItem(), averageRating: 9, isLowRated: false },
     {
       item: buildItem({ title: 'St. Anger' }),
       averageRating: 3.5,
-      isSkip: true,
+      isLowRated: true,
     },
   ].map(trend =>
     zTrendingItem.parse({ ...trend, logCount: 4, ratingCount: 2 }),

@@ -6,7 +6,9 @@ import { formatCount } from '../../lib/format';
 import { formatRating, getRatingColor } from '../../lib/ratings';
 import { TrendingSkeleton } from './FeedSkeletons';
 
-function TrendingTile({ trend: { item, logCount, averageRating, isSkip } }) {
+function TrendingTile({
+  trend: { item, logCount, averageRating, isLowRated },
+}) {
   const average = averageRating && (
     <>
       <Text variant="control" color={getRatingColor(averageRating)}>
@@ -24,7 +26,9 @@ function TrendingTile({ trend: { item, logCount, averageRating, isSkip } }) {
           {formatCount(logCount, 'log')}
         </>
       }
-      tag={isSkip && <Tag label="Skip" color="onAccent" background="danger" />}
+      tag={
+        isLowRated && <Tag label="Skip" color="onAccent" background="danger" />
+      }
     />
   );
 }

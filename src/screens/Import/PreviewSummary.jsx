@@ -35,7 +35,7 @@ function getHeading(counts) {
   return {
     title: 'Nothing new here',
     description:
-      counts.alreadyThere > 0
+      counts.existing > 0
         ? 'Everything we can import from this file is already in your history.'
         : 'This file has no rows that we can import.',
   };
@@ -60,7 +60,7 @@ export function PreviewSummary({ preview, fileName }) {
       <Card style={styles.counts}>
         <Count label="Matched" count={counts.matched} color="success" />
         <Count label="New" count={newCount} color="accent" />
-        <Count label="Already there" count={counts.alreadyThere} />
+        <Count label="Already there" count={counts.existing} />
         <Count label="Skipped" count={counts.skipped} color="danger" />
       </Card>
       {newCount > 0 && (

@@ -45,7 +45,7 @@ export async function summarizePlan(db, plan, fileNotices) {
     matched: matchedRows.length + matchedConcertCount,
     newItems: matches.filter(match => !match.storedItem).length,
     newVenues: newVenueCount,
-    alreadyThere: plan.storedRowCount,
+    existing: plan.storedRowCount,
     skipped: notices.filter(notice => notice.isSkipped).length,
   };
   return { counts, notices };

@@ -46,7 +46,7 @@ export async function shareList(context, listId, recipientId) {
   const { db, user } = context;
   const list = await requireOwnList(db, user, listId);
   const recipient = await requireVisibleUser(db, user, recipientId);
-  if (!recipient.followsYou || list.visibility === 'private') {
+  if (!recipient.followsViewer || list.visibility === 'private') {
     const message = `userId must identify a follower who may see the list, received ${recipientId}`;
     throw createFieldProblem('ineligible_recipient', 'userId', message);
   }
