@@ -36,12 +36,10 @@ export const selectLocalItem = createSelector(
     items.find(item => item.id === itemId) ?? summaries.get(itemId)?.item,
 );
 
-/**
- * Resolves with the new item. `values` are `kind`, `title`, `artistName` and `year`.
- * The `id` of an item that the server refused corrects that item.
- */
-export function createManualItem(values, id = generateUuid()) {
+/** Resolves with the new item. `values` are `kind`, `title`, `artistName` and `year`. */
+export function createManualItem(values) {
   return async dispatch => {
+    const id = generateUuid();
     const updatedAt = dispatch(createTimestamp());
     const row = {
       ...values,

@@ -96,18 +96,8 @@ function appendWrite(mutations, mutation) {
   return [...remaining, { ...mutation, ...correction }];
 }
 
-/**
- * Returns the queue with `mutation` at its end, without the mutations that it supersedes.
- * A creation takes the index of a queued creation of the same subject.
- */
+/** Returns the queue with `mutation` at its end, without the mutations that it supersedes. */
 export function appendMutation(mutations, mutation) {
-  const isSameCreation = queued =>
-    isCreation(queued) && queued.subjectId === mutation.subjectId;
-  if (isCreation(mutation) && mutations.some(isSameCreation)) {
-    return mutations.map(queued =>
-      isSameCreation(queued) ? mutation : queued,
-    );
-  }
   if (isReplacement(mutation)) {
     return [
       ...mutations.filter(queued => queued.subjectId !== mutation.subjectId),

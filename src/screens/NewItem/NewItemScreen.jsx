@@ -13,7 +13,7 @@ import { useSelectItem } from './useSelectItem';
 
 /**
  * Params: `kind` and `title`, the initial values, and `listId` to add the item to that list
- * instead of logging it. With `refusedItem`, the screen corrects that item.
+ * instead of logging it. With `refusedItem`, the item replaces that one.
  */
 export function NewItemScreen({ route }) {
   const { kind, title, listId, refusedItem } = route.params;

@@ -16,9 +16,9 @@ function getPayload({ kind, title, artistName, year }) {
   };
 }
 
-/** `item` has the initial values, and an `id` when the form corrects it. */
+/** `item` has the initial values. */
 export function useNewItemForm({ item, onCreated }) {
-  const { id, kind, title, artistName, year } = item;
+  const { kind, title, artistName, year } = item;
   const dispatch = useDispatch();
   return useForm({
     initialValues: {
@@ -35,6 +35,6 @@ export function useNewItemForm({ item, onCreated }) {
     },
     getPayload,
     onSubmit: async payload =>
-      onCreated(await dispatch(createManualItem(payload, id))),
+      onCreated(await dispatch(createManualItem(payload))),
   });
 }

@@ -12,15 +12,13 @@ export function useSelectItem({ listId, refusedItem }) {
   const addContent = useAddEntry(listId);
 
   function replaceRefusedItem(item) {
-    if (item.id !== refusedItem.id) {
-      dispatch(
-        existingSubjectChosen({
-          subjectId: refusedItem.id,
-          existingId: item.id,
-        }),
-      );
-      dispatch(requestSync());
-    }
+    dispatch(
+      existingSubjectChosen({
+        subjectId: refusedItem.id,
+        existingId: item.id,
+      }),
+    );
+    dispatch(requestSync());
     navigation.goBack();
   }
 
