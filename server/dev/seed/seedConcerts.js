@@ -1,21 +1,15 @@
-import { readFile } from 'node:fs/promises';
 import { createConcert } from '../../src/concerts/service.js';
 import { findMatchingVenue } from '../../src/venues/queries.js';
 import { findItemId } from './catalog.js';
 import { createRandom } from './random.js';
-import { getPastMoment } from './time.js';
+import { readSeedFile } from './readSeedFile.js';
+import { getPastTime } from './time.js';
 
 const MAX_POSTING_DELAY_MINUTES = 20 * 60;
 
-async function readEvents() {
-  return JSON.parse(
-    await readFile(new URL('concerts.json', import.meta.url), 'utf8'),
-  );
-}
-
 /** Returns the date of `event` and the later time at which `user` logged it. */
 function getEventTimes({ yearsAgo = 0, daysAgo }, user) {
-  const time = new Date(getPastMoment(daysAgo).timestamp);
+  const time = new Date(getPastTime(daysAgo).timestamp);
   time.setUTCFullYear(time.getUTCFullYear() - yearsAgo);
   const [attendedOn] = time.toISOString().split('T');
   const delayMinutes = createRandom(`${user.handle}:${daysAgo}`).getInteger(
@@ -36,7 +30,7 @@ async function findVenueId(db, { venue: name, city }) {
 
 /** Creates the concerts of `user` from concerts.json. Requires the starter catalog and venues. */
 export async function seedConcerts(db, user) {
-  const events = await readEvents();
+  const events = await readSeedFile('concerts.json');
   for (const event of events.filter(
     ({ attendees }) => attendees[user.handle],
   )) {

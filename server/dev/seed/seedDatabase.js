@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import sql from 'sql-template-tag';
 import { updateUser, upsertUser } from '../../src/account/queries.js';
 import { hashPassword } from '../../src/auth/passwords.js';
@@ -6,18 +5,13 @@ import { updatePasswordHash } from '../../src/auth/queries.js';
 import { createDatabase } from '../../src/db/database.js';
 import { importVenueFile } from '../../src/venues/importVenueFile.js';
 import { importStarterCatalog } from './catalog.js';
+import { readSeedFile } from './readSeedFile.js';
 import { seedConcerts } from './seedConcerts.js';
 import { seedLists } from './seedLists.js';
 import { seedLogs } from './seedLogs.js';
 import { seedSocial } from './seedSocial.js';
 
 const PASSWORD = 'needle in the groove';
-
-async function readAccounts() {
-  return JSON.parse(
-    await readFile(new URL('accounts.json', import.meta.url), 'utf8'),
-  );
-}
 
 async function seedUser(db, { email, handle, displayName }) {
   const userId = await upsertUser(db, email);
@@ -35,7 +29,7 @@ export async function seedDatabase(pool) {
   await importVenueFile(database);
   await database.runTransaction(async db => {
     const users = [];
-    for (const account of await readAccounts()) {
+    for (const account of await readSeedFile('accounts.json')) {
       const user = await seedUser(db, account);
       await seedLogs(db, user, account);
       await seedConcerts(db, user);

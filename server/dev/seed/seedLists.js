@@ -1,11 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import sql from 'sql-template-tag';
 import { findOrCreateEntry } from '../../src/lists/entries/service.js';
 import { createList } from '../../src/lists/service.js';
 import { findItemId } from './catalog.js';
-import { getPastMoment } from './time.js';
-
-const LISTS_URL = new URL('lists.json', import.meta.url);
+import { readSeedFile } from './readSeedFile.js';
+import { getPastTime } from './time.js';
 
 function findTopConcerts(db, userId, entryCount) {
   return db.getRows(sql`
@@ -46,10 +44,10 @@ async function resolveEntries(db, user, { kind, items, entryCount }) {
 
 /** Creates the lists of `user` from lists.json. Requires the user's concerts. */
 export async function seedLists(db, user) {
-  const listsByHandle = JSON.parse(await readFile(LISTS_URL, 'utf8'));
+  const listsByHandle = await readSeedFile('lists.json');
   for (const definition of listsByHandle[user.handle] ?? []) {
     const { title, kind, visibility, daysAgo } = definition;
-    const updatedAt = getPastMoment(daysAgo).timestamp;
+    const updatedAt = getPastTime(daysAgo).timestamp;
     const list = await createList(db, user, {
       title,
       kind,

@@ -2,7 +2,7 @@ import { clamp } from 'lodash-es';
 import { createLog } from '../../src/logs/service.js';
 import { findItemId, findReleases } from './catalog.js';
 import { createRandom } from './random.js';
-import { getPastMoment } from './time.js';
+import { getPastTime } from './time.js';
 
 const HISTORY_DAYS = 4 * 365;
 const REVIEW_INTERVAL_DAYS = 1.3;
@@ -12,7 +12,7 @@ const UNRATED_RATIO = 0.1;
 const PRIVATE_RATIO = 0.05;
 
 function createPastLog(db, user, dayCount, fields) {
-  const { timestamp, date } = getPastMoment(dayCount);
+  const { timestamp, date } = getPastTime(dayCount);
   return createLog(db, user, {
     listenedOn: date,
     updatedAt: timestamp,
@@ -26,7 +26,7 @@ async function seedHistory(db, user, { artists, logCount }) {
   const releases = await findReleases(db, artists);
   for (let index = 0; index < logCount; index++) {
     const item = random.pickElement(releases);
-    // Repeated listens of one item stay within a point of the user's opinion of it.
+    // The seed depends on the user and the item, so repeated logs get similar ratings.
     const typicalRating = createRandom(user.handle + item.title).pickElement(
       TYPICAL_RATINGS,
     );

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { find, keyBy } from 'lodash-es';
 import { createBookmark } from '../../src/bookmarks/service.js';
 import { createComment } from '../../src/comments/service.js';
@@ -8,15 +7,15 @@ import { shareList } from '../../src/lists/shares/service.js';
 import { createStoredPushSender } from '../../src/notifications/storedPushSender.js';
 import { findItemId } from './catalog.js';
 import { createRandom } from './random.js';
+import { readSeedFile } from './readSeedFile.js';
 import {
   backdateActivities,
   backdateInteractions,
   findPosts,
   markOldNotificationsRead,
 } from './socialQueries.js';
-import { getPastMoment } from './time.js';
+import { getPastTime } from './time.js';
 
-const DEFINITIONS_URL = new URL('social.json', import.meta.url);
 const FIRST_FOLLOW_DAYS_AGO = 300;
 const FOLLOW_AGE_DIVISOR = 4;
 const LIKE_RATIO = 0.7;
@@ -53,7 +52,7 @@ async function seedFollows(db, { users, follows }) {
   for (const [handle, followeeHandles] of Object.entries(follows)) {
     for (const [index, followeeHandle] of followeeHandles.entries()) {
       const dayCount = FIRST_FOLLOW_DAYS_AGO / FOLLOW_AGE_DIVISOR ** index;
-      const { timestamp } = getPastMoment(dayCount);
+      const { timestamp } = getPastTime(dayCount);
       await runPastAction({ db, user: users[handle], timestamp }, context =>
         followUser(context, users[followeeHandle].id),
       );
@@ -93,7 +92,7 @@ async function seedComments(db, { users, threads, posts }) {
 async function seedShares(db, { users, shares, posts }) {
   for (const share of shares) {
     const list = requirePost(posts, share);
-    const { timestamp } = getPastMoment(share.daysAgo);
+    const { timestamp } = getPastTime(share.daysAgo);
     await runPastAction({ db, user: users[share.owner], timestamp }, context =>
       shareList(context, list.id, users[share.recipient].id),
     );
@@ -105,7 +104,7 @@ async function seedBookmarks(db, { users, bookmarks }) {
     await createBookmark(db, users[owner], {
       itemId: await findItemId(db, { kind: 'album', ...album }),
       fromUserId: users[friend]?.id,
-      updatedAt: getPastMoment(daysAgo).timestamp,
+      updatedAt: getPastTime(daysAgo).timestamp,
     });
   }
 }
@@ -113,15 +112,15 @@ async function seedBookmarks(db, { users, bookmarks }) {
 /** Creates the interactions of social.json. `users` are Accounts whose logs, concerts and lists exist. */
 export async function seedSocial(db, users) {
   await backdateActivities(db);
-  const data = {
-    ...JSON.parse(await readFile(DEFINITIONS_URL, 'utf8')),
+  const seedContext = {
+    ...(await readSeedFile('social.json')),
     users: keyBy(users, 'handle'),
     posts: await findPosts(db),
   };
-  await seedFollows(db, data);
-  await seedLikes(db, data);
-  await seedComments(db, data);
-  await seedShares(db, data);
-  await seedBookmarks(db, data);
+  await seedFollows(db, seedContext);
+  await seedLikes(db, seedContext);
+  await seedComments(db, seedContext);
+  await seedShares(db, seedContext);
+  await seedBookmarks(db, seedContext);
   await markOldNotificationsRead(db);
 }

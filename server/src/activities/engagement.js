@@ -3,7 +3,7 @@ import { buildUserVisibilityCondition } from '../users/visibility.js';
 
 /**
  * Returns the condition under which a like or comment by the user in `authorIdColumn`
- * is shown. What the owner of the post cannot see, and so cannot delete, is hidden from everyone.
+ * is shown. A row that `ownerId` cannot see, and so cannot delete, is hidden from every viewer.
  */
 export function buildAuthorCondition(authorIdColumn, { ownerId, viewerId }) {
   return sql`

@@ -24,7 +24,7 @@ function getOnlyElement(values) {
  * `candidates` are indistinguishable by the matching rule. A manual item among several was
  * created by an earlier entry with this ambiguity, so later manual entries reuse it.
  */
-function selectAmongEqual(entry, candidates) {
+function selectEquivalentCandidate(entry, candidates) {
   return (
     getOnlyElement(candidates) ??
     getOnlyElement(
@@ -45,13 +45,13 @@ function selectCandidate(entry, candidates) {
     ({ item }) => entry.source !== 'discogs' || item.source !== 'discogs',
   );
   if (entry.kind !== 'album') {
-    return selectAmongEqual(entry, matches);
+    return selectEquivalentCandidate(entry, matches);
   }
   const sameYearMatches = matches.filter(
     ({ item }) => item.year === entry.year,
   );
   if (sameYearMatches.length > 0) {
-    return selectAmongEqual(entry, sameYearMatches);
+    return selectEquivalentCandidate(entry, sameYearMatches);
   }
   return getOnlyElement(
     matches.filter(({ item }) => entry.year === null || item.year === null),

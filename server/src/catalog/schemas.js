@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { offsetCursorSchema } from '../http/pagination.js';
 import {
   createPageSchema,
   createTextSchema,
@@ -71,10 +72,7 @@ export const catalogItemDetailSchema = z
 export const catalogSearchQuerySchema = z.object({
   q: createTextSchema(MAX_QUERY_LENGTH),
   kind: itemKindSchema.optional(),
-  cursor: z
-    .string()
-    .regex(/^\d{1,2}$/, 'must be the nextCursor of a previous page')
-    .default('0'),
+  cursor: offsetCursorSchema,
 });
 
 export const catalogItemPageSchema = createPageSchema(catalogItemSchema).meta({

@@ -17,13 +17,13 @@ const MAX_ARTIST_SONG_COUNT = 20;
 
 export async function createManualItem(db, user, input) {
   await lockCatalog(db);
-  const stored = input.id && (await findItemWithCreator(db, input.id));
-  if (stored && stored.createdBy !== user.id) {
+  const storedRow = input.id && (await findItemWithCreator(db, input.id));
+  if (storedRow && storedRow.createdBy !== user.id) {
     const detail = `id must not identify another catalog item, received ${input.id}`;
     throw new Problem('not_owner', detail);
   }
-  if (stored) {
-    return stored.item;
+  if (storedRow) {
+    return storedRow.item;
   }
   const idempotencyKey = input.id && `request:${input.id}`;
   const [match] = await findOrCreateItems(db, [

@@ -1,9 +1,8 @@
-import path from 'node:path';
 import { throttle } from 'lodash-es';
 import { importCatalogFile } from '../catalog/import/importCatalogFile.js';
-import { loadDatabaseUrl } from '../config.js';
-import { createPool } from '../db/pool.js';
+import { resolveFileArgument } from './resolveFileArgument.js';
 import { runCommand } from './runCommand.js';
+import { runWithPool } from './runWithPool.js';
 
 const USAGE = `Usage: npm run catalog:import -- FILE...
 FILE is a Discogs masters or releases dump (.xml, .xml.gz) or a catalog CSV file.`;
@@ -14,10 +13,10 @@ function formatCount(count, noun) {
 }
 
 function formatSummary({ recordCount, createdCounts, takeoverCount }) {
-  const created = Object.entries(createdCounts).map(([kind, count]) =>
+  const formattedCounts = Object.entries(createdCounts).map(([kind, count]) =>
     formatCount(count, kind),
   );
-  return `${formatCount(recordCount, 'record')}: added ${created.join(', ')}; took over ${formatCount(takeoverCount, 'manual item')}`;
+  return `${formatCount(recordCount, 'record')}: added ${formattedCounts.join(', ')}; took over ${formatCount(takeoverCount, 'manual item')}`;
 }
 
 function printProgress({ recordCount, fractionRead }) {
@@ -49,14 +48,9 @@ await runCommand(async () => {
   if (fileArguments.length === 0) {
     throw new Error(USAGE);
   }
-  // npm runs scripts in the package directory and sets INIT_CWD to the directory of the caller.
-  const baseDirectory = process.env.INIT_CWD ?? process.cwd();
-  const pool = createPool(loadDatabaseUrl(process.env));
-  try {
+  await runWithPool(async pool => {
     for (const fileArgument of fileArguments) {
-      await importFile(pool, path.resolve(baseDirectory, fileArgument));
+      await importFile(pool, resolveFileArgument(fileArgument));
     }
-  } finally {
-    await pool.end();
-  }
+  });
 });

@@ -1,8 +1,7 @@
-import { loadDatabaseUrl } from '../config.js';
 import { createDatabase } from '../db/database.js';
-import { createPool } from '../db/pool.js';
 import { moderationCommands } from '../moderation/commands.js';
 import { runCommand } from './runCommand.js';
+import { runWithPool } from './runWithPool.js';
 
 const USAGE = `Usage: npm run moderate -- COMMAND
   list                    Print the open reports with the reported content
@@ -23,13 +22,10 @@ await runCommand(async () => {
   if (command?.argumentCount !== commandArguments.length) {
     throw new Error(USAGE);
   }
-  const pool = createPool(loadDatabaseUrl(process.env), process.env.PUBLIC_URL);
-  try {
-    const output = await createDatabase(pool).runTransaction(db =>
+  const output = await runWithPool(pool =>
+    createDatabase(pool).runTransaction(db =>
       command.execute(db, ...commandArguments),
-    );
-    console.log(output);
-  } finally {
-    await pool.end();
-  }
+    ),
+  );
+  console.log(output);
 });

@@ -25,14 +25,18 @@ const CONCERT_SOURCE = {
 };
 
 function getSources(kind) {
-  const allSources = [LOG_SOURCE, CONCERT_SOURCE];
-  if (kind === undefined) {
-    return allSources;
+  switch (kind) {
+    case undefined:
+      return [LOG_SOURCE, CONCERT_SOURCE];
+    case 'log':
+      return [LOG_SOURCE];
+    case 'concert':
+      return [CONCERT_SOURCE];
+    default: {
+      const filter = sql`AND (SELECT kind FROM catalog_items WHERE id = logs.item_id) = ${kind}`;
+      return [{ ...LOG_SOURCE, filter }];
+    }
   }
-  const filter = sql`AND (SELECT kind FROM catalog_items WHERE id = logs.item_id) = ${kind}`;
-  return [
-    allSources.find(({ type }) => type === kind) ?? { ...LOG_SOURCE, filter },
-  ];
 }
 
 function buildSourceQuery(source, { ownerId, viewerId, cursor }) {

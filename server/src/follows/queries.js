@@ -53,7 +53,7 @@ export function findFollowPage(db, direction, { ownerId, viewerId, cursor }) {
   );
 }
 
-/** Serializes the transactions that change the relation of two users, so that no follow outlasts a block. */
+/** Serializes the transactions that change the relation of two users, so that a follow cannot commit after a block. */
 export function lockUserPair(db, userIds) {
   const [firstId, secondId] = userIds.toSorted();
   return db.execute(

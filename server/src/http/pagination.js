@@ -3,17 +3,19 @@ import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './schemas.js';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 export const CURSOR_SEPARATOR = '_';
 export const MIN_ID = '00000000-0000-0000-0000-000000000000';
 
 const MAX_CURSOR_LENGTH = 100;
+const MAX_OFFSET_RESULT_COUNT = 100;
+const CURSOR_REQUIREMENT = 'must be the nextCursor of a previous page';
 
 /** The extra row shows whether there is a next page. */
 export const pageLimitClause = sql`LIMIT ${PAGE_SIZE + 1}`;
 
 // These sort outside every row, so that the first page needs no separate statement.
-export const EARLIEST_CURSOR = { timestamp: '-infinity', id: MIN_ID };
+const EARLIEST_CURSOR = { timestamp: '-infinity', id: MIN_ID };
 export const LATEST_CURSOR = { timestamp: 'infinity', id: MIN_ID };
 
 export const timeCursorFields = {
@@ -31,7 +33,7 @@ export function createCursorSchema(fields, defaultCursor) {
   return z
     .string()
     .max(MAX_CURSOR_LENGTH)
-    .refine(isCursor, 'must be the nextCursor of a previous page')
+    .refine(isCursor, CURSOR_REQUIREMENT)
     .optional()
     .transform(text => (text ? parseCursor(text) : defaultCursor));
 }
@@ -44,6 +46,11 @@ export const pageQuerySchema = z.object({
 export const ascendingPageQuerySchema = z.object({
   cursor: createCursorSchema(timeCursorFields, EARLIEST_CURSOR),
 });
+
+export const offsetCursorSchema = z
+  .string()
+  .regex(/^\d{1,2}$/, CURSOR_REQUIREMENT)
+  .default('0');
 
 /** Returns the `cursor` column. It is built in SQL because Date has no microseconds. */
 export function buildCursorColumn(timestampColumn, idColumn) {
@@ -77,4 +84,16 @@ export function buildPage(rows) {
 
 export function buildSinglePage(items) {
   return { items, nextCursor: null };
+}
+
+/** Returns the page at the offset `cursor`, for ranked results that have no sort key. */
+export async function loadOffsetPage(cursor, findFirstItems) {
+  const startIndex = Number(cursor);
+  const endIndex = Math.min(startIndex + PAGE_SIZE, MAX_OFFSET_RESULT_COUNT);
+  const items = await findFirstItems(endIndex + 1);
+  const hasMore = items.length > endIndex && endIndex < MAX_OFFSET_RESULT_COUNT;
+  return {
+    items: items.slice(startIndex, endIndex),
+    nextCursor: hasMore ? String(endIndex) : null,
+  };
 }

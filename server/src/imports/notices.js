@@ -21,7 +21,7 @@ const SKIP_REASONS = [
   'upcoming_show',
 ];
 
-/** The reasons for which an imported row differs from the file or needs a second look. */
+/** The reasons for which an imported row differs from the file or may have been misread. */
 const CHANGE_REASONS = [
   'cities_shortened',
   'column_ignored',

@@ -46,7 +46,8 @@ function assertSupportedFormat({ format, version }) {
 
 function parseRows(document, name) {
   if (!Array.isArray(document[name])) {
-    throw new Problem('invalid_backup', `${name} must be an array`);
+    const detail = `${name} must be an array, received type ${typeof document[name]}`;
+    throw new Problem('invalid_backup', detail);
   }
   return mapInBatches(document[name], (row, index) => {
     try {

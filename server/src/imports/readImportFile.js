@@ -1,5 +1,5 @@
 import { Problem } from '../http/problems.js';
-import { decodeUtf8 } from '../lib/text.js';
+import { decodeUtf8 } from '../lib/decodeUtf8.js';
 import { readCsvFile } from './csv/readCsvFile.js';
 import { MAX_CSV_BYTES } from './limits.js';
 import { readBackup } from './readBackup.js';

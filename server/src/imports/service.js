@@ -1,5 +1,5 @@
 import { lockCatalog } from '../catalog/bulkQueries.js';
-import { forceIndexScans } from '../catalog/queries.js';
+import { forceIndexScans } from '../db/forceIndexScans.js';
 import { buildPage } from '../http/pagination.js';
 import { createFieldProblem, Problem } from '../http/problems.js';
 import { parseInput } from '../http/validation.js';
@@ -18,7 +18,7 @@ function parseJsonField(field, text) {
     throw createFieldProblem(
       'validation_failed',
       field,
-      `${field} must be JSON`,
+      `${field} must be JSON, received ${createExcerpt(text)}`,
     );
   }
 }

@@ -1,9 +1,9 @@
 import { groupBy, partition } from 'lodash-es';
 import { lockCatalog } from '../catalog/bulkQueries.js';
-import { forceIndexScans } from '../catalog/queries.js';
 import { unlistUnusedRows } from '../catalog/unusedRows.js';
+import { forceIndexScans } from '../db/forceIndexScans.js';
 import { createNotFoundProblem } from '../http/problems.js';
-import { flatMapBatches } from '../lib/batches.js';
+import { forEachBatch } from '../lib/batches.js';
 import { lockSyncVersion, upsertImportedRecords } from '../sync/bulkQueries.js';
 import {
   deleteRows,
@@ -43,7 +43,7 @@ export async function undoImport(db, user, importId) {
     await findImportedRecords(db, importId),
     'isKept',
   );
-  await flatMapBatches(removedRecords, batch =>
+  await forEachBatch(removedRecords, batch =>
     deleteRecords(db, user.id, batch),
   );
   // They are not deleted, because a queued write of an offline phone can reference them.

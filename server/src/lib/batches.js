@@ -3,13 +3,27 @@ import { chunk } from 'lodash-es';
 
 const BATCH_SIZE = 500;
 
-/** Returns the concatenated results of `processBatch`. The event loop runs between batches. */
-export async function flatMapBatches(values, processBatch) {
-  const results = [];
+/** Awaits `processBatch` for each batch of `values`. The event loop runs between batches. */
+export async function forEachBatch(values, processBatch) {
   for (const batch of chunk(values, BATCH_SIZE)) {
-    results.push(await processBatch(batch));
+    await processBatch(batch);
     await setImmediate();
   }
+}
+
+/** Calls `processValue` for each of `values` without blocking the event loop. */
+export function forEachInBatches(values, processValue) {
+  return forEachBatch(values, batch =>
+    batch.forEach(value => processValue(value)),
+  );
+}
+
+/** Returns the concatenated results of `mapBatch` without blocking the event loop. */
+export async function flatMapBatches(values, mapBatch) {
+  const results = [];
+  await forEachBatch(values, async batch => {
+    results.push(await mapBatch(batch));
+  });
   return results.flat();
 }
 
@@ -24,7 +38,7 @@ export function mapInBatches(values, mapValue) {
 /** Returns a Map from each key to its values, without blocking the event loop. */
 export async function groupInBatches(values, getKey) {
   const groups = new Map();
-  await mapInBatches(values, value => {
+  await forEachInBatches(values, value => {
     const key = getKey(value);
     if (!groups.has(key)) {
       groups.set(key, []);

@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
 import { noop, snakeCase, zipObject } from 'lodash-es';
-import { decodeUtf8 } from './text.js';
+import { decodeUtf8 } from './decodeUtf8.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 export const LINE_BREAK = /\r\n|\n|\r/;

@@ -16,7 +16,7 @@ export async function beginListWrite(db, user, listId, input) {
   const { updatedAt } = await recordUpdate(db, write);
   const list = await advanceListTimestamp(db, listId, updatedAt);
   if (!list) {
-    // No request carries a whole list, so even a later write cannot recreate one.
+    // No update contains a whole list, so even a later write cannot recreate one.
     // The rollback restores the tombstone that recordUpdate cleared.
     throw createDeletedProblem(write);
   }

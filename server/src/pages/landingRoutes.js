@@ -19,7 +19,7 @@ const NOUNS = { ...POST_NOUNS, user: 'profile' };
 const ID_PARAMETER = { name: 'id', schema: idSchema };
 const SLUG_PARAMETER = { name: 'slug', schema: slugParamsSchema.shape.slug };
 
-const links = [
+const LINK_DEFINITIONS = [
   {
     type: 'list',
     parameter: SLUG_PARAMETER,
@@ -84,7 +84,7 @@ async function renderLandingPage(db, link, key) {
   }
 }
 
-export const landingRoutes = links.map(link => ({
+export const landingRoutes = LINK_DEFINITIONS.map(link => ({
   method: 'get',
   path: `/s/${link.type}/:${link.parameter.name}`,
   summary: `Get the page that a browser shows for a link to a ${link.type}`,

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { userSummaryJson } from '../users/queries.js';
 
-/** Each query selects `id`, `author_id` and the text that the author wrote. */
+/** Each query selects the id of the target, the id of its author and the author's text. */
 const CONTENT_QUERY_BY_TYPE = {
   log: sql`SELECT id, user_id, review FROM logs`,
   concert: sql`

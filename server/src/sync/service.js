@@ -16,7 +16,7 @@ function limitEntryCount(records) {
   });
 }
 
-/** The row id exposes a restored database even after new writes have reused the version. */
+/** `rowId` makes a restored database detectable after new writes have reused `version`. */
 function formatCursor({ version, rowId }) {
   return `${version}.${rowId}`;
 }

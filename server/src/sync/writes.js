@@ -51,7 +51,7 @@ export async function recordCreation(db, write) {
 }
 
 /**
- * Returns `{ isLatest, updatedAt }`. An update that is later than a deletion revives the record.
+ * Returns `{ isLatest, updatedAt }`. An update that is later than a deletion clears the tombstone.
  * @param {Write} write
  */
 export async function recordUpdate(db, write) {

@@ -1,5 +1,5 @@
-import { forceIndexScans } from '../catalog/queries.js';
 import { buildSearchQuery, tokenizeQuery } from '../catalog/search/tokens.js';
+import { forceIndexScans } from '../db/forceIndexScans.js';
 import { buildSinglePage } from '../http/pagination.js';
 import { createFieldProblem, createNotFoundProblem } from '../http/problems.js';
 import { findSuggestedUsers, findUsersByText } from './discoveryQueries.js';

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
-import { parseInput } from '../http/validation.js';
 import { readCsvRows } from '../lib/csv.js';
+import { parseCsvValues } from '../lib/parseCsvValues.js';
 import { insertMissingVenues } from './queries.js';
 import { venueCreateSchema } from './schemas.js';
 
@@ -10,13 +10,7 @@ export const STARTER_VENUES_PATH = path.join(
   '../../data/venues.csv',
 );
 
-function parseVenue({ lineNumber, values: { name, city } }) {
-  try {
-    return parseInput(venueCreateSchema, { name, city }, 'row');
-  } catch (cause) {
-    throw new Error(`line ${lineNumber}: ${cause.message}`, { cause });
-  }
-}
+const rowSchema = venueCreateSchema.pick({ name: true, city: true });
 
 /**
  * Adds the missing venues of a CSV file with the columns `name` and `city`, and
@@ -25,8 +19,8 @@ function parseVenue({ lineNumber, values: { name, city } }) {
 export async function importVenueFile(db, filePath = STARTER_VENUES_PATH) {
   const rows = readCsvRows(createReadStream(filePath), ['name', 'city']);
   const venues = [];
-  for await (const row of rows) {
-    venues.push(parseVenue(row));
+  for await (const { values, lineNumber } of rows) {
+    venues.push(parseCsvValues(rowSchema, values, lineNumber));
   }
   const createdCount = await insertMissingVenues(db, venues);
   return { rowCount: venues.length, createdCount };

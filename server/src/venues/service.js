@@ -1,8 +1,8 @@
 import { meanBy } from 'lodash-es';
-import { forceIndexScans } from '../catalog/queries.js';
 import { buildSearchQuery, tokenizeQuery } from '../catalog/search/tokens.js';
 import { findConcertsAtVenue } from '../concerts/queries.js';
-import { PAGE_SIZE } from '../http/pagination.js';
+import { forceIndexScans } from '../db/forceIndexScans.js';
+import { buildSinglePage, loadOffsetPage } from '../http/pagination.js';
 import { createNotFoundProblem, Problem } from '../http/problems.js';
 import { findFriendsVenueRating } from '../ratings/queries.js';
 import { recordCreation } from '../sync/writes.js';
@@ -13,11 +13,9 @@ import {
   insertMissingVenues,
 } from './queries.js';
 
-const MAX_RESULT_COUNT = 100;
-
 /** Returns the venue with the name and city of `input`, which is created when none exists. */
 export async function createVenue(db, user, input) {
-  // The insert waits for a concurrent insert of the same venue, so the query finds the winner.
+  // The insert waits for a concurrent insert of the same venue, so the query finds the committed row.
   const insertedCount = await insertMissingVenues(db, [
     { ...input, createdBy: user.id },
   ]);
@@ -40,20 +38,13 @@ export async function createVenue(db, user, input) {
 export async function searchVenues(db, { q, cursor }) {
   const tokens = tokenizeQuery(q);
   if (tokens.length === 0) {
-    return { items: [], nextCursor: null };
+    return buildSinglePage([]);
   }
-  const startIndex = Number(cursor);
-  const endIndex = startIndex + PAGE_SIZE;
   await forceIndexScans(db);
-  const venues = await findVenuesByText(db, {
-    text: q,
-    searchQuery: buildSearchQuery(tokens),
-    limit: Math.min(endIndex + 1, MAX_RESULT_COUNT),
-  });
-  return {
-    items: venues.slice(startIndex, endIndex),
-    nextCursor: venues.length > endIndex ? String(endIndex) : null,
-  };
+  const searchQuery = buildSearchQuery(tokens);
+  return loadOffsetPage(cursor, limit =>
+    findVenuesByText(db, { text: q, searchQuery, limit }),
+  );
 }
 
 export async function getVenueDetail(db, viewer, venueId) {
@@ -62,8 +53,11 @@ export async function getVenueDetail(db, viewer, venueId) {
     throw createNotFoundProblem('venue', venueId);
   }
   const concerts = await findConcertsAtVenue(db, venueId, viewer.id);
-  const rated = concerts.filter(concert => concert.venueRating !== null);
-  const averageRating = rated.length > 0 ? meanBy(rated, 'venueRating') : null;
+  const ratedConcerts = concerts.filter(
+    concert => concert.venueRating !== null,
+  );
+  const averageRating =
+    ratedConcerts.length > 0 ? meanBy(ratedConcerts, 'venueRating') : null;
   const friendsRating = await findFriendsVenueRating(db, venueId, viewer.id);
   return { ...venue, ...friendsRating, averageRating, concerts };
 }

@@ -1,10 +1,10 @@
 import { pickBy } from 'lodash-es';
 import { z } from 'zod';
-import { parseInput } from '../../http/validation.js';
 import { readCsvRows } from '../../lib/csv.js';
+import { parseCsvValues } from '../../lib/parseCsvValues.js';
 import { computeMatchKey } from '../keys.js';
 import { itemKindSchema, MAX_YEAR, MIN_YEAR } from '../schemas.js';
-import { cleanName } from './names.js';
+import { sanitizeName } from './sanitizeName.js';
 
 const REQUIRED_COLUMNS = ['kind', 'title', 'artist'];
 const MAX_POPULARITY = 1_000_000_000;
@@ -20,7 +20,7 @@ function createIntegerSchema(minimum, maximum) {
     .pipe(z.number().min(minimum).max(maximum));
 }
 
-const nameCellSchema = z.string().transform(cleanName);
+const nameCellSchema = z.string().transform(sanitizeName);
 
 const rowSchema = z.object({
   kind: z.string().toLowerCase().pipe(itemKindSchema),
@@ -36,20 +36,16 @@ const rowSchema = z.object({
 });
 
 function parseEntry({ lineNumber, values }) {
-  try {
-    const row = parseInput(rowSchema, pickBy(values), 'row');
-    return {
-      kind: row.kind,
-      title: row.title,
-      artistName: row.artist,
-      albumTitle: row.album,
-      year: row.year,
-      popularity: row.popularity,
-      artUrl: row.art_url,
-    };
-  } catch (cause) {
-    throw new Error(`line ${lineNumber}: ${cause.message}`, { cause });
-  }
+  const row = parseCsvValues(rowSchema, pickBy(values), lineNumber);
+  return {
+    kind: row.kind,
+    title: row.title,
+    artistName: row.artist,
+    albumTitle: row.album,
+    year: row.year,
+    popularity: row.popularity,
+    artUrl: row.art_url,
+  };
 }
 
 /** Yields an Entry for each row of a catalog CSV file. */

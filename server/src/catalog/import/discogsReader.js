@@ -1,5 +1,5 @@
 import { MAX_YEAR, MIN_YEAR } from '../schemas.js';
-import { cleanName } from './names.js';
+import { sanitizeName } from './sanitizeName.js';
 import {
   findChild,
   getChildText,
@@ -41,7 +41,7 @@ function parseArtist(element) {
     name:
       id === VARIOUS_ARTISTS_ID
         ? 'Various Artists'
-        : cleanName(name.replace(NAMESAKE_SUFFIX, '')),
+        : sanitizeName(name.replace(NAMESAKE_SUFFIX, '')),
     namesakeNumber: Number(name.match(NAMESAKE_SUFFIX)?.[1] ?? 1),
     separator: join === ',' ? ', ' : ` ${join} `,
   };
@@ -57,7 +57,7 @@ function parseCredit(element) {
   }
   const nameParts = artists.flatMap(artist => [artist.name, artist.separator]);
   return {
-    name: cleanName(nameParts.slice(0, -1).join('')),
+    name: sanitizeName(nameParts.slice(0, -1).join('')),
     artists: artists.filter(
       ({ id }) => DISCOGS_ID.test(id) && id !== VARIOUS_ARTISTS_ID,
     ),
@@ -69,7 +69,7 @@ function parseCredit(element) {
 function parseTracks(element, inheritedCredit, parentTitle) {
   const ownTitle = getChildText(element, 'title');
   // A movement such as "II. Andante" is identified only by the title of its work.
-  const title = cleanName(
+  const title = sanitizeName(
     parentTitle ? `${parentTitle}: ${ownTitle}` : ownTitle,
   );
   const position = getChildText(element, 'position');
@@ -144,7 +144,7 @@ function parseMaster(element, { id, title, credit }) {
 export async function* readDiscogsRecords(byteChunks) {
   for await (const element of readXmlRecords(byteChunks, DUMP_LAYOUT)) {
     const { id } = element.attributes;
-    const title = cleanName(getChildText(element, 'title'));
+    const title = sanitizeName(getChildText(element, 'title'));
     if (DISCOGS_ID.test(id) && title) {
       const credit = parseCredit(element) ?? EMPTY_CREDIT;
       const parseRecord =

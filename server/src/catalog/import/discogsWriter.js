@@ -47,7 +47,7 @@ function buildEntry(record, fields) {
   });
 }
 
-/** Orders "Nirvana" before "Nirvana (2)", so that it is the one to take over a manual item. */
+/** Orders "Nirvana" before "Nirvana (2)", so that a manual item merges with the artist without a number. */
 function buildArtistEntries(records) {
   const credits = records.flatMap(record => {
     const artists = [record, ...record.tracks].flatMap(

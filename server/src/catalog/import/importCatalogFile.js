@@ -1,10 +1,11 @@
 import { open } from 'node:fs/promises';
+import { extname } from 'node:path';
 import { pipeline } from 'node:stream';
 import { constants, createGunzip } from 'node:zlib';
 import { noop, uniq } from 'lodash-es';
 import { createDatabase } from '../../db/database.js';
+import { forceIndexScans } from '../../db/forceIndexScans.js';
 import { lockCatalog } from '../bulkQueries.js';
-import { forceIndexScans } from '../queries.js';
 import { readCsvEntries } from './csvReader.js';
 import { saveCsvEntries } from './csvWriter.js';
 import { readDiscogsRecords } from './discogsReader.js';
@@ -17,12 +18,12 @@ const BATCH_SIZE = 5000;
 
 const FORMATS = [
   {
-    fileName: /\.xml(\.gz)?$/i,
+    fileNamePattern: /\.xml(\.gz)?$/i,
     readRecords: readDiscogsRecords,
     saveRecords: saveDiscogsRecords,
   },
   {
-    fileName: /\.(csv|tsv|txt)$/i,
+    fileNamePattern: /\.(csv|tsv|txt)$/i,
     readRecords: readCsvEntries,
     saveRecords: saveCsvEntries,
   },
@@ -37,9 +38,13 @@ const MESSAGES_BY_ERROR_CODE = {
 };
 
 function selectFormat(filePath) {
-  const format = FORMATS.find(({ fileName }) => fileName.test(filePath));
+  const format = FORMATS.find(({ fileNamePattern }) =>
+    fileNamePattern.test(filePath),
+  );
   if (!format) {
-    throw new Error('the extension must be .xml, .xml.gz, .csv, .tsv or .txt');
+    throw new Error(
+      `the extension must be .xml, .xml.gz, .csv, .tsv or .txt, received "${extname(filePath)}"`,
+    );
   }
   return format;
 }

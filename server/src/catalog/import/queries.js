@@ -102,12 +102,10 @@ export async function* readUnlinkedItems(db) {
        OR (album_title IS NOT NULL AND album_id IS NULL)
   `);
   const fetchItems = () => db.getRows(sql`FETCH 5000 FROM unlinked_items`);
-  for (
-    let items = await fetchItems();
-    items.length > 0;
-    items = await fetchItems()
-  ) {
+  let items = await fetchItems();
+  while (items.length > 0) {
     yield items;
+    items = await fetchItems();
   }
 }
 
@@ -151,7 +149,7 @@ export function updateDisambiguations(db) {
       FROM catalog_items
       WHERE kind = 'artist'
     ), descriptions AS (
-      SELECT artists.id, best_known.description
+      SELECT artists.id, most_popular_item.description
       FROM artists
       LEFT JOIN LATERAL (
         SELECT concat(
@@ -164,7 +162,7 @@ export function updateDisambiguations(db) {
         WHERE ${buildCreditCondition(sql`artists.id`)}
         ORDER BY kind = 'album' DESC, popularity DESC, year, title
         LIMIT 1
-      ) AS best_known ON true
+      ) AS most_popular_item ON true
       WHERE artists.namesake_count > 1
     )
     UPDATE catalog_items

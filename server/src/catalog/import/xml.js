@@ -1,5 +1,5 @@
 import { SaxesParser } from 'saxes';
-import { decodeUtf8 } from '../../lib/text.js';
+import { decodeUtf8 } from '../../lib/decodeUtf8.js';
 
 /** @typedef {{ name: string, attributes: object, text: string, children: XmlElement[] }} XmlElement */
 

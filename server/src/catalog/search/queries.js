@@ -91,7 +91,7 @@ export function findTopMatches(db, search) {
 
 /**
  * The GIN index returns candidates in no order. When they reach MAX_CANDIDATE_COUNT,
- * a scan of the top items of each kind adds the best matches that were cut off.
+ * a scan of the top items of each kind adds the most popular matches that the limit excluded.
  */
 export function findPopularMatches(db, search) {
   const candidates = sql`
@@ -114,24 +114,24 @@ export function findOtherMatches(db, search) {
 /** Returns `tokens`, with the nearest word in place of each one that is no prefix of a word. */
 export async function correctSpelling(db, tokens) {
   const rows = await db.getRows(sql`
-    SELECT coalesce(nearest.word, typed.token) AS token
-    FROM unnest(${tokens}::text[]) WITH ORDINALITY AS typed (token, token_index)
+    SELECT coalesce(nearest.word, query_tokens.token) AS token
+    FROM unnest(${tokens}::text[]) WITH ORDINALITY AS query_tokens (token, token_index)
     LEFT JOIN LATERAL (
       SELECT word
       FROM catalog_words
-      WHERE word % typed.token
-        AND levenshtein(word, typed.token) <= ${MAX_EDIT_DISTANCE}
-        AND char_length(typed.token) >= ${MIN_WORD_LENGTH}
+      WHERE word % query_tokens.token
+        AND levenshtein(word, query_tokens.token) <= ${MAX_EDIT_DISTANCE}
+        AND char_length(query_tokens.token) >= ${MIN_WORD_LENGTH}
         AND NOT EXISTS (
           SELECT
           FROM catalog_words AS completions
           -- The tilde sorts after every letter of the vocabulary.
-          WHERE completions.word BETWEEN typed.token AND typed.token || '~'
+          WHERE completions.word BETWEEN query_tokens.token AND query_tokens.token || '~'
         )
-      ORDER BY levenshtein(word, typed.token), popularity DESC, word
+      ORDER BY levenshtein(word, query_tokens.token), popularity DESC, word
       LIMIT 1
     ) AS nearest ON true
-    ORDER BY typed.token_index
+    ORDER BY query_tokens.token_index
   `);
   return rows.map(row => row.token);
 }

@@ -1,6 +1,6 @@
 import { isEqual, unionBy } from 'lodash-es';
-import { PAGE_SIZE } from '../../http/pagination.js';
-import { forceIndexScans } from '../queries.js';
+import { forceIndexScans } from '../../db/forceIndexScans.js';
+import { loadOffsetPage } from '../../http/pagination.js';
 import { itemKindSchema } from '../schemas.js';
 import {
   correctSpelling,
@@ -12,7 +12,6 @@ import {
 import { computeTitleKey, isIndexedPrefix, tokenizeQuery } from './tokens.js';
 
 const MAX_PINNED_TITLE_COUNT = 3;
-const MAX_RESULT_COUNT = 100;
 
 /** Runs the stages in order until they have found at least `limit` items. */
 async function runStages(db, text, { kind, limit }) {
@@ -20,7 +19,7 @@ async function runStages(db, text, { kind, limit }) {
   const titleKeys = kinds.map(itemKind => computeTitleKey(itemKind, text));
   const tokens = tokenizeQuery(text);
   const search = { tokens, kinds, limit };
-  // The first keystrokes match much of the index, and the top items already fill the page.
+  // Short prefixes match much of the index, and the top items already fill the page.
   const isBroadQuery = tokens.every(isIndexedPrefix);
   const stages = [
     () => findExactTitles(db, titleKeys, MAX_PINNED_TITLE_COUNT),
@@ -56,13 +55,6 @@ async function findItems(db, text, options) {
 
 /** Returns a page of CatalogItems. `cursor` is an offset, and `db` must be a transaction. */
 export async function searchCatalog(db, { q, kind, cursor }) {
-  const startIndex = Number(cursor);
-  const endIndex = startIndex + PAGE_SIZE;
   await forceIndexScans(db);
-  const items = await findItems(db, q, { kind, limit: endIndex + 1 });
-  const hasMore = items.length > endIndex && endIndex < MAX_RESULT_COUNT;
-  return {
-    items: items.slice(startIndex, endIndex),
-    nextCursor: hasMore ? String(endIndex) : null,
-  };
+  return loadOffsetPage(cursor, limit => findItems(db, q, { kind, limit }));
 }

@@ -9,7 +9,7 @@ import { identity } from 'lodash-es';
  * @property {Record<string, string>} fieldByColumn
  * @property {(cell: string, field: string) => string} decodeCell
  * @property {number} [ratingScale]
- * @property {string} [dateOrder] The order of dates that do not show their own.
+ * @property {string} [dateOrder] The order that applies to ambiguous dates.
  * @property {RegExp} [performerSeparator]
  * @property {boolean} [isZeroUnrated]
  * @property {boolean} [hasRegionAfterCity]

@@ -99,10 +99,14 @@ const INSPECTIONS = [
 export async function resolveOptions(rows, context, requestOptions) {
   const options = { ...requestOptions };
   const questions = [];
-  const openInspections = INSPECTIONS.filter(
+  const pendingInspections = INSPECTIONS.filter(
     ({ option }) => !(option in options),
   );
-  for (const { option, choices: allChoices, inspectRows } of openInspections) {
+  for (const {
+    option,
+    choices: allChoices,
+    inspectRows,
+  } of pendingInspections) {
     const {
       value,
       example,

@@ -3,7 +3,7 @@ export const RATING_SCALES = [5, 10, 20, 100];
 const EARMARK_SCALE = 10;
 const STAR_SCALE = 5;
 const PERCENT_SCALE = 100;
-/** Fewer values above the next smaller scale could be typing errors. */
+/** The fraction of values that must exceed the lower bound of a scale. Fewer could be typing errors. */
 const MIN_EVIDENCE_RATIO = 0.25;
 /** Ratings up to 5 or 20 can also be low ratings of a larger scale. */
 const LOWER_BOUND_BY_INFERABLE_SCALE = { 10: 5, 100: 20 };

@@ -42,7 +42,7 @@ function inferTypeFromName(row) {
   return 'festival';
 }
 
-/** Returns null when the row does not show a type. */
+/** Returns null when the row implies no type. */
 function readType(row) {
   const { type, date, endDate = date } = row.values;
   if (endDate !== date) {
@@ -57,7 +57,7 @@ function readType(row) {
   return type.toLowerCase() === 'concert' ? 'concert' : 'other';
 }
 
-/** Returns the date of a show that took place, or skips the row. */
+/** Returns the date of an attended concert, or skips the row. */
 function readAttendedDate(row) {
   const { status = '', date: text } = row.values;
   const skipReason = findKey(STATUS_BY_SKIP_REASON, pattern =>
@@ -73,7 +73,7 @@ function readAttendedDate(row) {
   return date > row.today ? row.skipRow('upcoming_show') : date;
 }
 
-/** Returns what one row says about its concert, or skips the row. */
+/** Returns the concert fields of one row, or skips the row. */
 function readPart(row) {
   const attendedOn = readAttendedDate(row);
   const venue = attendedOn && row.readVenue();

@@ -1,6 +1,6 @@
 import { compact } from 'lodash-es';
 import { itemKindSchema } from '../../catalog/schemas.js';
-import { mapInBatches } from '../../lib/batches.js';
+import { forEachInBatches, mapInBatches } from '../../lib/batches.js';
 import { MAX_REVIEW_LENGTH } from '../../logs/schemas.js';
 
 const WISHLIST_OWNERSHIP = 'w';
@@ -43,7 +43,7 @@ export async function readLogs(rows, kind) {
   const logs = [];
   const bookmarks = [];
   const logKeys = new Set();
-  await mapInBatches(rows, row => {
+  await forEachInBatches(rows, row => {
     const item = readItemOfKind(row, kind);
     if (!item) {
       return;

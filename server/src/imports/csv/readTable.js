@@ -35,9 +35,13 @@ function countFilledCells({ cells }) {
 
 /** Returns the first line with several cells, unless it holds data. */
 function findUnknownHeader(candidates) {
-  const first = candidates.find(candidate => countFilledCells(candidate) > 1);
+  const firstCandidate = candidates.find(
+    candidate => countFilledCells(candidate) > 1,
+  );
   const header = maxBy(
-    candidates.filter(candidate => candidate.lineIndex === first?.lineIndex),
+    candidates.filter(
+      candidate => candidate.lineIndex === firstCandidate?.lineIndex,
+    ),
     countFilledCells,
   );
   return header && !hasNumberOrDate(header) ? header : undefined;
@@ -45,8 +49,10 @@ function findUnknownHeader(candidates) {
 
 function findHeader(text) {
   const candidates = [...listHeaderCandidates(text)];
-  const best = maxBy(candidates, countKnownColumns);
-  const header = isKnownHeader(best) ? best : findUnknownHeader(candidates);
+  const bestCandidate = maxBy(candidates, countKnownColumns);
+  const header = isKnownHeader(bestCandidate)
+    ? bestCandidate
+    : findUnknownHeader(candidates);
   if (!header) {
     const detail =
       'file must have a header row that names its columns, such as Artist, Album, Rating';

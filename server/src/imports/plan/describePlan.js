@@ -51,7 +51,7 @@ export async function summarizePlan(db, plan, fileNotices) {
   return { counts, notices };
 }
 
-function sampleRows(type, rows, describeRow) {
+function buildSampleRows(type, rows, describeRow) {
   return rows
     .slice(0, SAMPLE_ROW_COUNT)
     .map(row =>
@@ -71,13 +71,13 @@ export function listSampleRows({ history, matchesByKey }) {
   }
 
   return [
-    ...sampleRows('log', history.logs, log => ({
+    ...buildSampleRows('log', history.logs, log => ({
       ...describeItem(log),
       date: log.listenedOn,
       rating: log.rating,
       text: log.review,
     })),
-    ...sampleRows('concert', history.concerts, concert => ({
+    ...buildSampleRows('concert', history.concerts, concert => ({
       title: getConcertTitle(concert),
       subtitle: `${concert.venue.name}, ${concert.venue.city}`,
       date: concert.attendedOn,
@@ -85,7 +85,7 @@ export function listSampleRows({ history, matchesByKey }) {
       text: concert.notes,
       performers: concert.performers,
     })),
-    ...sampleRows('list', history.lists, ({ title }) => ({ title })),
-    ...sampleRows('bookmark', history.bookmarks, describeItem),
+    ...buildSampleRows('list', history.lists, ({ title }) => ({ title })),
+    ...buildSampleRows('bookmark', history.bookmarks, describeItem),
   ];
 }

@@ -1,6 +1,10 @@
 import { uniqBy } from 'lodash-es';
 import { computeMatchKey } from '../../catalog/keys.js';
-import { flatMapBatches, groupInBatches } from '../../lib/batches.js';
+import {
+  flatMapBatches,
+  forEachBatch,
+  groupInBatches,
+} from '../../lib/batches.js';
 import { listItems } from '../history.js';
 import { findExportedItems } from './queries.js';
 
@@ -40,7 +44,7 @@ export async function matchItems(db, { userId, history, matchBatch }) {
     items.filter(item => !matchesByKey.has(item.key)),
     computeMatchKey,
   );
-  await flatMapBatches([...groups.values()], async batch => {
+  await forEachBatch([...groups.values()], async batch => {
     const batchItems = batch.flat();
     const matches = await matchBatch(
       db,

@@ -1,5 +1,5 @@
 import { compact, map } from 'lodash-es';
-import { mapInBatches } from '../../lib/batches.js';
+import { forEachInBatches, mapInBatches } from '../../lib/batches.js';
 import { normalizeText } from '../../lib/text.js';
 import { createNotice } from '../notices.js';
 
@@ -25,7 +25,7 @@ export async function listMissingValueNotices(
   const getValues = row => compact(VALUE_GETTER_BY_ENTITY[entity](row));
   const getValueKey = (row, value) => `${getKey(row)} ${normalizeText(value)}`;
   const storedValueKeys = new Set();
-  await mapInBatches(storedRows, row =>
+  await forEachInBatches(storedRows, row =>
     getValues(row).forEach(value =>
       storedValueKeys.add(getValueKey(row, value)),
     ),

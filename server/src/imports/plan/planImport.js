@@ -1,4 +1,4 @@
-import { mapValues, sumBy } from 'lodash-es';
+import { mapValues } from 'lodash-es';
 import { findMatchingIds, matchEntries } from '../../catalog/matching.js';
 import { flatMapBatches } from '../../lib/batches.js';
 import { computeConcertKey } from '../history.js';
@@ -18,7 +18,7 @@ import { findStoredConcerts, findStoredLogs } from './queries.js';
  * @property {object[]} notices
  */
 
-/** Replaces each headliner's name with the artist that it matches, if any. */
+/** Sets `headlinerItemId` to the artist that `headlinerText` matches, or to null. */
 function linkHeadliners(db, concerts) {
   return flatMapBatches(concerts, async batch => {
     const itemIds = await findMatchingIds(
@@ -91,9 +91,9 @@ export async function planImport(db, userId, history) {
   return {
     history: mapValues(rowsByName, selectNewRows),
     matchesByKey,
-    storedRowCount: sumBy(Object.values(rowsByName).flat(), row =>
-      Number(row.isStored),
-    ),
+    storedRowCount: Object.values(rowsByName)
+      .flat()
+      .filter(row => row.isStored).length,
     notices,
   };
 }

@@ -1,5 +1,5 @@
 import { findOrCreateItems } from '../../catalog/storage.js';
-import { flatMapBatches, mapInBatches } from '../../lib/batches.js';
+import { forEachBatch, mapInBatches } from '../../lib/batches.js';
 import { generateShareSlug } from '../../lists/generateShareSlug.js';
 import { upsertImportedRecords } from '../../sync/bulkQueries.js';
 import { getStricterVisibility } from '../../sync/resolveUpdate.js';
@@ -68,7 +68,7 @@ async function saveRows(db, entity, rows, context) {
       visibility: resolveVisibility(row, context),
     };
   });
-  await flatMapBatches(completeRows, async batch => {
+  await forEachBatch(completeRows, async batch => {
     const records = batch.map(({ id, updatedAt }) => ({
       rowId: id,
       entity,
@@ -89,7 +89,7 @@ export async function saveHistory(db, history, { user, visibility }) {
     history,
     matchBatch: findOrCreateItems,
   });
-  await flatMapBatches(listVenues(history), venues =>
+  await forEachBatch(listVenues(history), venues =>
     insertMissingVenues(
       db,
       venues.map(venue => ({ ...venue, createdBy: user.id })),
@@ -103,7 +103,7 @@ export async function saveHistory(db, history, { user, visibility }) {
       matchesByKey,
     });
   }
-  await flatMapBatches(history.comments, comments =>
+  await forEachBatch(history.comments, comments =>
     insertComments(db, user.id, comments),
   );
   return entities.flatMap(entity => history[entity]).map(row => row.id);

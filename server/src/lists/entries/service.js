@@ -79,7 +79,7 @@ export async function findOrCreateEntry(db, user, listId, input) {
   }
 
   if (await isDeletedConcert(db, list, refId)) {
-    // The tombstone answers the writes that the phone queued after this one.
+    // With the tombstone, later writes to `id` fail with entry_deleted instead of not_found.
     await deleteEntryRow(db, listId, id);
     return undefined;
   }
