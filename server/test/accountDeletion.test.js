@@ -1,7 +1,7 @@
 import { map } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { beforeEach, expect, test } from 'vitest';
-import { buildAlbumFile, importFile, pullRows } from './imports/support.js';
+import { buildAlbumFile, importFile } from './imports/support.js';
 import { createUser, server } from './support/api.js';
 import { createPhoto, uploadAvatar } from './support/avatars.js';
 import {
@@ -17,6 +17,7 @@ import {
   followUser,
 } from './support/factories.js';
 import { findTablesContaining } from './support/findTablesContaining.js';
+import { pullRows } from './support/reads.js';
 import { requestCode } from './support/signIn.js';
 
 let user;

@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { createClient, server } from './support/api.js';
+import { createClient, disableLogging, server } from './support/api.js';
 
 test('reports its health', async () => {
   const response = await createClient().get('/health');
@@ -8,6 +8,7 @@ test('reports its health', async () => {
 });
 
 test('answers 503 when the database refuses the connection', async () => {
+  disableLogging();
   const error = Object.assign(new Error(), { code: 'ECONNREFUSED' });
   vi.spyOn(server.pool, 'query').mockRejectedValue(error);
 

@@ -49,16 +49,16 @@ async function createViewer({ owner, mutualFriend, log, list }) {
 async function createViewers(content) {
   const { owner } = content;
   const follower = await createViewer(content);
-  const stranger = await createViewer(content);
+  const nonFollower = await createViewer(content);
   const blocked = await createViewer(content);
   const blocker = await createViewer(content);
-  await stranger.delete(`/follow/${owner.id}`).expect(204);
+  await nonFollower.delete(`/follow/${owner.id}`).expect(204);
   await blockUser(owner, blocked);
   await blockUser(blocker, owner);
   return {
     owner,
     follower,
-    stranger,
+    nonFollower,
     blocked,
     blocker,
     visitor: createClient(),

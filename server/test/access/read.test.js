@@ -2,7 +2,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { visibilitySchema } from '../../src/http/schemas.js';
 import { routes } from '../../src/routes.js';
 import { createAccessFixture, OWNER_TEXT } from './fixture.js';
-import { policies, toOutcome } from './readPolicies.js';
+import { policies, getOutcome } from './readPolicies.js';
 
 const hasOwnerText = ({ text }) => text.includes(OWNER_TEXT);
 const hasOwnerId = ({ text }, { owner }) => text.includes(owner.id);
@@ -14,7 +14,7 @@ const hasProfileContent = ({ body, text }) =>
     0 || hasOwnerText({ text });
 
 /** `[policy, isShown]` for each GET route. `isShown` defaults to `hasOwnerText`. */
-const TABLE = {
+const POLICY_BY_PATH = {
   '/.well-known/apple-app-site-association': [policies.missing],
   '/.well-known/assetlinks.json': [policies.missing],
   '/account-deletion': [policies.noUserContent],
@@ -81,7 +81,7 @@ const TABLE = {
 const readRoutes = routes.filter(route => route.method === 'get');
 
 async function readOutcome(fixture, role, path) {
-  const [, isShown = hasOwnerText] = TABLE[path];
+  const [, isShown = hasOwnerText] = POLICY_BY_PATH[path];
   const searchTextByPath = {
     '/catalog/search': fixture.log.item.title,
     '/users': fixture.owner.handle,
@@ -91,12 +91,12 @@ async function readOutcome(fixture, role, path) {
     q: searchTextByPath[path],
   });
   return response.ok
-    ? toOutcome(isShown(response, fixture))
+    ? getOutcome(isShown(response, fixture))
     : response.body.code;
 }
 
 function getExpectedOutcome(route, access) {
-  const [applyPolicy] = TABLE[route.path];
+  const [applyPolicy] = POLICY_BY_PATH[route.path];
   return access.role === 'visitor' && route.access !== 'public'
     ? 'authentication_required'
     : applyPolicy(access);
@@ -105,7 +105,7 @@ function getExpectedOutcome(route, access) {
 test('has a row for every read route', () => {
   const paths = readRoutes.map(route => route.path);
 
-  expect(Object.keys(TABLE).sort()).toEqual(paths.sort());
+  expect(Object.keys(POLICY_BY_PATH).sort()).toEqual(paths.sort());
 });
 
 describe.each(visibilitySchema.options)('with %s content', visibility => {

@@ -1,9 +1,7 @@
-/** Each policy returns the expected outcome of a read: SHOWN, HIDDEN or an error code. */
+const SHOWN = 'shown';
+const HIDDEN = 'hidden';
 
-export const SHOWN = 'shown';
-export const HIDDEN = 'hidden';
-
-export function toOutcome(isShown) {
+export function getOutcome(isShown) {
   return isShown ? SHOWN : HIDDEN;
 }
 
@@ -13,13 +11,14 @@ function isBlocked({ role }) {
 
 function isPermitted({ role, visibility }) {
   const permittedRoles = {
-    public: ['owner', 'follower', 'stranger'],
+    public: ['owner', 'follower', 'nonFollower'],
     followers: ['owner', 'follower'],
     private: ['owner'],
   };
   return permittedRoles[visibility].includes(role);
 }
 
+/** Each policy returns the expected outcome of a read: SHOWN, HIDDEN or an error code. */
 export const policies = {
   post(access) {
     if (isBlocked(access)) {
@@ -38,16 +37,16 @@ export const policies = {
       : policies.post(access),
   profile: access => (isBlocked(access) ? 'not_found' : SHOWN),
   profileContent: access =>
-    isBlocked(access) ? 'not_found' : toOutcome(isPermitted(access)),
+    isBlocked(access) ? 'not_found' : getOutcome(isPermitted(access)),
   friends: access =>
-    toOutcome(access.role === 'follower' && isPermitted(access)),
+    getOutcome(access.role === 'follower' && isPermitted(access)),
   recipients: access =>
-    toOutcome(access.role !== 'owner' && isPermitted(access)),
-  search: access => toOutcome(access.role !== 'owner' && !isBlocked(access)),
-  suggestions: ({ role }) => toOutcome(role === 'stranger'),
-  blockerOnly: ({ role }) => toOutcome(role === 'blocker'),
-  ownerOnly: ({ role }) => toOutcome(role === 'owner'),
-  publicOnly: ({ visibility }) => toOutcome(visibility === 'public'),
+    getOutcome(access.role !== 'owner' && isPermitted(access)),
+  search: access => getOutcome(access.role !== 'owner' && !isBlocked(access)),
+  suggestions: ({ role }) => getOutcome(role === 'nonFollower'),
+  blockerOnly: ({ role }) => getOutcome(role === 'blocker'),
+  ownerOnly: ({ role }) => getOutcome(role === 'owner'),
+  publicOnly: ({ visibility }) => getOutcome(visibility === 'public'),
   noUserContent: () => HIDDEN,
   missing: () => 'not_found',
   signedLinkOnly: () => 'validation_failed',

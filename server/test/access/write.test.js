@@ -161,7 +161,7 @@ describe('with public content', () => {
 
 describe.each([
   ['private', 'follower', 'private_content'],
-  ['followers', 'stranger', 'followers_only'],
+  ['followers', 'nonFollower', 'followers_only'],
   ['public', 'blocked', 'not_found'],
   ['public', 'blocker', 'not_found'],
 ])('with %s content and the role %s', (visibility, role, code) => {

@@ -1,12 +1,13 @@
 import sql from 'sql-template-tag';
 import { describe, expect, test, vi } from 'vitest';
-import { createClient, createUser, server } from '../support/api.js';
 import {
-  generateEmail,
-  repeatRequest,
-  requestCode,
-  verifyCode,
-} from '../support/signIn.js';
+  createClient,
+  createUser,
+  disableLogging,
+  server,
+} from '../support/api.js';
+import { repeatRequest } from '../support/repeatRequest.js';
+import { generateEmail, requestCode, verifyCode } from '../support/signIn.js';
 
 function getIncorrectCode(code) {
   return code === '000000' ? '000001' : '000000';
@@ -73,6 +74,7 @@ describe('code sign-in', () => {
   );
 
   test('reports a mail delivery failure', async () => {
+    disableLogging();
     vi.spyOn(server.mailer, 'sendMail').mockRejectedValue(new Error('timeout'));
 
     const response = await createClient().post('/auth/code/request', {

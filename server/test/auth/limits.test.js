@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { CODE_REQUEST_LIMITS } from '../../src/auth/limits.js';
 import { createClient } from '../support/api.js';
-import { generateEmail, repeatRequest } from '../support/signIn.js';
+import { repeatRequest } from '../support/repeatRequest.js';
+import { generateEmail } from '../support/signIn.js';
 
 function requestCodeFrom(ipAddress, email) {
   return createClient()

@@ -2,9 +2,9 @@ import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 import { findCredentials } from '../../src/auth/queries.js';
 import { createClient, createUser, server } from '../support/api.js';
+import { repeatRequest } from '../support/repeatRequest.js';
 import {
   generateEmail,
-  repeatRequest,
   requestCode,
   signInWithCode,
 } from '../support/signIn.js';

@@ -13,7 +13,7 @@ import {
   user,
 } from './support.js';
 
-const POST = { kind: 'album', title: 'Post', artistName: 'Björk', year: 1995 };
+const ALBUM = { kind: 'album', title: 'Post', artistName: 'Björk', year: 1995 };
 
 beforeEach(clearCatalog);
 
@@ -24,9 +24,13 @@ test.each([
   ['a missing year', {}, { year: null }],
   ['the year of a song', { kind: 'song' }, { kind: 'song', year: 2002 }],
 ])('returns the existing item despite %s', async (name, first, second) => {
-  const existingItem = await createItem(user, { ...POST, ...first });
+  const existingItem = await createItem(user, { ...ALBUM, ...first });
 
-  const item = await createItem(user, { ...POST, ...second, id: randomUUID() });
+  const item = await createItem(user, {
+    ...ALBUM,
+    ...second,
+    id: randomUUID(),
+  });
 
   expect(item).toEqual(existingItem);
 });
@@ -37,9 +41,9 @@ test.each([
   ['another album year', {}, { year: 1996 }],
   ['albums without an artist', { artistName: null }, { artistName: '' }],
 ])('creates a second item for %s', async (name, first, second) => {
-  await createItem(user, { ...POST, ...first });
+  await createItem(user, { ...ALBUM, ...first });
 
-  await createItem(user, { ...POST, ...second });
+  await createItem(user, { ...ALBUM, ...second });
 
   expect(await listItems()).toHaveLength(2);
 });
@@ -92,32 +96,36 @@ test('links a song to the album of its year when another has no year', async () 
 
 test('creates one item when requests race', async () => {
   await Promise.all(
-    times(8, () => createItem(user, { ...POST, id: randomUUID() })),
+    times(8, () => createItem(user, { ...ALBUM, id: randomUUID() })),
   );
 
   expect(await listItems()).toHaveLength(1);
 });
 
 test('returns the same item for a repeated id', async () => {
-  const body = { ...POST, id: randomUUID(), artistName: null };
+  const body = { ...ALBUM, id: randomUUID(), artistName: null };
   const item = await createItem(user, body);
 
   expect(await createItem(user, body)).toEqual({ ...item, id: body.id });
 });
 
 test('repeats a match after a second candidate appears', async () => {
-  const existingItem = await createItem(user, POST);
-  const body = { ...POST, id: randomUUID(), year: null };
+  const existingItem = await createItem(user, ALBUM);
+  const body = { ...ALBUM, id: randomUUID(), year: null };
   await createItem(user, body);
-  await createItem(user, { ...POST, year: 2005 });
+  await createItem(user, { ...ALBUM, year: 2005 });
 
   expect(await createItem(user, body)).toEqual(existingItem);
 });
 
 test("refuses the id of another user's item", async () => {
-  const { id } = await createItem(await createUser(), POST);
+  const { id } = await createItem(await createUser(), ALBUM);
 
-  const response = await user.post('/catalog', { ...POST, id, title: 'Debut' });
+  const response = await user.post('/catalog', {
+    ...ALBUM,
+    id,
+    title: 'Debut',
+  });
 
   expect(response.body.code).toBe('not_owner');
   expect(await listTitles()).toEqual(['Post']);
@@ -126,17 +134,17 @@ test("refuses the id of another user's item", async () => {
 test('links an item to its artist', async () => {
   const artist = await createItem(user, { kind: 'artist', title: 'bjork' });
 
-  expect((await createItem(user, POST)).artistId).toBe(artist.id);
+  expect((await createItem(user, ALBUM)).artistId).toBe(artist.id);
 });
 
 test('omits the creator from the response', async () => {
-  const item = await createItem(user, POST);
+  const item = await createItem(user, ALBUM);
 
   expect(JSON.stringify(item)).not.toContain(user.id);
 });
 
 test('makes a new item searchable at once', async () => {
-  await createItem(user, { ...POST, title: 'Vespertine' });
+  await createItem(user, { ...ALBUM, title: 'Vespertine' });
 
   expect(await searchTitles('vesp')).toEqual(['Vespertine']);
 });

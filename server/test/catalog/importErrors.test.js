@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { buildMaster } from './discogsXml.js';
 import {
   clearCatalog,
@@ -13,7 +13,7 @@ const CSV = `${CSV_HEADER}\nalbum,Blue,Joni Mitchell\n`;
 
 beforeEach(clearCatalog);
 
-describe.each([
+test.each([
   ['truncated.xml', XML.slice(0, -30), 'the file is truncated'],
   [
     'truncated.xml.gz',
@@ -31,15 +31,16 @@ describe.each([
     `${CSV}album,"Hej\nira`,
     'line 3 has an unclosed or misplaced quote',
   ],
-])('%s', (fileName, content, expectedCause) => {
-  test('stops with the cause after the complete records', async () => {
+])(
+  'stops in %s after the complete records',
+  async (fileName, content, expectedCause) => {
     await expect(importFixture(fileName, content)).rejects.toThrow(
       `${fileName}: ${expectedCause}`,
     );
 
     expect(await listTitles('album')).toEqual(['Blue']);
-  });
-});
+  },
+);
 
 test.each([
   [

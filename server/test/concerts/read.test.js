@@ -19,14 +19,17 @@ test('shows a followers-only concert and its author to a follower', async () => 
 test.each([
   ['followers', 'followers_only'],
   ['private', 'private_content'],
-])('refuses a %s concert to a stranger', async (visibility, expectedCode) => {
-  const concert = await createConcert(await createUser(), { visibility });
-  const stranger = await createUser();
+])(
+  'refuses a %s concert to a non-follower',
+  async (visibility, expectedCode) => {
+    const concert = await createConcert(await createUser(), { visibility });
+    const nonFollower = await createUser();
 
-  const response = await stranger.get(`/concerts/${concert.id}`);
+    const response = await nonFollower.get(`/concerts/${concert.id}`);
 
-  expect(response.body.code).toBe(expectedCode);
-});
+    expect(response.body.code).toBe(expectedCode);
+  },
+);
 
 test("ends the pages with the user's oldest concert", async () => {
   const user = await createUser();

@@ -3,7 +3,6 @@ import { expect, test } from 'vitest';
 import {
   importFile,
   importIntoNewAccount,
-  pullRows,
   readFixture,
   summarizeLog,
   uploadFile,
@@ -14,6 +13,7 @@ import {
   createItem,
   createLog,
 } from '../support/factories.js';
+import { pullRows } from '../support/reads.js';
 import { createFullAccount, downloadJson, pullMaskedRows } from './support.js';
 
 const REGENERATED_FIELDS = [

@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { createUser } from '../support/api.js';
-import { createLinks, openLink } from './support.js';
+import { createLinks, fetchLink } from './support.js';
 
 const user = await createUser();
 
@@ -12,7 +12,7 @@ test.each([
   async (field, extension) => {
     const links = await createLinks(user);
 
-    const { headers } = await openLink(links[field]);
+    const { headers } = await fetchLink(links[field]);
 
     expect(headers.get('Content-Type')).toContain(`application/${extension}`);
     expect(headers.get('Content-Disposition')).toMatch(
@@ -25,7 +25,7 @@ test('refuses an expired link', async () => {
   const { jsonUrl, expiresAt } = await createLinks(user);
   vi.spyOn(Date, 'now').mockReturnValue(Date.parse(expiresAt) + 1);
 
-  const response = await openLink(jsonUrl);
+  const response = await fetchLink(jsonUrl);
 
   expect(await response.json()).toMatchObject({ code: 'link_expired' });
 });
@@ -37,7 +37,7 @@ test.each([
   const url = new URL((await createLinks(user)).jsonUrl);
   url.searchParams.set(name, value);
 
-  const response = await openLink(url);
+  const response = await fetchLink(url);
 
   expect(response.status).toBe(404);
 });

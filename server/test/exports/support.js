@@ -1,8 +1,9 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { cloneDeepWith, mapValues } from 'lodash-es';
-import { pullRows } from '../imports/support.js';
 import { createUser, server } from '../support/api.js';
 import {
+  createBookmark,
+  createComment,
   createConcert,
   createEntry,
   createImportedConcert,
@@ -10,9 +11,10 @@ import {
   createList,
   createLog,
 } from '../support/factories.js';
+import { pullRows } from '../support/reads.js';
 
 /** Requests `url` from the test server without a token, as a browser does. */
-export function openLink(url) {
+export function fetchLink(url) {
   const { pathname, search } = new URL(url);
   return fetch(server.url + pathname + search);
 }
@@ -23,13 +25,13 @@ export async function createLinks(user) {
 }
 
 export async function downloadJson(user) {
-  const response = await openLink((await createLinks(user)).jsonUrl);
+  const response = await fetchLink((await createLinks(user)).jsonUrl);
   return response.text();
 }
 
 /** Returns the text of each CSV file by its name. */
 export async function downloadCsvFiles(user) {
-  const response = await openLink((await createLinks(user)).csvUrl);
+  const response = await fetchLink((await createLinks(user)).csvUrl);
   const files = unzipSync(new Uint8Array(await response.arrayBuffer()));
   return mapValues(files, bytes => strFromU8(bytes));
 }
@@ -94,13 +96,7 @@ export async function createFullAccount() {
   await createEntry(user, await createList(user, { kind: 'venue' }));
   await createList(user, { visibility: 'followers' });
   const friend = await createUser();
-  const bookmark = {
-    itemId: (await createItem(user)).id,
-    fromUserId: friend.id,
-  };
-  await user.post('/bookmarks', bookmark).expect(201);
-  await user
-    .post(`/concerts/${concert.id}/comments`, { text: '=encore' })
-    .expect(201);
+  await createBookmark(user, { fromUserId: friend.id });
+  await createComment(user, `/concerts/${concert.id}`, { text: '=encore' });
   return user;
 }

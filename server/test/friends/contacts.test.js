@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { createUser } from '../support/api.js';
 import { blockUser } from '../support/factories.js';
 import { findTablesContaining } from '../support/findTablesContaining.js';
-import { repeatRequest } from '../support/signIn.js';
+import { repeatRequest } from '../support/repeatRequest.js';
 
 function generateHash() {
   return hash('sha256', randomUUID());

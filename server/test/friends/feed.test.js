@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { map, times } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { beforeEach, expect, test, vi } from 'vitest';
+import { downloadJson } from '../exports/support.js';
 import { importFile } from '../imports/support.js';
 import { createUser, server } from '../support/api.js';
 import {
@@ -104,10 +105,9 @@ test('removes the cards of deleted posts', async () => {
 test('has no card for an imported log, concert or list', async () => {
   const exporter = await createUser();
   await createPosts(exporter);
-  const links = await exporter.post('/exports').expect(201);
-  const backup = await fetch(links.body.jsonUrl);
+  const backupText = await downloadJson(exporter);
 
-  await importFile(followee, await backup.text());
+  await importFile(followee, backupText);
 
   expect(await getIds(follower, `/users/${followee.id}/lists`)).toHaveLength(1);
   expect(await getIds(follower, '/feed')).toEqual([]);

@@ -1,6 +1,6 @@
 import { filter, map, noop } from 'lodash-es';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { createUser, server } from '../support/api.js';
+import { createUser, disableLogging, server } from '../support/api.js';
 import {
   createComment,
   createList,
@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 /** Each function causes one notification and returns the id of its subject. */
-const causeByType = {
+const triggerByType = {
   async follow() {
     await followUser(actor, recipient);
     return actor.id;
@@ -52,7 +52,7 @@ describe.each([
   ['comment', 'notifyOnComment', 'list', 'Maya commented on Favorites'],
 ])('the type %s', (type, setting, subjectType, title) => {
   test('is stored with its actor and subject', async () => {
-    const subjectId = await causeByType[type]();
+    const subjectId = await triggerByType[type]();
 
     expect(await getItems(recipient, '/notifications')).toMatchObject([
       { type, title, subjectType, subjectId, actor: { id: actor.id } },
@@ -62,7 +62,7 @@ describe.each([
   test(`is not sent when ${setting} is false`, async () => {
     await recipient.patch('/me', { [setting]: false }).expect(200);
 
-    await causeByType[type]();
+    await triggerByType[type]();
 
     expect(getSentMessages()).toEqual([]);
   });
@@ -80,7 +80,7 @@ test('does not notify again when a user follows again', async () => {
 test('does not notify users of their own action', async () => {
   actor = recipient;
 
-  await causeByType.comment();
+  await triggerByType.comment();
 
   expect(getSentMessages()).toEqual([]);
 });
@@ -101,6 +101,7 @@ test.each([
   ['rejects', () => Promise.reject(new Error('simulated push failure'))],
   ['never settles', () => new Promise(noop)],
 ])('completes the request when the PushSender %s', async (name, send) => {
+  disableLogging();
   vi.spyOn(server.pushSender, 'send').mockImplementation(send);
 
   await actor.put(`/follow/${recipient.id}`).expect(204);
@@ -115,10 +116,10 @@ test('stores a message that is sent without data', async () => {
 });
 
 test('polls only the notifications after the cursor', async () => {
-  await causeByType.follow();
+  await triggerByType.follow();
   const { nextCursor: cursor } = await getBody(recipient, '/notifications/new');
 
-  await causeByType.like();
+  await triggerByType.like();
 
   expect(
     await getBody(recipient, '/notifications/new', { cursor }),
@@ -126,10 +127,10 @@ test('polls only the notifications after the cursor', async () => {
 });
 
 test('leaves a notification after newestId unread', async () => {
-  await causeByType.follow();
-  await causeByType.like();
+  await triggerByType.follow();
+  await triggerByType.like();
   const [newestId] = await getIds(recipient, '/notifications');
-  await causeByType.comment();
+  await triggerByType.comment();
 
   await recipient.post('/notifications/read', { newestId }).expect(204);
 
@@ -141,7 +142,7 @@ test('leaves a notification after newestId unread', async () => {
 });
 
 test('polls nothing after all notifications are read', async () => {
-  await causeByType.follow();
+  await triggerByType.follow();
 
   await recipient.post('/notifications/read').expect(204);
 
@@ -149,6 +150,17 @@ test('polls nothing after all notifications are read', async () => {
     items: [],
     nextCursor: null,
     unreadCount: 0,
+  });
+});
+
+test('passes a device token to the PushSender', async () => {
+  const device = { token: 'phone', platform: 'android' };
+
+  await actor.post('/devices', device).expect(204);
+
+  expect(server.pushSender.registrations).toContainEqual({
+    userId: actor.id,
+    ...device,
   });
 });
 

@@ -43,7 +43,7 @@ describe("friends' average", () => {
     ]);
   });
 
-  test('has no trace of a private rating', async () => {
+  test('excludes a private rating', async () => {
     const itemId = await createRatedItem([8]);
     await createLog(await createFollowee(viewer), {
       itemId,

@@ -21,7 +21,7 @@ test.each(['noor_l', '@Noor', 'listens', 'elod', 'はる'])(
   },
 );
 
-test.each(['', '@', '%', "'\\"])('finds nobody by "%s"', async q => {
+test.each(['', '@', '%', "'\\"])('finds no user by "%s"', async q => {
   expect(await getIds(searcher, '/users', { q })).toEqual([]);
 });
 

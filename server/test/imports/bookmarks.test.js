@@ -1,11 +1,7 @@
 import { expect, test } from 'vitest';
 import { createLog } from '../support/factories.js';
-import {
-  importFile,
-  importIntoNewAccount,
-  pullRows,
-  readFixture,
-} from './support.js';
+import { pullRows } from '../support/reads.js';
+import { importFile, importIntoNewAccount, readFixture } from './support.js';
 
 const HEADER = 'RYM Album,Last Name,Title,Rating,Ownership';
 const content = readFixture('rate-your-music.txt');

@@ -66,7 +66,7 @@ test.each([
   expect(response.body.code).toBe(code);
 });
 
-test('tells a zip archive from a workbook', async () => {
+test('distinguishes a zip archive from a workbook', async () => {
   const response = await user
     .post('/imports')
     .attach('file', archive, 'earmark.zip');

@@ -1,7 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createUser } from '../support/api.js';
 import { createList } from '../support/factories.js';
-import { importFile, previewFile, pullRows } from './support.js';
+import { pullRows } from '../support/reads.js';
+import { importFile, previewFile } from './support.js';
 
 const LOG_HEADER = 'Artist,Album,Review';
 const CONCERT_HEADER = 'Date,Venue,City,Artist,Rating,Notes';

@@ -1,14 +1,14 @@
 import { map, uniq } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
-import { createUser, server } from '../support/api.js';
+import { createUser, disableLogging, server } from '../support/api.js';
 import { createItem } from '../support/factories.js';
+import { pullRows } from '../support/reads.js';
 import {
   buildAlbumFile,
   importFile,
   importIntoNewAccount,
   previewFile,
-  pullRows,
   summarizeNotices,
   uploadFile,
 } from './support.js';
@@ -124,11 +124,10 @@ test('stores nothing when the last statement fails', async () => {
   await server.db.execute(
     sql`ALTER TABLE imports ADD CONSTRAINT failure CHECK (false) NOT VALID`,
   );
-  server.logger.level = 'silent';
+  disableLogging();
 
   await uploadFile(user, '/imports', content).expect(500);
 
-  server.logger.level = 'error';
   await server.db.execute(sql`ALTER TABLE imports DROP CONSTRAINT failure`);
   expect((await previewFile(user, content)).counts).toMatchObject({
     logs: 1,

@@ -1,17 +1,17 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createUser } from '../support/api.js';
 import { createItem, createLog } from '../support/factories.js';
+import { pullRows } from '../support/reads.js';
 import {
   importFile,
   previewFile,
-  pullRows,
   summarizeNotices,
   uploadFile,
 } from './support.js';
 
 const user = await createUser();
 
-const OPEN_QUESTIONS = [
+const AMBIGUOUS_FILES = [
   ['ratingScale', '2.5', ['Artist,Album,Rating', 'Low,Trust,2.5']],
   ['dateOrder', '01/02/2024', ['Artist,Album,Date', 'Low,Trust,01/02/2024']],
   [
@@ -27,7 +27,7 @@ const OPEN_QUESTIONS = [
   ],
 ];
 
-test.each(OPEN_QUESTIONS)(
+test.each(AMBIGUOUS_FILES)(
   'asks for %s because of %s',
   async (option, example, content) => {
     const preview = await previewFile(user, content);
@@ -39,7 +39,7 @@ test.each(OPEN_QUESTIONS)(
   },
 );
 
-test.each(OPEN_QUESTIONS)(
+test.each(AMBIGUOUS_FILES)(
   'refuses to import without the %s for %s',
   async (option, example, content) => {
     const response = await uploadFile(user, '/imports', content);
@@ -51,23 +51,37 @@ test.each(OPEN_QUESTIONS)(
   },
 );
 
-test('describes the columns and prefills the options', async () => {
-  const preview = await previewFile(user, [
+describe('a spreadsheet with a title row', () => {
+  const content = [
     'My albums',
     'Band,Record,Label,Score',
     'Low,Trust,Kranky,8',
-  ]);
+  ];
 
-  expect(preview).toMatchObject({
-    format: 'spreadsheet',
-    headerRowNumber: 2,
-    columns: [{ name: 'Band', sampleValues: ['Low'] }, {}, {}, {}],
-    options: {
+  test('has the columns of its header row', async () => {
+    expect(await previewFile(user, content)).toMatchObject({
+      format: 'spreadsheet',
+      headerRowNumber: 2,
+      columns: [{ name: 'Band', sampleValues: ['Low'] }, {}, {}, {}],
+    });
+  });
+
+  test('has inferred options', async () => {
+    const { options } = await previewFile(user, content);
+
+    expect(options).toMatchObject({
       kind: 'album',
       mapping: ['artist', 'title', null, 'rating'],
       ratingScale: 10,
-    },
-    sampleRows: [{ rowNumber: 3, title: 'Trust', subtitle: 'Low', rating: 8 }],
+    });
+  });
+
+  test('has sample rows', async () => {
+    const { sampleRows } = await previewFile(user, content);
+
+    expect(sampleRows).toMatchObject([
+      { rowNumber: 3, title: 'Trust', subtitle: 'Low', rating: 8 },
+    ]);
   });
 });
 

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createUser } from '../support/api.js';
+import { pullRows } from '../support/reads.js';
 
 export function readFixture(name) {
   return readFileSync(new URL(`fixtures/${name}`, import.meta.url));
@@ -29,19 +30,6 @@ export async function importFile(user, content, options) {
     201,
   );
   return response.body;
-}
-
-/** Returns the logs, concerts, lists and bookmarks that a phone has after a full pull. */
-export async function pullRows(user) {
-  const rows = { logs: [], concerts: [], lists: [], bookmarks: [] };
-  let page = { nextCursor: '0', hasMore: true };
-  while (page.hasMore) {
-    page = (await user.get('/sync', { cursor: page.nextCursor })).body;
-    for (const { entity, row } of page.items.filter(change => change.row)) {
-      rows[entity]?.push(row);
-    }
-  }
-  return rows;
 }
 
 /** Imports `content` into a new account, and returns the result with the account's rows. */

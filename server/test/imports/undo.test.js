@@ -7,12 +7,11 @@ import {
   createList,
   createLog,
 } from '../support/factories.js';
-import { getIds } from '../support/reads.js';
+import { getIds, pullChangesOf, pullRows } from '../support/reads.js';
 import {
   buildAlbumFile,
   importFile,
   importIntoNewAccount,
-  pullRows,
   readFixture,
 } from './support.js';
 
@@ -37,14 +36,12 @@ test('removes the imported rows and keeps the edited and the other ones', async 
 
 test('sends the deletions to a phone that pulled the import', async () => {
   const { user, id, logs } = await importIntoNewAccount(buildAlbumFile(1));
-  const { nextCursor } = (await user.get('/sync')).body;
 
-  await user.delete(`/imports/${id}`);
+  const changes = await pullChangesOf(user, () =>
+    user.delete(`/imports/${id}`),
+  );
 
-  const response = await user.get('/sync', { cursor: nextCursor });
-  expect(response.body.items).toEqual([
-    { entity: 'logs', id: logs[0].id, row: null },
-  ]);
+  expect(changes).toEqual([{ entity: 'logs', id: logs[0].id, row: null }]);
 });
 
 test('accepts an edit that an offline phone made before the undo', async () => {
@@ -153,9 +150,9 @@ test('imports a file again after its undo', async () => {
 
 test("does not undo another user's import", async () => {
   const { id } = await importIntoNewAccount(buildAlbumFile(1));
-  const stranger = await createUser();
+  const nonFollower = await createUser();
 
-  const response = await stranger.delete(`/imports/${id}`);
+  const response = await nonFollower.delete(`/imports/${id}`);
 
   expect(response.status).toBe(404);
 });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { pullRows } from '../imports/support.js';
 import { createUser } from '../support/api.js';
 import {
   blockUser,
@@ -9,7 +8,7 @@ import {
   createLog,
   getTimestamp,
 } from '../support/factories.js';
-import { pullChangesOf } from '../support/reads.js';
+import { pullChangesOf, pullRows } from '../support/reads.js';
 
 let user;
 let friend;

@@ -13,7 +13,7 @@ import {
   followUser,
 } from '../support/factories.js';
 import { getBody, getIds, getItems } from '../support/reads.js';
-import { repeatRequest } from '../support/signIn.js';
+import { repeatRequest } from '../support/repeatRequest.js';
 
 let users;
 let logPath;
@@ -72,12 +72,19 @@ test('pages comments oldest first', async () => {
   );
 });
 
-test('stores and notifies once for a repeated comment id', async () => {
+test('stores one comment for a repeated comment id', async () => {
   const fields = { id: randomUUID() };
 
   await repeatRequest(2, () => createComment(users.author, logPath, fields));
 
   expect(await getIds(users.owner, `${logPath}/comments`)).toEqual([fields.id]);
+});
+
+test('notifies once for a repeated comment id', async () => {
+  const fields = { id: randomUUID() };
+
+  await repeatRequest(2, () => createComment(users.author, logPath, fields));
+
   expect(map(await getItems(users.owner, '/notifications'), 'type')).toEqual([
     'comment',
     'follow',

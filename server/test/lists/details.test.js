@@ -100,9 +100,9 @@ describe.each(LIST_WRITES)('%s', (_, sendWrite) => {
 
   test('is refused from another user', async () => {
     const fixture = await createListFixture(['A', 'B']);
-    const stranger = createListClient(await createUser(), fixture);
+    const nonFollower = createListClient(await createUser(), fixture);
 
-    const response = await sendWrite(stranger);
+    const response = await sendWrite(nonFollower);
 
     expect(response.body.code).toBe('not_owner');
   });

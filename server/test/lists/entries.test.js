@@ -162,7 +162,7 @@ describe('updating a note', () => {
   });
 });
 
-test('closes the gap once for a repeated deletion', async () => {
+test('renumbers the positions once for a repeated deletion', async () => {
   await fixture.deleteEntry('A');
 
   await fixture.deleteEntry('A').expect(204);

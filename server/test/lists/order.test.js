@@ -4,7 +4,7 @@ import { createListFixture, formatRanking } from './listFixture.js';
 
 let fixture;
 
-function reorderAt(time, keys) {
+function reorderEntriesAt(time, keys) {
   return fixture.reorderEntries(keys, { updatedAt: getTimestamp(time) });
 }
 
@@ -30,7 +30,7 @@ test('keeps the order and the notes after a deletion', async () => {
 test('ignores an entry that was deleted meanwhile', async () => {
   await fixture.deleteEntry('B');
 
-  const { body } = await reorderAt('10:00', ['C', 'B', 'A']);
+  const { body } = await reorderEntriesAt('10:00', ['C', 'B', 'A']);
 
   expect(formatRanking(body.entries)).toBe('1:C 2:A');
 });
@@ -39,24 +39,24 @@ test('appends the entries that were added meanwhile', async () => {
   await fixture.addEntry({ note: 'E' });
   await fixture.addEntry({ note: 'D', position: 1 });
 
-  const { body } = await reorderAt('10:00', ['C', 'B', 'A']);
+  const { body } = await reorderEntriesAt('10:00', ['C', 'B', 'A']);
 
   expect(formatRanking(body.entries)).toBe('1:C 2:B 3:A 4:D 5:E');
 });
 
 test('keeps the later order when it arrives first', async () => {
-  await reorderAt('10:05', ['C', 'B', 'A']);
+  await reorderEntriesAt('10:05', ['C', 'B', 'A']);
 
-  const { body } = await reorderAt('10:00', ['B', 'A', 'C']);
+  const { body } = await reorderEntriesAt('10:00', ['B', 'A', 'C']);
 
   expect(formatRanking(body.entries)).toBe('1:C 2:B 3:A');
 });
 
 test('changes nothing for a repeated request', async () => {
-  await reorderAt('10:00', ['C', 'B', 'A']);
+  await reorderEntriesAt('10:00', ['C', 'B', 'A']);
   await fixture.addEntry({ note: 'D', position: 1 });
 
-  const { body } = await reorderAt('10:00', ['C', 'B', 'A']);
+  const { body } = await reorderEntriesAt('10:00', ['C', 'B', 'A']);
 
   expect(formatRanking(body.entries)).toBe('1:D 2:C 3:B 4:A');
 });

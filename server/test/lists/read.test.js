@@ -1,20 +1,17 @@
 import { times } from 'lodash-es';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { pageQuerySchema } from '../../src/http/pagination.js';
-import { listSummaries } from '../../src/lists/service.js';
-import { createUser, server } from '../support/api.js';
+import { createUser } from '../support/api.js';
 import {
   createConcert,
   createEntry,
   createFollowPair,
   createList,
 } from '../support/factories.js';
+import { getItems } from '../support/reads.js';
 import { createListFixture } from './listFixture.js';
 
-async function listSummariesAsStranger(owner) {
-  const { cursor } = pageQuerySchema.parse({});
-  const stranger = await createUser();
-  return (await listSummaries(server.db, stranger, owner.id, cursor)).items;
+async function listSummariesAsNonFollower(owner) {
+  return getItems(await createUser(), `/users/${owner.id}/lists`);
 }
 
 test('summarizes a list with its count and first three entries', async () => {
@@ -44,19 +41,19 @@ describe.each([
   ['followers', 'followers_only'],
   ['private', 'private_content'],
 ])('a %s list', (visibility, expectedCode) => {
-  test('is refused to a stranger', async () => {
+  test('is refused to a non-follower', async () => {
     const { list } = await createListFixture([], { visibility });
-    const stranger = await createUser();
+    const nonFollower = await createUser();
 
-    const response = await stranger.get(`/lists/${list.id}`);
+    const response = await nonFollower.get(`/lists/${list.id}`);
 
     expect(response.body.code).toBe(expectedCode);
   });
 
-  test('has no summary for a stranger', async () => {
+  test('has no summary for a non-follower', async () => {
     const { user } = await createListFixture([], { visibility });
 
-    expect(await listSummariesAsStranger(user)).toEqual([]);
+    expect(await listSummariesAsNonFollower(user)).toEqual([]);
   });
 });
 
@@ -89,15 +86,15 @@ describe('a private concert in a public list', () => {
   });
 
   test('keeps only its rank for another user', async () => {
-    const stranger = await createUser();
+    const nonFollower = await createUser();
 
-    const { body } = await stranger.get(`/lists/${fixture.list.id}`);
+    const { body } = await nonFollower.get(`/lists/${fixture.list.id}`);
 
     expect(body.entries).toMatchObject(redactedEntries);
   });
 
   test('keeps only its rank in a summary for another user', async () => {
-    const [summary] = await listSummariesAsStranger(fixture.user);
+    const [summary] = await listSummariesAsNonFollower(fixture.user);
 
     expect(summary.coverEntries).toMatchObject(redactedEntries);
   });

@@ -3,6 +3,7 @@ import { filter, keyBy } from 'lodash-es';
 import { beforeEach, expect, test } from 'vitest';
 import { listSchema } from '../../src/lists/schemas.js';
 import { createEntry, createList, getTimestamp } from '../support/factories.js';
+import { pullChangesOf } from '../support/reads.js';
 import {
   createListFixture,
   formatRanking,
@@ -14,10 +15,8 @@ let concertUrl;
 
 /** Returns the changes to lists that a pull finds after `sendWrite` and not before it. */
 async function pullListChanges(sendWrite) {
-  const cursor = (await fixture.user.get('/sync')).body.nextCursor;
-  await sendWrite();
-  const { body } = await fixture.user.get('/sync', { cursor });
-  return filter(body.items, { entity: 'lists' });
+  const changes = await pullChangesOf(fixture.user, sendWrite);
+  return filter(changes, { entity: 'lists' });
 }
 
 beforeEach(async () => {
@@ -49,7 +48,7 @@ test('pulls a list after an edit of one of its concerts', async () => {
   expect(row.entries[0].concert.visibility).toBe('private');
 });
 
-test('pulls every list of a deleted concert with the gap closed', async () => {
+test('pulls every list of a deleted concert with contiguous positions', async () => {
   const { user, list, entries } = fixture;
   const otherList = await createList(user, { kind: 'concert' });
   await createEntry(user, otherList, { refId: entries.A.refId });

@@ -8,16 +8,16 @@ import {
 } from '../support/factories.js';
 
 test.each([
-  ['public', 'stranger', 200],
+  ['public', 'nonFollower', 200],
   ['followers', 'follower', 200],
-  ['followers', 'stranger', 403],
+  ['followers', 'nonFollower', 403],
   ['private', 'owner', 200],
   ['private', 'follower', 403],
 ])(
   'answers a read of a %s log by the %s with %i',
   async (visibility, role, expectedStatus) => {
     const { follower, followee: owner } = await createFollowPair();
-    const viewers = { owner, follower, stranger: await createUser() };
+    const viewers = { owner, follower, nonFollower: await createUser() };
     const log = await createLog(owner, { visibility });
 
     const response = await viewers[role].get(`/logs/${log.id}`);

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import supertest from 'supertest';
-import { afterAll } from 'vitest';
+import { afterAll, onTestFinished } from 'vitest';
 import { createTestSession } from './createTestSession.js';
 import { expectDeclaredSchema } from './responseSchemas.js';
 import { startTestServer } from './startTestServer.js';
@@ -9,6 +9,15 @@ import { startTestServer } from './startTestServer.js';
 export const server = await startTestServer();
 
 afterAll(() => server.stopServer());
+
+/** Disables the server's log until the current test ends, for a test that causes an error on purpose. */
+export function disableLogging() {
+  const { level } = server.logger;
+  server.logger.level = 'silent';
+  onTestFinished(() => {
+    server.logger.level = level;
+  });
+}
 
 function generateIpAddress() {
   return `127.${randomBytes(3).join('.')}`;

@@ -23,3 +23,16 @@ export async function pullChangesOf(user, runAction) {
   const { items } = await getBody(user, '/sync', { cursor });
   return items;
 }
+
+/** Returns the logs, concerts, lists and bookmarks that a phone has after a full pull. */
+export async function pullRows(user) {
+  const rows = { logs: [], concerts: [], lists: [], bookmarks: [] };
+  let page = { nextCursor: '0', hasMore: true };
+  while (page.hasMore) {
+    page = await getBody(user, '/sync', { cursor: page.nextCursor });
+    for (const { entity, row } of page.items.filter(change => change.row)) {
+      rows[entity]?.push(row);
+    }
+  }
+  return rows;
+}

@@ -20,12 +20,3 @@ export async function signInWithCode(email) {
   const response = await verifyCode(email, await requestCode(email));
   return createClient(response.body.token);
 }
-
-/** Calls `sendRequest` `count` times in sequence and returns the responses. */
-export async function repeatRequest(count, sendRequest) {
-  const responses = [];
-  for (let index = 0; index < count; index++) {
-    responses.push(await sendRequest());
-  }
-  return responses;
-}

@@ -2,7 +2,6 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { map } from 'lodash-es';
 import { beforeEach, expect, test } from 'vitest';
-import { moderationCommands } from '../../src/moderation/commands.js';
 import { findReports } from '../../src/reports/queries.js';
 import {
   findMatchingVenue,
@@ -23,7 +22,7 @@ import {
 } from '../support/factories.js';
 import { findTablesContaining } from '../support/findTablesContaining.js';
 import { pullChangesOf } from '../support/reads.js';
-import { requestCode, verifyCode } from '../support/signIn.js';
+import { runModeration } from './runModeration.js';
 
 const SPAM = 'Buy Followers';
 
@@ -33,11 +32,6 @@ beforeEach(async () => {
   author = await createUser();
   reporter = await createUser();
 });
-
-function runModeration(commandName, argument) {
-  const { execute } = moderationCommands.get(commandName);
-  return server.db.runTransaction(db => execute(db, argument));
-}
 
 function spawnModeration(...commandArguments) {
   return promisify(execFile)(
@@ -183,19 +177,6 @@ test('lists how many users reference a reported item', async () => {
   expect(await runModeration('list')).toContain('referencingUserCount: 2');
 });
 
-test('sends a bookmark without its source only while that user is suspended', async () => {
-  await createBookmark(reporter, { fromUserId: author.id });
-  const pullAfter = commandName =>
-    pullChangesOf(reporter, () => runModeration(commandName, author.handle));
-
-  expect(await pullAfter('suspend')).toMatchObject([
-    { row: { fromUser: null } },
-  ]);
-  expect(await pullAfter('restore')).toMatchObject([
-    { row: { fromUser: { id: author.id } } },
-  ]);
-});
-
 test('makes devices pull the bookmarks that embed a reset profile', async () => {
   await createBookmark(reporter, { fromUserId: author.id });
   const reportId = await createReport('user', author);
@@ -225,33 +206,3 @@ test.each([
     await expect(spawnModeration(...commandArguments)).rejects.toThrow(message);
   },
 );
-
-test('signs a suspended account out and refuses its sign-in', async () => {
-  await runModeration('suspend', author.handle);
-
-  const response = await verifyCode(
-    author.email,
-    await requestCode(author.email),
-  );
-
-  expect(response.body.code).toBe('account_suspended');
-  await author.get('/me').expect(401);
-});
-
-test('hides the content of an account only while it is suspended', async () => {
-  const { id } = await createLog(author);
-
-  await runModeration('suspend', author.handle);
-  await reporter.get(`/logs/${id}`).expect(404);
-
-  await runModeration('restore', author.handle);
-  await reporter.get(`/logs/${id}`).expect(200);
-});
-
-test('deletes a suspended account by its e-mail address', async () => {
-  await runModeration('suspend', author.handle);
-
-  await runModeration('delete-account', author.email);
-
-  expect(await findTablesContaining(author.id)).toEqual([]);
-});
