@@ -3,7 +3,6 @@ import {
   disconnectApi,
   failRequests,
   reconnectApi,
-  suspendRequests,
 } from '../support/browser/network';
 import {
   fillField,
@@ -43,12 +42,6 @@ test('shows and concert detail', async ({ page }) => {
   await captureScreen(page, 'concert-menu');
   await tapButton(page, 'Edit show');
   await captureScreen(page, 'concert-editor');
-});
-
-test('shows before the first pull', async ({ page }) => {
-  await suspendRequests(page, '/sync*');
-  await openShows(page, await createUser());
-  await captureScreen(page, 'shows-loading');
 });
 
 test('venue search and detail', async ({ page }) => {

@@ -29,14 +29,14 @@ function setPhoneNumbers(page, numbers) {
 test.beforeEach(async ({ page }) => {
   await openApp(page, await signInUser('haruka@example.com'));
   await tapControl(page, 'tab', 'Profile');
-  await tapButton(page, 'Find Friends');
+  await tapButton(page, 'Search for people');
 });
 
 test('search', async ({ page }) => {
   await captureScreen(page, 'find-friends');
   await setContactsAccess(page, 'denied');
   await tapButton(page, 'Sync contacts');
-  await fillField(page, 'Search by handle or name', 'ma');
+  await fillField(page, 'Search by handle or name', 'jonas');
   await captureScreen(page, 'find-friends-denied');
 });
 

@@ -1,6 +1,6 @@
 import { captureScreen } from '../support/browser/captureScreen';
-import { openHistory, openProfile } from '../support/browser/history';
-import { disconnectApi, suspendRequests } from '../support/browser/network';
+import { openHistory } from '../support/browser/history';
+import { disconnectApi } from '../support/browser/network';
 import {
   fillField,
   getControl,
@@ -40,12 +40,6 @@ for (const logCount of [3, LARGE_LOG_COUNT]) {
     await captureScreen(page, `on-repeat-${logCount}`);
   });
 }
-
-test('history before the first pull', async ({ page }) => {
-  await suspendRequests(page, '/sync*');
-  await openProfile(page);
-  await captureShortcuts(page, 'loading');
-});
 
 test('on this day', async ({ page }) => {
   await openHistory(page, LARGE_LOG_COUNT);

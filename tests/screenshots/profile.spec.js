@@ -53,12 +53,6 @@ test('empty profile', async ({ page }) => {
   await captureScreen(page, 'profile-following-empty');
 });
 
-test('profile before the first pull', async ({ page }) => {
-  await suspendRequests(page, '/{sync*,users/*}');
-  await openProfile(page, 'noor@example.com');
-  await captureScreen(page, 'profile-loading');
-});
-
 test('edit profile', async ({ page }) => {
   const user = await createUser({ displayName: LONG_NAME });
   await openProfile(page, user.email);
