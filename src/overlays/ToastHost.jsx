@@ -10,10 +10,12 @@ import { Text } from '../components/ui/Text';
 import { TextLink } from '../components/ui/TextLink';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { BAR_MARGIN, radii } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
 
 function ToastMessage({ toast, icon, color }) {
   const { text1: message, isVisible, hide } = toast;
   const { action } = toast.props;
+  const { colors } = useTheme();
   useAnnouncement(isVisible && message);
 
   function runAction() {
@@ -22,7 +24,10 @@ function ToastMessage({ toast, icon, color }) {
   }
 
   return (
-    <FloatingBar aria-hidden={!isVisible} style={styles.toast}>
+    <FloatingBar
+      aria-hidden={!isVisible}
+      style={[styles.toast, { borderColor: colors.outline }]}
+    >
       <Icon icon={icon} color={color} />
       <Text variant="rowTitle" numberOfLines={3} style={styles.message}>
         {message}

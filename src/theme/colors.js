@@ -17,6 +17,7 @@ function defineTheme({ isDark, colors }) {
     },
     shadows: {
       raised: `0 1px 3px ${shadowColor}`,
+      stacked: `3px 0 6px ${shadowColor}`,
       floating: `0 6px 20px ${shadowColor}`,
     },
   };

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { describeItem } from '../../lib/items';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import { Text } from '../ui/Text';
 import { CoverArt } from './CoverArt';
 
@@ -11,9 +12,10 @@ export function ItemHeading({
   trailing,
   children,
 }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.heading}>
-      <CoverArt item={item} size={coverSize} />
+      {!isTextLarge && <CoverArt item={item} size={coverSize} />}
       <View style={styles.text}>
         <Text variant={titleVariant} numberOfLines={3}>
           {item.title}

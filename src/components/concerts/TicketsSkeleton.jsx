@@ -3,16 +3,18 @@ import { StyleSheet } from 'react-native';
 import { radii } from '../../theme/metrics';
 import { Skeleton, SkeletonBlock } from '../states/Skeleton';
 
+const TICKET_COUNT = 4;
+
 /** The skeleton of a heading above a list of ConcertCard. */
-export function TicketsSkeleton({ ticketCount = 4, ticketHeight = 90 }) {
+export function TicketsSkeleton() {
   return (
     <Skeleton style={styles.skeleton}>
       <SkeletonBlock width="45%" height={28} />
-      {times(ticketCount, index => (
+      {times(TICKET_COUNT, index => (
         <SkeletonBlock
           key={index}
           width="100%"
-          height={ticketHeight}
+          height={90}
           borderRadius={radii.card}
         />
       ))}

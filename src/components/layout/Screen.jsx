@@ -9,11 +9,21 @@ import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollPropsContext } from './ScrollPropsContext';
 
+const TINT_OPACITIES = [0.38, 0.14, 0];
+// Keeps the contrast of secondary text at the top of the screen.
+const SUBTLE_TINT_OPACITIES = [0.13, 0.06, 0];
+
 /**
  * The frame of a stack screen. `headerProps` are `title`, `actions`, `onDismiss`
  * and `dismissal` (`back`, `close` or `none`).
  */
-export function Screen({ tintColor, footer, children, ...headerProps }) {
+export function Screen({
+  tintColor,
+  isTintSubtle = false,
+  footer,
+  children,
+  ...headerProps
+}) {
   const { colors } = useTheme();
   const safeArea = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -35,7 +45,7 @@ export function Screen({ tintColor, footer, children, ...headerProps }) {
       {tintColor && (
         <Fade
           color={tintColor}
-          opacities={[0.38, 0.14, 0]}
+          opacities={isTintSubtle ? SUBTLE_TINT_OPACITIES : TINT_OPACITIES}
           style={styles.tint}
         />
       )}

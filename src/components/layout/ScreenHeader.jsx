@@ -18,9 +18,11 @@ export function ScreenHeader({
   actions,
 }) {
   const navigation = useNavigation();
+  // Sides of equal width center the title.
+  const sideStyle = [styles.side, !!title && styles.equalSide];
   return (
     <View style={styles.header}>
-      <View style={styles.buttons}>
+      <View style={sideStyle}>
         {dismissal !== 'none' && (
           <IconButton
             {...DISMISS_BUTTONS[dismissal]}
@@ -40,7 +42,7 @@ export function ScreenHeader({
           </Text>
         )}
       </View>
-      <View style={styles.buttons}>{actions}</View>
+      <View style={[sideStyle, styles.actions]}>{actions}</View>
     </View>
   );
 }
@@ -52,6 +54,8 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: 10,
   },
-  buttons: { flexDirection: 'row', minWidth: MIN_TOUCH_SIZE },
-  title: { flex: 1 },
+  side: { flexDirection: 'row', flexGrow: 1, minWidth: MIN_TOUCH_SIZE },
+  equalSide: { flexBasis: 0 },
+  actions: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
 });

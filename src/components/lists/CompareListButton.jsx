@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatCount } from '../../lib/format';
-import { summarizeList } from '../../lib/lists';
+import { getKindNoun, summarizeList } from '../../lib/lists';
 import { selectListsOfKind } from '../../store/lists';
 import { OwnRowsFallback } from '../states/OwnRowsFallback';
 import { Button } from '../ui/Button';
@@ -55,7 +55,10 @@ export function CompareListButton({ list }) {
                   <CoverStack list={summarizeList(yourList)} size={44} />
                 }
                 title={yourList.title}
-                subtitle={formatCount(yourList.entries.length, kind)}
+                subtitle={formatCount(
+                  yourList.entries.length,
+                  getKindNoun(kind),
+                )}
                 onPress={() => openComparison(yourList)}
               />
             ))}

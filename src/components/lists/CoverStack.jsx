@@ -21,7 +21,7 @@ export function CoverStack({ list, size }) {
       styles.cover,
       {
         borderRadius: list.kind === 'artist' ? radii.round : radii.cover,
-        boxShadow: shadows.raised,
+        boxShadow: shadows.stacked,
         left: index * offset,
         zIndex: COVER_ENTRY_COUNT - index,
       },

@@ -31,7 +31,7 @@ export function QueryFallbackScreen(fallbackProps) {
 }
 
 /** A QueryFallback for a secondary part of a screen. Offline, the screen's notice replaces it. */
-export function SectionFallback({ query, subject }) {
+export function SectionFallback({ query, subject, isRound }) {
   const isOnline = useSelector(selectIsOnline);
   if (!isOnline || query.isUninitialized) {
     return null;
@@ -40,7 +40,7 @@ export function SectionFallback({ query, subject }) {
     <QueryFallback
       query={query}
       subject={subject}
-      skeleton={<RowsSkeleton rowCount={3} />}
+      skeleton={<RowsSkeleton rowCount={3} isRound={isRound} />}
     />
   );
 }

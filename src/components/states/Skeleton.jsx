@@ -42,9 +42,10 @@ export function SkeletonBlock({ width, height, borderRadius = radii.cover }) {
 }
 
 /** The skeleton of a list of MediaRow. */
-export function RowsSkeleton({ rowCount = 6, isRound = false }) {
+export function RowsSkeleton({ rowCount = 6, isRound = false, header }) {
   return (
     <Skeleton>
+      {header}
       {times(rowCount, index => (
         <View key={index} style={styles.row}>
           <SkeletonBlock

@@ -1,5 +1,4 @@
 import Clock from 'lucide-react-native/icons/clock';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { Pressable } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -28,7 +27,7 @@ function RetryBadge() {
       hitSlop={RETRY_HIT_SLOP}
       onPress={() => dispatch(retryFailedMutations())}
     >
-      <Tag icon={RotateCw} label="Not saved · Retry" color="danger" />
+      <Tag label="Not saved · Retry" color="danger" />
     </Pressable>
   );
 }

@@ -14,7 +14,7 @@ export function Tag({
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} size={12} color={color} />}
-      <Text variant="tag" color={color}>
+      <Text variant="tag" color={color} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -33,8 +33,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     flexDirection: 'row',
     gap: 4,
+    maxWidth: '100%',
     paddingHorizontal: 8,
     paddingVertical: 3,
   },
+  label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

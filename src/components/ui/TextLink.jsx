@@ -19,5 +19,5 @@ export function TextLink({
 }
 
 const styles = StyleSheet.create({
-  target: { margin: -14, padding: 14 },
+  target: { margin: -15, padding: 15 },
 });

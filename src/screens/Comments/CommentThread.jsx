@@ -31,7 +31,7 @@ function EmptyThread({ query, subject }) {
     return <Text color="textSecondary">No comments yet.</Text>;
   }
   return isOnline ? (
-    <SectionFallback query={query} subject={subject} />
+    <SectionFallback query={query} subject={subject} isRound />
   ) : (
     <Text color="textSecondary">Comments load when you're back online.</Text>
   );

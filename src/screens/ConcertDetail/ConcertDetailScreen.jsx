@@ -1,10 +1,10 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { TicketsSkeleton } from '../../components/concerts/TicketsSkeleton';
 import { QueryFallbackScreen } from '../../components/states/QueryFallback';
 import { useSheets } from '../../hooks/useSheets';
 import { AddToListSheet } from '../../overlays/AddToListSheet';
 import { selectConcert } from '../../store/concerts';
 import { PostDetailScreen } from '../Post/PostDetailScreen';
+import { PostSkeleton } from '../Post/PostSkeleton';
 import { usePostDetail } from '../Post/usePostDetail';
 import { ConcertContent } from './ConcertContent';
 
@@ -20,7 +20,7 @@ export function ConcertDetailScreen({ navigation, route }) {
       <QueryFallbackScreen
         query={detail.query}
         subject="show"
-        skeleton={<TicketsSkeleton ticketCount={1} ticketHeight={134} />}
+        skeleton={<PostSkeleton cardHeight={134} />}
       />
     );
   }

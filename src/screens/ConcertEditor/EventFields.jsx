@@ -13,6 +13,7 @@ import { Text } from '../../components/ui/Text';
 import { useSheets } from '../../hooks/useSheets';
 import { formatLongDate } from '../../lib/dates';
 import { DatePickerSheet } from '../../overlays/DatePickerSheet';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { textStyles } from '../../theme/typography';
 
 const ICON_COLUMN_WIDTH = 32;
@@ -133,7 +134,10 @@ const styles = StyleSheet.create({
   input: {
     fontFamily: textStyles.rowTitle.fontFamily,
     fontSize: textStyles.rowTitle.fontSize,
-    minHeight: textStyles.rowTitle.lineHeight,
-    padding: 0,
+    // The touch target extends beyond the line of text.
+    marginVertical: -12,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 0,
+    paddingVertical: 12,
   },
 });

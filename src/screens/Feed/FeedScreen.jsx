@@ -28,7 +28,7 @@ export function FeedScreen({ navigation }) {
         <>
           <IconButton
             icon={UserPlus}
-            label="Find Friends"
+            label="Search for people"
             onPress={() => navigation.navigate('FindFriends')}
           />
           <NotificationBell />

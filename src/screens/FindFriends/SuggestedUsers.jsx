@@ -7,7 +7,7 @@ import { describeSuggestion } from '../../lib/users';
 export function SuggestedUsers() {
   const query = useGetSuggestedUsersQuery();
   if (!query.data) {
-    return <SectionFallback query={query} />;
+    return <SectionFallback query={query} isRound />;
   }
   return (
     <ExpandableSection

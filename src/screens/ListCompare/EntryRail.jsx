@@ -9,6 +9,7 @@ import { useOpenEntry } from '../../hooks/useOpenEntry';
 import { getEntryDisplay } from '../../lib/entryDisplay';
 import { formatCount } from '../../lib/format';
 import { getRecommender } from '../../lib/listComparison';
+import { getKindNoun } from '../../lib/lists';
 import { getGroupTitle } from './ComparisonHeading';
 
 const MAX_TILE_COUNT = 10;
@@ -47,7 +48,10 @@ export function EntryRail({ comparison, group, onOpenGroup }) {
   return (
     <Section
       title={getGroupTitle(comparison, group)}
-      subtitle={formatCount(entries.length, comparison.theirList.kind)}
+      subtitle={formatCount(
+        entries.length,
+        getKindNoun(comparison.theirList.kind),
+      )}
       link={{ label: 'See all', onPress: () => onOpenGroup(group) }}
     >
       <CoverRail>

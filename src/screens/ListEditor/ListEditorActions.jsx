@@ -3,7 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { ShareButton } from '../../components/sharing/ShareButton';
 import { SyncBadge } from '../../components/sync/SyncBadge';
 import { IconButton } from '../../components/ui/IconButton';
@@ -12,12 +12,17 @@ import { useSheets } from '../../hooks/useSheets';
 import { ConfirmationSheet } from '../../overlays/ConfirmationSheet';
 import { showErrorToast, showToast } from '../../overlays/toast';
 import { deleteList } from '../../store/lists';
+import { selectSyncState } from '../../sync/selectors';
 
 /** The header buttons of List Editor, with their sheets. The badge is here so that it never shifts the rows. */
 export function ListEditorActions({ list }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { openSheet, getSheetProps } = useSheets();
+  // The screen's SyncFailureCard shows the failed state.
+  const isPending = useSelector(
+    state => selectSyncState(state, list.id) === 'pending',
+  );
   const menuActions = [
     {
       icon: Pencil,
@@ -42,9 +47,11 @@ export function ListEditorActions({ list }) {
 
   return (
     <>
-      <View style={styles.badge}>
-        <SyncBadge rowId={list.id} />
-      </View>
+      {isPending && (
+        <View style={styles.badge}>
+          <SyncBadge rowId={list.id} />
+        </View>
+      )}
       <IconButton
         icon={Eye}
         label="View list"

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useGetListIdBySlugQuery } from '../../api/lists';
+import { ListViewSkeleton } from '../../components/lists/ListViewSkeleton';
 import { QueryFallbackScreen } from '../../components/states/QueryFallback';
 
 /** Params: `slug`. Replaces itself with List View, or explains why the list is unavailable. */
@@ -15,5 +16,11 @@ export function ListLinkScreen({ navigation, route }) {
     }
   }, [listId, isFocused, navigation]);
 
-  return <QueryFallbackScreen query={query} subject="list" />;
+  return (
+    <QueryFallbackScreen
+      query={query}
+      subject="list"
+      skeleton={<ListViewSkeleton />}
+    />
+  );
 }

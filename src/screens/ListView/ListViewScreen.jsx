@@ -3,6 +3,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/ScreenList';
 import { CompareListButton } from '../../components/lists/CompareListButton';
 import { LIST_KIND_ICONS } from '../../components/lists/listKindIcons';
+import { ListViewSkeleton } from '../../components/lists/ListViewSkeleton';
 import { ReportMenuButton } from '../../components/reports/ReportMenuButton';
 import { ShareButton } from '../../components/sharing/ShareButton';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -25,7 +26,13 @@ export function ListViewScreen({ navigation, route }) {
   const { post: list, author, isOwn, query } = detail;
 
   if (!list) {
-    return <QueryFallbackScreen query={query} subject="list" />;
+    return (
+      <QueryFallbackScreen
+        query={query}
+        subject="list"
+        skeleton={<ListViewSkeleton />}
+      />
+    );
   }
 
   const covers = getEntryCovers(summarizeList(list).coverEntries);

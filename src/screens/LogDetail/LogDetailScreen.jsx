@@ -3,6 +3,7 @@ import { QueryFallbackScreen } from '../../components/states/QueryFallback';
 import { getItemPalette } from '../../lib/coverDesign';
 import { selectLog } from '../../store/logs';
 import { PostDetailScreen } from '../Post/PostDetailScreen';
+import { PostSkeleton } from '../Post/PostSkeleton';
 import { usePostDetail } from '../Post/usePostDetail';
 import { LogContent } from './LogContent';
 
@@ -13,7 +14,13 @@ export function LogDetailScreen({ navigation, route }) {
   const { post: log, isOwn } = detail;
 
   if (!log) {
-    return <QueryFallbackScreen query={detail.query} subject="log" />;
+    return (
+      <QueryFallbackScreen
+        query={detail.query}
+        subject="log"
+        skeleton={<PostSkeleton cardHeight={102} />}
+      />
+    );
   }
 
   const { item } = log;

@@ -50,7 +50,10 @@ export function OnRepeatScreen({ navigation }) {
   const featuredItem = recentTopItems[0]?.item ?? items[0];
 
   return (
-    <Screen tintColor={featuredItem && getItemPalette(featuredItem).background}>
+    <Screen
+      isTintSubtle
+      tintColor={featuredItem && getItemPalette(featuredItem).background}
+    >
       <ScreenList
         data={items}
         renderItem={({ item }) => (

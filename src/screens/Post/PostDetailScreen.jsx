@@ -51,6 +51,7 @@ export function PostDetailScreen({
       postKey={postKey}
       isOnServer={isOnServer}
       inputRef={inputRef}
+      isTintSubtle
       tintColor={tintColor}
       actions={
         <>

@@ -15,7 +15,7 @@ export function ProfileScreen({ navigation }) {
           <ShareButton subjectType="user" subject={account} />
           <IconButton
             icon={UserPlus}
-            label="Find Friends"
+            label="Search for people"
             onPress={() => navigation.push('FindFriends')}
           />
           <IconButton

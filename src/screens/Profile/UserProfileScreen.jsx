@@ -27,6 +27,7 @@ export function UserProfileScreen({ route }) {
   }
   return (
     <Screen
+      isTintSubtle
       tintColor={user && getUserPalette(user).background}
       actions={
         profile && (

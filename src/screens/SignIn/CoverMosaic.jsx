@@ -12,7 +12,7 @@ const COVER_GAP = 10;
 export function CoverMosaic() {
   const { colors } = useTheme();
   return (
-    <View style={styles.mosaic}>
+    <View aria-hidden style={styles.mosaic}>
       <View style={styles.grid}>
         {DECORATIVE_COVERS.map(item => (
           <CoverArt key={item.title} item={item} size={COVER_SIZE} />

@@ -45,23 +45,23 @@ export function StatsScreen() {
         <View style={styles.overview}>
           <PageHeading title={`Your ${year ?? 'stats'}`} />
           <OfflineNotice />
-          {hasHistory && (
+          {hasHistory ? (
             <>
               <ChipTabs options={options} value={year} onChange={setYear} />
               <StatsOverview stats={stats} />
             </>
+          ) : (
+            <EmptyHistory
+              icon={ChartColumn}
+              title="Nothing to count yet"
+              message="Your top artists, busiest months and best shows build up here as you log."
+              skeleton={<StatsSkeleton />}
+            />
           )}
         </View>
-        {hasHistory ? (
+        {hasHistory && (
           // The key returns each rail to its start.
           <StatsRankings key={year} year={year} stats={stats} />
-        ) : (
-          <EmptyHistory
-            icon={ChartColumn}
-            title="Nothing to count yet"
-            message="Your top artists, busiest months and best shows build up here as you log."
-            skeleton={<StatsSkeleton />}
-          />
         )}
       </ScreenScrollView>
     </Screen>
