@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { IconButton } from '../ui/IconButton';
@@ -18,7 +19,8 @@ export function ScreenHeader({
   actions,
 }) {
   const navigation = useNavigation();
-  // Sides of equal width center the title.
+  const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
+  // Sides of equal width center the title, and `actionsWidth` keeps a long one off the actions.
   const sideStyle = [styles.side, !!title && styles.equalSide];
   return (
     <View style={styles.header}>
@@ -42,7 +44,14 @@ export function ScreenHeader({
           </Text>
         )}
       </View>
-      <View style={[sideStyle, styles.actions]}>{actions}</View>
+      <View style={[sideStyle, styles.end, { minWidth: actionsWidth }]}>
+        <View
+          onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}
+          style={styles.actions}
+        >
+          {actions}
+        </View>
+      </View>
     </View>
   );
 }
@@ -56,6 +65,7 @@ const styles = StyleSheet.create({
   },
   side: { flexDirection: 'row', flexGrow: 1, minWidth: MIN_TOUCH_SIZE },
   equalSide: { flexBasis: 0 },
-  actions: { justifyContent: 'flex-end' },
+  end: { justifyContent: 'flex-end' },
+  actions: { flexDirection: 'row', minWidth: MIN_TOUCH_SIZE },
   title: { flexShrink: 1 },
 });
