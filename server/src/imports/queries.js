@@ -1,12 +1,7 @@
 import sql, { raw } from 'sql-template-tag';
 import { buildPageQuery } from '../http/pagination.js';
 
-/** Older rows store the count `existing` under the key `alreadyThere`. */
-const countsJson = sql`
-  (counts - 'alreadyThere')
-  || jsonb_build_object('existing', coalesce(counts -> 'existing', counts -> 'alreadyThere'))
-`;
-const importColumns = sql`id, file_name, format, ${countsJson} AS counts, created_at`;
+const importColumns = sql`id, file_name, format, counts, created_at`;
 
 /** `db` must be the transaction of the import, whose new items and venues have the timestamp `now()`. */
 export function insertImport(db, { userId, fileName, format, counts, rowIds }) {
