@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     paddingVertical: 44,
   },
   // Keeps the next step above the tab bar.
-  compact: { gap: 12, paddingVertical: 12 },
+  compact: { gap: 14, paddingVertical: 22 },
   text: { alignItems: 'center', alignSelf: 'stretch', gap: 8 },
   message: { maxWidth: 274 },
   actions: { gap: 4, maxWidth: '100%', minWidth: 190 },

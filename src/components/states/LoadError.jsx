@@ -17,7 +17,7 @@ function describeError(error, subject) {
       return {
         icon: CloudOff,
         title: "You're offline",
-        message: "This will load as soon as you're back online.",
+        message: "This will load when you're back online.",
       };
     case 'not_found':
       return {
