@@ -16,7 +16,7 @@ export const ABSENT = undefined;
  * @property {boolean} [isOptional] The value may be the final one, but it supersedes no write.
  * @property {string[]} [requiredKeys] The write guarantees nothing once one of these was deleted.
  * @property {string} [copyId] The id of an entry or bookmark, which each phone can add
- *   separately. Removing one copy need not remove that of another phone.
+ *   separately. A write to one copy leaves that of another phone.
  */
 
 function isSupersededBy(write, laterWrite) {
@@ -26,13 +26,11 @@ function isSupersededBy(write, laterWrite) {
   if (write.phoneIndex === laterWrite.phoneIndex) {
     return true;
   }
-  const removesOtherCopy =
-    laterWrite.value === ABSENT &&
+  const isOtherCopy =
+    write.value !== ABSENT &&
     laterWrite.copyId !== undefined &&
     laterWrite.copyId !== write.copyId;
-  return (
-    write.isClockMeasured && laterWrite.isClockMeasured && !removesOtherCopy
-  );
+  return write.isClockMeasured && laterWrite.isClockMeasured && !isOtherCopy;
 }
 
 export function createOracle() {
@@ -43,6 +41,10 @@ export function createOracle() {
     return writes.some(write => write.key === key && write.value === ABSENT);
   }
 
+  function isVoid({ requiredKeys = [] }) {
+    return requiredKeys.some(wasDeleted);
+  }
+
   function findLatestWrites(key) {
     return writes
       .filter(write => write.key === key)
@@ -50,12 +52,14 @@ export function createOracle() {
         (write, index, keyWrites) =>
           !keyWrites
             .slice(index + 1)
+            .filter(laterWrite => !isVoid(laterWrite))
             .some(laterWrite => isSupersededBy(write, laterWrite)),
       );
   }
 
-  function isSatisfied({ value, isMatch = isEqual, requiredKeys }, actual) {
-    return requiredKeys?.some(wasDeleted) || isMatch(actual, value);
+  function isSatisfied(write, actual) {
+    const { value, isMatch = isEqual } = write;
+    return isVoid(write) || isMatch(actual, value);
   }
 
   /** Returns the keys whose value in the Map `actualValues` is that of no latest write. */
