@@ -13,27 +13,27 @@ function getMatchKey({ refId, concert }) {
 }
 
 /**
- * Returns the `pairs` (`{ yours, theirs }`) of matching entries in the viewer's order,
- * the entries of only one list, and the number of their concerts that the viewer may not see.
+ * Returns the `pairs` (`{ viewerEntry, otherEntry }`) of matching entries in the viewer's order,
+ * the entries of only one list, and the number of concerts in `otherEntries` that the viewer may not see.
  */
-export function compareEntries(yourEntries, theirEntries) {
-  const visibleEntries = theirEntries.filter(entry => entry.refId !== null);
+export function compareEntries(viewerEntries, otherEntries) {
+  const visibleEntries = otherEntries.filter(entry => entry.refId !== null);
   const unmatchedByKey = groupBy(visibleEntries, getMatchKey);
   const pairs = [];
-  const onlyYours = [];
-  for (const yours of yourEntries) {
-    const theirs = unmatchedByKey[getMatchKey(yours)]?.shift();
-    if (theirs) {
-      pairs.push({ yours, theirs });
+  const viewerOnly = [];
+  for (const viewerEntry of viewerEntries) {
+    const otherEntry = unmatchedByKey[getMatchKey(viewerEntry)]?.shift();
+    if (otherEntry) {
+      pairs.push({ viewerEntry, otherEntry });
     } else {
-      onlyYours.push(yours);
+      viewerOnly.push(viewerEntry);
     }
   }
   return {
     pairs,
-    onlyYours,
-    onlyTheirs: sortBy(Object.values(unmatchedByKey).flat(), 'position'),
-    privateCount: theirEntries.length - visibleEntries.length,
+    viewerOnly,
+    otherOnly: sortBy(Object.values(unmatchedByKey).flat(), 'position'),
+    privateCount: otherEntries.length - visibleEntries.length,
   };
 }
 
@@ -41,15 +41,15 @@ export function compareEntries(yourEntries, theirEntries) {
 export function getChartColumns(pairs, maxCount) {
   const topPairs = sortBy(
     pairs,
-    ({ yours, theirs }) => yours.position + theirs.position,
+    ({ viewerEntry, otherEntry }) => viewerEntry.position + otherEntry.position,
   ).slice(0, maxCount);
   return {
-    yourOrder: sortBy(topPairs, 'yours.position'),
-    theirOrder: sortBy(topPairs, 'theirs.position'),
+    viewerOrder: sortBy(topPairs, 'viewerEntry.position'),
+    otherOrder: sortBy(topPairs, 'otherEntry.position'),
   };
 }
 
 /** Returns the other user when only their list has the entries of `group`, or null. */
-export function getRecommender({ theirList }, group) {
-  return group === 'onlyTheirs' ? theirList.user : null;
+export function getRecommender({ otherList }, group) {
+  return group === 'otherOnly' ? otherList.user : null;
 }

@@ -10,10 +10,10 @@ import { compareEntries, getChartColumns } from './listComparison';
 
 const venue = buildVenue();
 
-function compareContents(yourContents, theirContents) {
+function compareContents(viewerContents, otherContents) {
   return compareEntries(
-    buildList({ entries: yourContents }).entries,
-    buildList({ entries: theirContents }).entries,
+    buildList({ entries: viewerContents }).entries,
+    buildList({ entries: otherContents }).entries,
   );
 }
 
@@ -28,7 +28,10 @@ function buildConcertContent(fields) {
 }
 
 function getPositions(pairs) {
-  return pairs.map(({ yours, theirs }) => [yours.position, theirs.position]);
+  return pairs.map(({ viewerEntry, otherEntry }) => [
+    viewerEntry.position,
+    otherEntry.position,
+  ]);
 }
 
 test("pairs common items in the viewer's order", () => {
@@ -43,11 +46,13 @@ test("pairs common items in the viewer's order", () => {
 });
 
 test('lists the entries that only one user has', () => {
-  const [common, yours, theirs] = buildItemContents(3);
+  const [common, viewerEntry, otherEntry] = buildItemContents(3);
 
-  expect(compareContents([yours, common], [common, theirs])).toMatchObject({
-    onlyYours: [yours],
-    onlyTheirs: [theirs],
+  expect(
+    compareContents([viewerEntry, common], [common, otherEntry]),
+  ).toMatchObject({
+    viewerOnly: [viewerEntry],
+    otherOnly: [otherEntry],
   });
 });
 
@@ -103,7 +108,7 @@ test('pairs a concert once when the viewer logged it twice', () => {
 
 test('counts private concerts without listing them', () => {
   expect(compareContents([], [{}, {}])).toMatchObject({
-    onlyTheirs: [],
+    otherOnly: [],
     privateCount: 2,
   });
 });
@@ -125,8 +130,8 @@ test('charts the pairs with the lowest sum of positions, in both orders', () => 
     [third, second, fourth, fifth, first],
   );
 
-  const { yourOrder, theirOrder } = getChartColumns(pairs, 2);
+  const { viewerOrder, otherOrder } = getChartColumns(pairs, 2);
 
-  expect(yourOrder).toEqual([pairs[1], pairs[2]]);
-  expect(theirOrder).toEqual([pairs[2], pairs[1]]);
+  expect(viewerOrder).toEqual([pairs[1], pairs[2]]);
+  expect(otherOrder).toEqual([pairs[2], pairs[1]]);
 });

@@ -22,10 +22,10 @@ async function openCompare(page, user) {
   return params;
 }
 
-async function openListCompare(page, user, theirList) {
+async function openListCompare(page, user, otherList) {
   await openScreen(page, 'ListView', {
     user,
-    params: { listId: theirList.id },
+    params: { listId: otherList.id },
   });
   await tapButton(page, 'Compare');
 }
@@ -88,12 +88,12 @@ test('album lists', async ({ page }) => {
     { title: 'Albums of my life' },
   );
   await postAlbumList(user, ['Currents']);
-  const theirList = await postAlbumList(
+  const otherList = await postAlbumList(
     await createUser({ displayName: 'Maya' }),
     ['Kid A', 'Blue', 'Souvlaki', 'Aja', 'Voodoo', 'Vespertine', 'Dummy'],
     { title: 'Desert island' },
   );
-  await openListCompare(page, user, theirList);
+  await openListCompare(page, user, otherList);
   await captureScreen(page, 'compare-lists-choice');
   await tapButton(page, /^Albums of my life/);
   await captureScreen(page, 'compare-lists');
@@ -103,11 +103,11 @@ test('long lists', async ({ page }) => {
   const user = await createUser();
   const { entries } = await postNumberedList(user, 40);
   const refIds = entries.map(entry => entry.refId).sort();
-  const theirList = await postList(
+  const otherList = await postList(
     await createUser({ displayName: LONG_NAME }),
     refIds,
   );
-  await openListCompare(page, user, theirList);
+  await openListCompare(page, user, otherList);
   await captureScreen(page, 'compare-lists-long');
   await tapButton(page, 'See all 40 in common');
   await captureScreen(page, 'compare-lists-all');
@@ -120,7 +120,7 @@ test('concert lists with a private show', async ({ page }) => {
     'Godspeed You! Black Emperor': 'public',
     Low: 'public',
   });
-  const theirList = await postConcertList(
+  const otherList = await postConcertList(
     await createUser({ displayName: LONG_NAME }),
     {
       'Godspeed You! Black Emperor': 'public',
@@ -129,12 +129,12 @@ test('concert lists with a private show', async ({ page }) => {
       宇多田ヒカル: 'public',
     },
   );
-  await openListCompare(page, user, theirList);
+  await openListCompare(page, user, otherList);
   await captureScreen(page, 'compare-lists-concerts');
 });
 
 test('no list of the kind', async ({ page }) => {
-  const theirList = await postAlbumList(await createUser(), ['Aja', 'Blue']);
-  await openListCompare(page, await createUser(), theirList);
+  const otherList = await postAlbumList(await createUser(), ['Aja', 'Blue']);
+  await openListCompare(page, await createUser(), otherList);
   await captureScreen(page, 'compare-lists-none');
 });

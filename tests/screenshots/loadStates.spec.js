@@ -16,7 +16,7 @@ const UNKNOWN_ID = '0198c2f4-0000-7000-8000-000000000000';
 const OWNER = { userId: UNKNOWN_ID, displayName: 'Maya' };
 const POST = { postKey: { type: 'log', id: UNKNOWN_ID }, title: 'Blue' };
 const ITEM = { id: UNKNOWN_ID, kind: 'album', title: 'Blue' };
-const LISTS = { yourListId: UNKNOWN_ID, theirListId: UNKNOWN_ID };
+const LISTS = { viewerListId: UNKNOWN_ID, otherListId: UNKNOWN_ID };
 
 // Each row has a screenshot name, a route name, the request that the screen waits for, and params.
 const LOADING_SCREENS = [

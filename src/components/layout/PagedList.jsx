@@ -7,7 +7,7 @@ import { FIRST_PAGE_ONLY, getPagedItems } from '../../api/pagination';
 import { selectIsOnline } from '../../store/connectivitySlice';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Notice } from '../states/Notice';
-import { OfflineNotice } from '../states/OfflineNotice';
+import { OfflineCacheNotice } from '../states/OfflineNotice';
 import { QueryFallback } from '../states/QueryFallback';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -23,7 +23,7 @@ function CachedCopyNotice({ query }) {
       />
     );
   }
-  return <OfflineNotice message="You're offline. Showing what loaded last." />;
+  return <OfflineCacheNotice />;
 }
 
 function NextPageStatus({ query }) {

@@ -18,7 +18,7 @@ import { CoverStack } from './CoverStack';
 export function CompareListButton({ list }) {
   const navigation = useNavigation();
   const { kind } = list;
-  const yourLists = useSelector(state => selectListsOfKind(state, kind));
+  const viewerLists = useSelector(state => selectListsOfKind(state, kind));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function openScreen(routeName, params) {
@@ -26,13 +26,13 @@ export function CompareListButton({ list }) {
     navigation.push(routeName, params);
   }
 
-  function openComparison({ id: yourListId }) {
-    openScreen('ListCompare', { yourListId, theirListId: list.id });
+  function openComparison({ id: viewerListId }) {
+    openScreen('ListCompare', { viewerListId, otherListId: list.id });
   }
 
   function handlePress() {
-    if (yourLists.length === 1) {
-      openComparison(yourLists[0]);
+    if (viewerLists.length === 1) {
+      openComparison(viewerLists[0]);
     } else {
       setIsSheetOpen(true);
     }
@@ -46,20 +46,20 @@ export function CompareListButton({ list }) {
         onClose={() => setIsSheetOpen(false)}
         title="Compare with your list"
       >
-        {yourLists.length > 0 ? (
+        {viewerLists.length > 0 ? (
           <View>
-            {yourLists.map(yourList => (
+            {viewerLists.map(viewerList => (
               <MediaRow
-                key={yourList.id}
+                key={viewerList.id}
                 leading={
-                  <CoverStack list={summarizeList(yourList)} size={44} />
+                  <CoverStack list={summarizeList(viewerList)} size={44} />
                 }
-                title={yourList.title}
+                title={viewerList.title}
                 subtitle={formatCount(
-                  yourList.entries.length,
+                  viewerList.entries.length,
                   getKindNoun(kind),
                 )}
-                onPress={() => openComparison(yourList)}
+                onPress={() => openComparison(viewerList)}
               />
             ))}
           </View>

@@ -10,3 +10,8 @@ export function OfflineNotice({
   const isOnline = useSelector(selectIsOnline);
   return isOnline ? null : <Notice icon={CloudOff} message={message} />;
 }
+
+/** An OfflineNotice for a screen that shows a cached response. */
+export function OfflineCacheNotice() {
+  return <OfflineNotice message="You're offline. Showing what loaded last." />;
+}

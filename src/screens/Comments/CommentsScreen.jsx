@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { PageHeading } from '../../components/layout/PageHeading';
-import { OfflineNotice } from '../../components/states/OfflineNotice';
+import { OfflineCacheNotice } from '../../components/states/OfflineNotice';
 import { selectList } from '../../store/lists';
 import { CommentThread } from './CommentThread';
 
@@ -11,7 +11,7 @@ export function CommentsScreen({ route }) {
   return (
     <CommentThread postKey={postKey}>
       <PageHeading overline={title ?? ownList?.title} title="Comments" />
-      <OfflineNotice message="You're offline. Showing what loaded last." />
+      <OfflineCacheNotice />
     </CommentThread>
   );
 }

@@ -10,28 +10,28 @@ function getGroupEntries(comparison, group) {
   if (group !== 'pairs') {
     return comparison[group];
   }
-  return comparison.pairs.map(({ yours, theirs }) => ({
-    ...yours,
-    theirPosition: theirs.position,
+  return comparison.pairs.map(({ viewerEntry, otherEntry }) => ({
+    ...viewerEntry,
+    otherPosition: otherEntry.position,
   }));
 }
 
 /** Lists every entry of one `group` of the comparison. */
 export function ComparedEntries({ comparison, group }) {
   const openEntry = useOpenEntry(getRecommender(comparison, group));
-  const { displayName } = comparison.theirList.user;
+  const { displayName } = comparison.otherList.user;
 
   function renderEntry({ item: entry }) {
-    const { position, theirPosition } = entry;
+    const { position, otherPosition } = entry;
     return (
       <EntryRow entry={entry} onPress={() => openEntry(entry)}>
         {group === 'pairs' && (
           <Text
             variant="control"
-            color={theirPosition === position ? 'success' : 'accent'}
+            color={otherPosition === position ? 'success' : 'accent'}
             numberOfLines={1}
           >
-            No. {theirPosition} for {displayName}
+            No. {otherPosition} for {displayName}
           </Text>
         )}
       </EntryRow>

@@ -1,31 +1,31 @@
 import { PageHeading } from '../../components/layout/PageHeading';
-import { OfflineNotice } from '../../components/states/OfflineNotice';
+import { OfflineCacheNotice } from '../../components/states/OfflineNotice';
 import { formatCount, joinDetails } from '../../lib/format';
 
-export function getGroupTitle({ pairs, theirList }, group) {
-  const picks =
+export function getGroupTitle({ pairs, otherList }, group) {
+  const countLabel =
     pairs.length > 0 ? formatCount(pairs.length, 'pick') : 'No picks';
   const titles = {
-    pairs: `${picks} in common`,
-    onlyTheirs: `Only on ${theirList.user.displayName}'s list`,
-    onlyYours: 'Only on yours',
+    pairs: `${countLabel} in common`,
+    otherOnly: `Only on ${otherList.user.displayName}'s list`,
+    viewerOnly: 'Only on yours',
   };
   return titles[group];
 }
 
 export function ComparisonHeading({ comparison, group }) {
-  const { yourList, theirList, privateCount } = comparison;
+  const { viewerList, otherList, privateCount } = comparison;
   return (
     <>
       <PageHeading
-        overline={joinDetails(yourList.title, theirList.title)}
+        overline={joinDetails(viewerList.title, otherList.title)}
         title={getGroupTitle(comparison, group)}
         description={
           privateCount > 0 &&
           `Not counting ${formatCount(privateCount, 'private show')} on their list`
         }
       />
-      <OfflineNotice message="You're offline. Showing what loaded last." />
+      <OfflineCacheNotice />
     </>
   );
 }

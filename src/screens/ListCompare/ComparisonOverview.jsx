@@ -11,7 +11,7 @@ import { MAX_CHART_PAIR_COUNT, RankChart } from './RankChart';
 export function ComparisonOverview({ comparison }) {
   const navigation = useNavigation();
   const { params } = useRoute();
-  const { pairs, theirList } = comparison;
+  const { pairs, otherList } = comparison;
 
   function openGroup(group) {
     navigation.push('ListCompare', { ...params, group });
@@ -23,10 +23,10 @@ export function ComparisonOverview({ comparison }) {
         <ComparisonHeading comparison={comparison} group="pairs" />
         <View>
           {pairs.length > 0 ? (
-            <RankChart pairs={pairs} user={theirList.user} />
+            <RankChart pairs={pairs} user={otherList.user} />
           ) : (
             <Text color="textSecondary">
-              When you both rank the same {theirList.kind}, you'll see here
+              When you both rank the same {otherList.kind}, you'll see here
               where each of you put it.
             </Text>
           )}
@@ -40,12 +40,12 @@ export function ComparisonOverview({ comparison }) {
         </View>
         <EntryRail
           comparison={comparison}
-          group="onlyTheirs"
+          group="otherOnly"
           onOpenGroup={openGroup}
         />
         <EntryRail
           comparison={comparison}
-          group="onlyYours"
+          group="viewerOnly"
           onOpenGroup={openGroup}
         />
       </ScreenScrollView>

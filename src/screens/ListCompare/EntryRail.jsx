@@ -39,7 +39,7 @@ function EntryTile({ entry, fromUser }) {
   );
 }
 
-/** The first entries of `group`, which is `onlyYours` or `onlyTheirs`. */
+/** The first entries of `group`, which is `viewerOnly` or `otherOnly`. */
 export function EntryRail({ comparison, group, onOpenGroup }) {
   const entries = comparison[group];
   if (entries.length === 0) {
@@ -50,7 +50,7 @@ export function EntryRail({ comparison, group, onOpenGroup }) {
       title={getGroupTitle(comparison, group)}
       subtitle={formatCount(
         entries.length,
-        getKindNoun(comparison.theirList.kind),
+        getKindNoun(comparison.otherList.kind),
       )}
       link={{ label: 'See all', onPress: () => onOpenGroup(group) }}
     >

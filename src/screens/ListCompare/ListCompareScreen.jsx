@@ -8,14 +8,14 @@ import { selectList } from '../../store/lists';
 import { ComparedEntries } from './ComparedEntries';
 import { ComparisonOverview } from './ComparisonOverview';
 
-function ListComparison({ yourList, theirList, group }) {
+function ListComparison({ viewerList, otherList, group }) {
   const comparison = useMemo(
     () => ({
-      ...compareEntries(yourList.entries, theirList.entries),
-      yourList,
-      theirList,
+      ...compareEntries(viewerList.entries, otherList.entries),
+      viewerList,
+      otherList,
     }),
-    [yourList, theirList],
+    [viewerList, otherList],
   );
   return group ? (
     <ComparedEntries comparison={comparison} group={group} />
@@ -24,20 +24,24 @@ function ListComparison({ yourList, theirList, group }) {
   );
 }
 
-/** Params: `yourListId` and `theirListId`. A `group` (`pairs`, `onlyYours` or `onlyTheirs`) is listed in full. */
+/** Params: `viewerListId` and `otherListId`. A `group` (`pairs`, `viewerOnly` or `otherOnly`) is listed in full. */
 export function ListCompareScreen({ route }) {
-  const { yourListId, theirListId, group } = route.params;
-  const yourList = useSelector(state => selectList(state, yourListId));
-  const query = useGetPostQuery({ type: 'list', id: theirListId });
-  const theirList = query.currentData?.post;
+  const { viewerListId, otherListId, group } = route.params;
+  const viewerList = useSelector(state => selectList(state, viewerListId));
+  const query = useGetPostQuery({ type: 'list', id: otherListId });
+  const otherList = query.currentData?.post;
 
-  if (!theirList) {
+  if (!otherList) {
     return <QueryFallbackScreen query={query} subject="list" />;
   }
-  if (!yourList) {
+  if (!viewerList) {
     return <MissingListScreen />;
   }
   return (
-    <ListComparison yourList={yourList} theirList={theirList} group={group} />
+    <ListComparison
+      viewerList={viewerList}
+      otherList={otherList}
+      group={group}
+    />
   );
 }

@@ -10,7 +10,7 @@ import { getChartColumns } from '../../lib/listComparison';
 import { useAccount } from '../../session/SessionContext';
 import { useTheme } from '../../theme/ThemeProvider';
 
-/** More lines than this cannot be told apart. */
+/** With more pairs, the crossing lines are illegible. */
 export const MAX_CHART_PAIR_COUNT = 6;
 
 const ROW_HEIGHT = 58;
@@ -39,11 +39,11 @@ function ColumnHeading({ user, name, side }) {
   );
 }
 
-/** `side` is `yours` or `theirs`. */
+/** `side` is `viewerEntry` or `otherEntry`. */
 function Column({ pairs, side, user }) {
   const openEntry = useOpenEntry();
   const { hasCovers, rowHeight } = useChartLayout();
-  const align = side === 'yours' ? 'left' : 'right';
+  const align = side === 'viewerEntry' ? 'left' : 'right';
 
   function renderCell(pair) {
     const entry = pair[side];
@@ -51,7 +51,7 @@ function Column({ pairs, side, user }) {
     return (
       <Touchable
         key={entry.id}
-        aria-label={`${title}, No. ${pair.yours.position} for you, No. ${pair.theirs.position} for ${user.displayName}`}
+        aria-label={`${title}, No. ${pair.viewerEntry.position} for you, No. ${pair.otherEntry.position} for ${user.displayName}`}
         onPress={() => openEntry(entry)}
         style={[styles.cell, styles[side], { height: rowHeight }]}
       >
@@ -76,19 +76,20 @@ function Column({ pairs, side, user }) {
   return <View style={styles.column}>{pairs.map(renderCell)}</View>;
 }
 
-/** Connects each pair's row in `yourOrder` to its row in `theirOrder`. */
-function Lines({ yourOrder, theirOrder }) {
+/** Connects each pair's row in `viewerOrder` to its row in `otherOrder`. */
+function RankLines({ viewerOrder, otherOrder }) {
   const { colors } = useTheme();
   const { linesWidth, rowHeight } = useChartLayout();
   const middleX = linesWidth / 2;
 
   function renderLine(pair, index) {
     const startY = (index + 0.5) * rowHeight;
-    const endY = (theirOrder.indexOf(pair) + 0.5) * rowHeight;
-    const isSamePosition = pair.yours.position === pair.theirs.position;
+    const endY = (otherOrder.indexOf(pair) + 0.5) * rowHeight;
+    const isSamePosition =
+      pair.viewerEntry.position === pair.otherEntry.position;
     return (
       <Path
-        key={pair.yours.id}
+        key={pair.viewerEntry.id}
         d={`M${LINE_INSET} ${startY}C${middleX} ${startY} ${middleX} ${endY} ${linesWidth - LINE_INSET} ${endY}`}
         fill="none"
         stroke={isSamePosition ? colors.success : colors.accent}
@@ -100,8 +101,8 @@ function Lines({ yourOrder, theirOrder }) {
   }
 
   return (
-    <Svg width={linesWidth} height={yourOrder.length * rowHeight}>
-      {yourOrder.map(renderLine)}
+    <Svg width={linesWidth} height={viewerOrder.length * rowHeight}>
+      {viewerOrder.map(renderLine)}
     </Svg>
   );
 }
@@ -109,20 +110,20 @@ function Lines({ yourOrder, theirOrder }) {
 /** Shows how the viewer and `user` order the entries that both lists have. */
 export function RankChart({ pairs, user }) {
   const account = useAccount();
-  const { yourOrder, theirOrder } = getChartColumns(
+  const { viewerOrder, otherOrder } = getChartColumns(
     pairs,
     MAX_CHART_PAIR_COUNT,
   );
   return (
     <View>
       <View style={[styles.columns, styles.headings]}>
-        <ColumnHeading side="yours" user={account} name="You" />
-        <ColumnHeading side="theirs" user={user} name={user.displayName} />
+        <ColumnHeading side="viewerEntry" user={account} name="You" />
+        <ColumnHeading side="otherEntry" user={user} name={user.displayName} />
       </View>
       <View style={styles.columns}>
-        <Column side="yours" pairs={yourOrder} user={user} />
-        <Lines yourOrder={yourOrder} theirOrder={theirOrder} />
-        <Column side="theirs" pairs={theirOrder} user={user} />
+        <Column side="viewerEntry" pairs={viewerOrder} user={user} />
+        <RankLines viewerOrder={viewerOrder} otherOrder={otherOrder} />
+        <Column side="otherEntry" pairs={otherOrder} user={user} />
       </View>
     </View>
   );
@@ -133,7 +134,7 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   headings: { marginBottom: 8 },
   cell: { alignItems: 'center', gap: 8 },
-  yours: { flexDirection: 'row' },
-  theirs: { flexDirection: 'row-reverse' },
+  viewerEntry: { flexDirection: 'row' },
+  otherEntry: { flexDirection: 'row-reverse' },
   name: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import Blend from 'lucide-react-native/icons/blend';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/states/EmptyState';
-import { OfflineNotice } from '../../components/states/OfflineNotice';
+import { OfflineCacheNotice } from '../../components/states/OfflineNotice';
 import { Button } from '../../components/ui/Button';
 import { FollowButton } from '../../components/users/FollowButton';
 import { ProfileCounts } from './ProfileCounts';
@@ -45,7 +45,7 @@ export function OtherProfile({ profile }) {
           style={styles.button}
         />
       </View>
-      <OfflineNotice message="You're offline. Showing what loaded last." />
+      <OfflineCacheNotice />
       <ProfileSections
         profile={profile}
         navigationHandlers={navigationHandlers}
