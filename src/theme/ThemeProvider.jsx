@@ -1,6 +1,7 @@
 import { createContext, useContext, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { useServices } from '../services/ServicesContext';
+import { tryWriteText } from '../storage/json';
 import { DEVICE_KEYS } from '../storage/keys';
 import { themes } from './colors';
 
@@ -29,7 +30,7 @@ export function ThemeProvider({ children }) {
       preference,
       setPreference(value) {
         setPreference(value);
-        storage.setItem(DEVICE_KEYS.theme, value);
+        tryWriteText(storage, DEVICE_KEYS.theme, value);
       },
     }),
     [preference, storage],
