@@ -1,20 +1,21 @@
 /** Starts like a new installation: not permitted until `requestPermission` is granted. */
 export function createFakeNotifications() {
-  const displayed = [];
+  const displayedNotifications = [];
   const bufferedPresses = [];
   let pressListener = null;
   let isPermitted = false;
   let isRequestGranted = true;
   let requestCount = 0;
   return {
-    displayed,
+    displayedNotifications,
     isPermitted: async () => isPermitted,
     async requestPermission() {
       requestCount += 1;
       isPermitted = isRequestGranted;
     },
-    displayNotification: async notification => displayed.push(notification),
-    removeDisplayed: async () => displayed.splice(0),
+    displayNotification: async notification =>
+      displayedNotifications.push(notification),
+    removeNotifications: async () => displayedNotifications.splice(0),
     addPressListener(listener) {
       pressListener = listener;
       bufferedPresses.splice(0).forEach(data => listener(data));

@@ -1,6 +1,4 @@
-import { createFakeFilePicker } from './filePicker';
-
+/** The picker is always cancelled. */
 export function createFakePhotoPicker() {
-  const { pickFile, setFile } = createFakeFilePicker();
-  return { pickPhoto: pickFile, setPhoto: setFile };
+  return { pickPhoto: async () => null };
 }

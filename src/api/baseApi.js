@@ -6,7 +6,7 @@ const SECONDS_PER_WEEK = 7 * 24 * 60 * 60;
 
 export const SEARCH_CACHE_SECONDS = 60;
 
-const REMOVE_DATA = [{ op: 'replace', path: [], value: undefined }];
+const REMOVE_DATA_PATCHES = [{ op: 'replace', path: [], value: undefined }];
 
 export const responsesRestored = createAction('responses/restored');
 
@@ -36,7 +36,7 @@ async function sendQuery(axiosConfig, { extra }) {
 export const baseApi = createApi({
   baseQuery: sendQuery,
   endpoints: () => ({}),
-  // A change to a follow or a block invalidates `Relationships`. Only the latter invalidates `Blocks`.
+  // A follow or an unfollow invalidates `Relationships`. A block or an unblock invalidates both.
   tagTypes: ['Relationships', 'Blocks'],
   // refetchActiveQueriesByTag requires a synchronous invalidation.
   invalidationBehavior: 'immediately',
@@ -54,10 +54,14 @@ export function buildOwnerTags(userId) {
 }
 
 export function removeResponse(endpointName, queryArg) {
-  return baseApi.util.patchQueryData(endpointName, queryArg, REMOVE_DATA);
+  return baseApi.util.patchQueryData(
+    endpointName,
+    queryArg,
+    REMOVE_DATA_PATCHES,
+  );
 }
 
-/** Clears the eviction timers, which keep the store in memory. A query that ends starts one. */
+/** Clears the eviction timers, which retain the store. It ends running queries first, because each starts a timer when it ends. */
 export function disposeQueries() {
   return async dispatch => {
     const queries = dispatch(baseApi.util.getRunningQueriesThunk());

@@ -5,7 +5,7 @@ import { definePagedQuery } from './pagination';
 import { getPostUrl, observePostRequest, refetchPost } from './posts';
 
 /** Calls `updatePages(pages)` on the cached comments and refetches the post's counts. */
-function applyWrite(postKey, updatePages) {
+function updateCachedComments(postKey, updatePages) {
   return dispatch => {
     dispatch(
       baseApi.util.updateQueryData('getComments', postKey, data => {
@@ -37,7 +37,9 @@ const commentsApi = baseApi.injectEndpoints({
         const comment = await observePostRequest(postKey, lifecycle);
         if (comment) {
           lifecycle.dispatch(
-            applyWrite(postKey, pages => pages.at(-1).items.push(comment)),
+            updateCachedComments(postKey, pages =>
+              pages.at(-1).items.push(comment),
+            ),
           );
         }
       },
@@ -45,7 +47,7 @@ const commentsApi = baseApi.injectEndpoints({
     deleteComment: build.mutation({
       query: ({ id }) => ({ method: 'delete', url: `/comments/${id}` }),
       onQueryStarted: dispatchOnSuccess(({ postKey, id }) =>
-        applyWrite(postKey, pages =>
+        updateCachedComments(postKey, pages =>
           pages.forEach(page => remove(page.items, { id })),
         ),
       ),

@@ -1,7 +1,7 @@
 import noop from 'lodash/noop';
 
-/** Returns an `onQueryStarted` that dispatches `createAction(queryArg)` when the request succeeds. */
-export function dispatchOnSuccess(createAction) {
+/** Returns an `onQueryStarted` that dispatches `buildAction(queryArg)` when the request succeeds. */
+export function dispatchOnSuccess(buildAction) {
   return (queryArg, { dispatch, queryFulfilled }) =>
-    queryFulfilled.then(() => dispatch(createAction(queryArg)), noop);
+    queryFulfilled.then(() => dispatch(buildAction(queryArg)), noop);
 }

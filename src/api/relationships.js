@@ -4,7 +4,7 @@ import remove from 'lodash/remove';
 import { baseApi, buildOwnerTags, removeResponse } from './baseApi';
 import { refetchActiveQueriesByTag } from './refetchActiveQueries';
 
-/** A follow patches these lists instead of refetching them, so that a row stays after a press. */
+/** A follow patches these collections instead of refetching them, so that a row stays after a press. */
 const RELATED_USER_ENDPOINTS = [
   'getFollows',
   'getLikers',
@@ -13,13 +13,13 @@ const RELATED_USER_ENDPOINTS = [
   'searchUsers',
 ];
 
-// In each group of lists, `userIdPath` locates the user of an item.
-const FRIEND_POST_LISTS = {
+// In each group of collections, `userIdPath` locates the user of an item.
+const FRIEND_POST_COLLECTIONS = {
   endpointNames: ['getFeed', 'getFriendReviews'],
   userIdPath: 'user.id',
 };
-const ALL_LISTS = [
-  FRIEND_POST_LISTS,
+const ALL_COLLECTIONS = [
+  FRIEND_POST_COLLECTIONS,
   { endpointNames: ['getComments', 'getSharedLists'], userIdPath: 'user.id' },
   { endpointNames: ['getNotifications'], userIdPath: 'actor.id' },
   {
@@ -82,12 +82,12 @@ function storeFollow(userId, isFollowing) {
   };
 }
 
-/** Updates the cache after a follow or an unfollow. The latter removes what can be for followers only. */
+/** Updates the cache after a follow or an unfollow. An unfollow removes the user's posts, which may be followers-only. */
 export function applyFollowChange({ userId, isFollowing }) {
   return dispatch => {
     dispatch(storeFollow(userId, isFollowing));
     if (!isFollowing) {
-      dispatch(removeUserItems(userId, FRIEND_POST_LISTS));
+      dispatch(removeUserItems(userId, FRIEND_POST_COLLECTIONS));
       dispatch(removeUserPosts(userId));
       dispatch(baseApi.util.invalidateTags(buildOwnerTags(userId)));
     }
@@ -99,7 +99,9 @@ export function applyFollowChange({ userId, isFollowing }) {
 export function applyBlockChange({ userId, isBlocked }) {
   return dispatch => {
     if (isBlocked) {
-      ALL_LISTS.forEach(lists => dispatch(removeUserItems(userId, lists)));
+      ALL_COLLECTIONS.forEach(collections =>
+        dispatch(removeUserItems(userId, collections)),
+      );
       dispatch(removeUserPosts(userId));
     }
     dispatch(baseApi.util.invalidateTags(['Relationships', 'Blocks']));

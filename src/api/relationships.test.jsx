@@ -25,7 +25,7 @@ const card = buildCard({ user: maya, review: TEXT });
 const postKey = { type: 'log', id: card.id };
 
 /** Returns a handler whose refetches fail. */
-function respondOnce(response) {
+function createSingleUseHandler(response) {
   return jest
     .fn(() => buildProblemResponse(500, 'internal_error'))
     .mockReturnValueOnce(response);
@@ -35,17 +35,19 @@ function openScreen(routeName, params) {
   return renderScreen(routeName, {
     params,
     handlers: {
-      'GET /feed': respondOnce(buildPageResponse([card])),
+      'GET /feed': createSingleUseHandler(buildPageResponse([card])),
       'GET /trending': () => buildPageResponse([]),
-      [`GET /logs/${card.id}`]: respondOnce(
+      [`GET /logs/${card.id}`]: createSingleUseHandler(
         buildResponse(buildLogDetail(card)),
       ),
-      [`GET /logs/${card.id}/comments`]: respondOnce(
+      [`GET /logs/${card.id}/comments`]: createSingleUseHandler(
         buildPageResponse([buildComment({ user: maya })]),
       ),
-      [`GET /logs/${card.id}/likes`]: respondOnce(buildPageResponse([ben])),
+      [`GET /logs/${card.id}/likes`]: createSingleUseHandler(
+        buildPageResponse([ben]),
+      ),
       [`GET /users/${maya.id}`]: () => buildResponse(maya),
-      [`GET /users/${ben.id}`]: respondOnce(buildResponse(ben)),
+      [`GET /users/${ben.id}`]: createSingleUseHandler(buildResponse(ben)),
       [`PUT /follow/${ben.id}`]: () => buildResponse({}),
       [`DELETE /follow/${maya.id}`]: () => buildResponse({}),
       [`PUT /blocks/${maya.id}`]: () => buildResponse({}),
@@ -53,7 +55,7 @@ function openScreen(routeName, params) {
   });
 }
 
-async function pressOnProfile(user, buttonNames) {
+async function pressProfileButtons(user, buttonNames) {
   await navigateTo('UserProfile', { userId: user.id });
   for (const name of buttonNames) {
     await pressButton(name);
@@ -70,7 +72,7 @@ test.each([
     await screen.findByText(otherUser.displayName);
     await pressButton('Back');
 
-    await pressOnProfile(user, [buttonName, 'Back']);
+    await pressProfileButtons(user, [buttonName, 'Back']);
     await setConnected(services, false);
     await navigateTo('UserProfile', { userId: otherUser.id });
 
@@ -83,7 +85,7 @@ test("an unfollow removes both cached copies of the user's post", async () => {
   await screen.findByText('River!');
   await pressButton('Back');
 
-  await pressOnProfile(maya, ['Following Maya', 'Back']);
+  await pressProfileButtons(maya, ['Following Maya', 'Back']);
   await setConnected(services, false);
   await navigateTo('LogDetail', { logId: card.id });
 
@@ -101,7 +103,7 @@ test.each([
     await openScreen(routeName, params);
     await screen.findByText(text);
 
-    await pressOnProfile(maya, ['More', 'Block', 'Yes, block']);
+    await pressProfileButtons(maya, ['More', 'Block', 'Yes, block']);
 
     await screen.findByText('Blocked Maya');
     expect(screen.queryByText(text)).toBeNull();

@@ -7,6 +7,10 @@ function getUserUrl(userId) {
   return `/users/${encodeURIComponent(userId)}`;
 }
 
+const userCollectionQuery = definePagedQuery(({ userId, collection }) => ({
+  url: `${getUserUrl(userId)}/${collection}`,
+}));
+
 const usersApi = baseApi.injectEndpoints({
   endpoints: build => ({
     searchUsers: build.query({
@@ -29,16 +33,12 @@ const usersApi = baseApi.injectEndpoints({
     }),
     getFollows: build.infiniteQuery({
       // `collection` is `followers` or `following`.
-      ...definePagedQuery(({ userId, collection }) => ({
-        url: `${getUserUrl(userId)}/${collection}`,
-      })),
+      ...userCollectionQuery,
       providesTags: ['Blocks'],
     }),
     getUserContent: build.infiniteQuery({
       // `collection` is `lists`, `concerts` or `on-repeat`.
-      ...definePagedQuery(({ userId, collection }) => ({
-        url: `${getUserUrl(userId)}/${collection}`,
-      })),
+      ...userCollectionQuery,
       providesTags: (result, error, { userId }) => buildOwnerTags(userId),
     }),
     getBlockedUsers: build.infiniteQuery({

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 /**
  * Returns a function that opens Item Detail. It passes the item, so the screen needs no network.
- * A bookmark that is made there names `fromUser`.
+ * `fromUser` is stored as the source of a bookmark that is created on that screen.
  */
 export function useOpenItem(fromUser) {
   const navigation = useNavigation();

@@ -12,7 +12,7 @@ function createArtist(title, id = null) {
 
 /**
  * Sums `artistCounts`, each `{ artist, count }`, by artist, highest first. Two artists can have
- * one name, so ids decide; a name without an id counts for the first artist of that name.
+ * one name, so the key is the id; a name without an id counts for the first artist of that name.
  */
 export function rankArtists(artistCounts) {
   const normalizeName = memoize(normalizeText);

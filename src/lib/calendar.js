@@ -11,9 +11,13 @@ import { formatDate, formatIsoDate, getDateMonth } from './dates';
 
 const MIN_YEAR = 1930;
 
+function formatTwoDigits(value) {
+  return String(value).padStart(2, '0');
+}
+
 /** `{ digits: '01', name: 'January', shortName: 'Jan' }` for each month. */
 export const MONTHS = times(monthsInYear, index => {
-  const digits = String(index + 1).padStart(2, '0');
+  const digits = formatTwoDigits(index + 1);
   const isoDate = `2000-${digits}-01`;
   return {
     digits,
@@ -23,11 +27,8 @@ export const MONTHS = times(monthsInYear, index => {
 });
 
 /** Returns `prefix`-01, `prefix`-02 and so on, `count` in all. */
-function listNumbered(prefix, count) {
-  return times(
-    count,
-    index => `${prefix}-${String(index + 1).padStart(2, '0')}`,
-  );
+function buildNumberedStrings(prefix, count) {
+  return times(count, index => `${prefix}-${formatTwoDigits(index + 1)}`);
 }
 
 export function shiftMonth(month, monthCount) {
@@ -40,11 +41,11 @@ export function listYearsUntil(maxYear) {
 }
 
 export function listMonths(year) {
-  return listNumbered(year, monthsInYear);
+  return buildNumberedStrings(year, monthsInYear);
 }
 
 export function listDates(month) {
-  return listNumbered(month, getDaysInMonth(parseISO(month)));
+  return buildNumberedStrings(month, getDaysInMonth(parseISO(month)));
 }
 
 /** Returns the column of the first day of `month` in a week that starts on Monday. */

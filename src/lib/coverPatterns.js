@@ -10,7 +10,7 @@ function buildCircle(x, y, radius) {
   return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0z`;
 }
 
-function splitByColor(shapes, isSecondary) {
+function splitShapesByColor(shapes, isSecondary) {
   return {
     primary: shapes.filter((shape, index) => !isSecondary(index)).join(''),
     secondary: shapes.filter((shape, index) => isSecondary(index)).join(''),
@@ -41,14 +41,17 @@ function drawBars(variation) {
     const top = tops[(index + variation) % tops.length];
     return `M${8 + 12.5 * index} 100V${top}a4.5 4.5 0 0 1 9 0V100z`;
   });
-  return splitByColor(bars, index => index === 4);
+  return splitShapesByColor(bars, index => index === 4);
 }
 
 function drawArcs(variation) {
   const arcs = times(4, index =>
     buildCircle(50 + 9 * variation, 100, 14 + 15 * index),
   );
-  return { ...splitByColor(arcs, index => index % 2 === 0), strokeWidth: 10 };
+  return {
+    ...splitShapesByColor(arcs, index => index % 2 === 0),
+    strokeWidth: 10,
+  };
 }
 
 function drawOverlappingCircles(variation) {
@@ -64,7 +67,7 @@ function drawWaves(variation) {
     index => `M-5 ${46 + 12 * index}q14 -14 28 0t28 0t28 0t28 0`,
   );
   return {
-    ...splitByColor(waves, index => index === variation),
+    ...splitShapesByColor(waves, index => index === variation),
     strokeWidth: 5,
   };
 }
@@ -82,7 +85,7 @@ function drawRays(variation) {
     4,
     index => `M100 ${30 + 3 * variation}L${38 * index - 46} 100h22z`,
   );
-  return splitByColor(rays, index => index === 2);
+  return splitShapesByColor(rays, index => index === 2);
 }
 
 function drawDots(variation) {
@@ -96,7 +99,7 @@ function drawDots(variation) {
       2.5 + 0.9 * column + row,
     );
   });
-  return splitByColor(dots, index => index === columnCount + variation);
+  return splitShapesByColor(dots, index => index === columnCount + variation);
 }
 
 function drawTriangles(variation) {

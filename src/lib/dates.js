@@ -77,6 +77,7 @@ export function formatRelativeDate(isoDate) {
 
 /** Returns the phone's current offset in minutes east of UTC. */
 export function getUtcOffsetMinutes() {
+  // A negation would return -0 in UTC.
   return 0 - new Date().getTimezoneOffset();
 }
 

@@ -32,7 +32,7 @@ function createLogEntries(logs) {
   return oldestFirst.reverse();
 }
 
-export function compareEntries(first, second) {
+export function compareDiaryEntries(first, second) {
   return (
     compareDescending(first.date, second.date) ||
     compareByCreation(first.post, second.post)
@@ -46,7 +46,7 @@ export function buildDiaryEntries(logs, concerts) {
   for (const logEntry of createLogEntries(logs)) {
     while (
       concertStack.length > 0 &&
-      compareEntries(concertStack.at(-1), logEntry) < 0
+      compareDiaryEntries(concertStack.at(-1), logEntry) < 0
     ) {
       entries.push(concertStack.pop());
     }

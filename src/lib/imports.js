@@ -53,7 +53,7 @@ export function isFileTooLarge({ name, size }) {
   return size > maxMegabytes * BYTES_PER_MEGABYTE;
 }
 
-/** Returns `mapping` with `field` at `columnIndex`. A field that cannot repeat leaves its previous column. */
+/** Returns `mapping` with `field` at `columnIndex`. A field that cannot repeat is cleared from its previous column. */
 export function assignField(mapping, columnIndex, field) {
   const isExclusive = !REPEATABLE_FIELDS.includes(field);
   return mapping.map((currentField, index) => {

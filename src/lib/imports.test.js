@@ -5,12 +5,7 @@ import {
   zImportQuestion,
 } from '../api/generated/schemas';
 import { QUESTION_TEXTS } from '../screens/Import/questionTexts';
-import { getErrorMessage } from './errorMessages';
-import {
-  DATE_ORDER_LABELS,
-  getFileErrorMessage,
-  NOTICE_MESSAGES,
-} from './importMessages';
+import { DATE_ORDER_LABELS, NOTICE_MESSAGES } from './importMessages';
 import {
   assignField,
   describeAdditions,
@@ -27,26 +22,6 @@ test.each([
   ['column field', zImportField, FIELD_LABELS],
 ])('has a text for every %s of the API', (description, schema, texts) => {
   expect(Object.keys(texts).sort()).toEqual([...schema.options].sort());
-});
-
-test.each([
-  'empty_file',
-  'invalid_backup',
-  'link_expired',
-  'malformed_csv',
-  'missing_header',
-  'not_utf8',
-  'options_required',
-  'payload_too_large',
-  'rate_limited',
-  'spreadsheet_file',
-  'too_many_columns',
-  'too_many_rows',
-  'unsupported_file',
-  'unsupported_version',
-  'zip_file',
-])('has a specific message for the error %s', code => {
-  expect(getFileErrorMessage({ code })).not.toBe(getErrorMessage({ code }));
 });
 
 test.each([

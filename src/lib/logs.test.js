@@ -7,13 +7,17 @@ function summarizeItem(...logFields) {
   return summarizeLogsByItem(logs.sort(compareLogs)).get(item.id);
 }
 
-test('uses the later of two ratings on one day and counts both plays', () => {
+test('uses the later of two ratings on one day', () => {
   const summary = summarizeItem(
     { rating: 7, createdAt: '2026-06-14T10:00:00.000Z' },
     { rating: 9, createdAt: '2026-06-14T11:00:00.000Z' },
   );
 
-  expect(summary).toMatchObject({ rating: 9, playCount: 2 });
+  expect(summary.rating).toBe(9);
+});
+
+test('counts two logs on one day as two plays', () => {
+  expect(summarizeItem({ rating: 7 }, { rating: 9 }).playCount).toBe(2);
 });
 
 test.each([

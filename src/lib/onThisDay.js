@@ -1,6 +1,10 @@
 import orderBy from 'lodash/orderBy';
 import { getDateYear, getMonthAndDay } from './dates';
-import { compareEntries, createConcertEntry, createLogEntry } from './diary';
+import {
+  compareDiaryEntries,
+  createConcertEntry,
+  createLogEntry,
+} from './diary';
 
 /** Returns the diary entries that have the month and day of `today` in an earlier year. */
 export function findAnniversaryEntries(logs, concerts, today) {
@@ -13,7 +17,7 @@ export function findAnniversaryEntries(logs, concerts, today) {
     ...concerts
       .filter(concert => isAnniversary(concert.attendedOn))
       .map(createConcertEntry),
-  ].sort(compareEntries);
+  ].sort(compareDiaryEntries);
 }
 
 /** Prefers a concert, then the highest rating, then the earliest year. */

@@ -28,7 +28,7 @@ function describeLatestLog({ item, latestLog }) {
   return joinDetails(item.artistName, formatDate(latestLog.listenedOn));
 }
 
-/** `getSortKey` ascends, and is Infinity without a value. */
+/** Items are sorted by ascending `getSortKey`, which returns Infinity for a missing value. */
 export const SORT_ORDERS = {
   highestRated: { label: 'Highest rated', getSortKey: ({ rating }) => -rating },
   lowestRated: { label: 'Lowest rated', getSortKey: ({ rating }) => rating },

@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import mean from 'lodash/mean';
 
 export const MIN_RATING = 1;
 export const MAX_RATING = 10;
@@ -12,6 +13,12 @@ export function getRatingColor(rating) {
     return 'success';
   }
   return rating <= MAX_LOW_RATING ? 'danger' : 'warning';
+}
+
+/** Returns the mean of the `ratings` that are not null, or null when there are none. */
+export function calculateAverageRating(ratings) {
+  const definedRatings = ratings.filter(Boolean);
+  return definedRatings.length > 0 ? mean(definedRatings) : null;
 }
 
 /** Formats a rating, or an average with at most one decimal. */

@@ -1,23 +1,22 @@
 import { z } from 'zod';
-import { getConcertTitle } from './concerts';
+import { POST_TYPES } from './postTypes';
 
 const APP_LINK_PREFIX = 'earmark://s/';
 /** Messaging apps may append a slash, a query or a fragment. */
 const LINK_PATH_PATTERN =
   /^(list|log|concert|user)\/([\w-]{1,100})\/?(?:[?#].*)?$/;
 
-const TITLE_GETTERS = {
-  list: list => list.title,
-  log: log => log.item.title,
-  concert: getConcertTitle,
-  user: user => `${user.displayName} (@${user.handle})`,
-};
+function getSubjectTitle(subjectType, subject) {
+  return subjectType === 'user'
+    ? `${subject.displayName} (@${subject.handle})`
+    : POST_TYPES[subjectType].getTitle(subject);
+}
 
 /** Returns the `message` and `url` for the system share sheet. */
 export function buildShareLink(apiUrl, subjectType, subject) {
   const key = subjectType === 'list' ? subject.shareSlug : subject.id;
   return {
-    message: `${TITLE_GETTERS[subjectType](subject)} on Earmark`,
+    message: `${getSubjectTitle(subjectType, subject)} on Earmark`,
     url: `${apiUrl}/s/${subjectType}/${key}`,
   };
 }

@@ -1,7 +1,6 @@
 import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
-import mean from 'lodash/mean';
 import orderBy from 'lodash/orderBy';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
@@ -16,7 +15,7 @@ import { formatCount } from './format';
 import { findTopItems, TOP_COUNT } from './itemRanking';
 import { summarizeLogsByItem } from './logs';
 import { compareDescending } from './ordering';
-import { MAX_RATING, MIN_RATING } from './ratings';
+import { calculateAverageRating, MAX_RATING, MIN_RATING } from './ratings';
 import { calculateVenueAverage } from './venues';
 
 /** @typedef {{ name: string, label: string, count: number }} Bar `label` is the short form of `name`. */
@@ -113,7 +112,7 @@ function calculateLogStats(logs) {
     logCount: logs.length,
     undatedLogCount: logs.length - listenDates.length,
     loggedArtists: rankLoggedArtists(summaries),
-    averageRating: ratings.length > 0 ? mean(ratings) : null,
+    averageRating: calculateAverageRating(ratings),
     monthBars: buildMonthBars(listenDates),
     ratingBars: buildRatingBars(ratings),
     decadeBars: buildDecadeBars(summaries),

@@ -1,4 +1,4 @@
-import mean from 'lodash/mean';
+import { calculateAverageRating } from './ratings';
 import { buildSearchText, createTextMatcher, isSameText } from './text';
 
 /** Returns "Paradiso, Amsterdam". */
@@ -33,6 +33,5 @@ export function suggestVenueName({ name, city }) {
 
 /** Returns the mean `venueRating` of `concerts`, or null when none has one. */
 export function calculateVenueAverage(concerts) {
-  const ratings = concerts.map(concert => concert.venueRating).filter(Boolean);
-  return ratings.length > 0 ? mean(ratings) : null;
+  return calculateAverageRating(concerts.map(concert => concert.venueRating));
 }

@@ -8,7 +8,7 @@ export function useSignedOutCleanup() {
   const isSignedOut = useSession().session === null;
   useEffect(() => {
     if (isSignedOut) {
-      notifications.removeDisplayed();
+      notifications.removeNotifications();
     }
   }, [isSignedOut, notifications]);
 }

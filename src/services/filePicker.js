@@ -22,7 +22,7 @@ async function pickDocument() {
 }
 
 /** Access to a picked `uri` is temporary, and a file may be uploaded more than once. */
-async function copyToCache(uri, fileName) {
+async function copyFileToCache(uri, fileName) {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName }],
     destination: 'cachesDirectory',
@@ -43,7 +43,7 @@ export function createFilePicker() {
       }
       const name = pickedDocument.name ?? DEFAULT_NAME;
       const type = pickedDocument.type ?? DEFAULT_TYPE;
-      const uri = await copyToCache(pickedDocument.uri, name);
+      const uri = await copyFileToCache(pickedDocument.uri, name);
       return {
         name,
         size: pickedDocument.size,

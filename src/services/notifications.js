@@ -92,7 +92,7 @@ export function createNotifications() {
     isPermitted: () => notifee.getNotificationSettings().then(isAuthorized),
     requestPermission: () => notifee.requestPermission(),
     displayNotification,
-    removeDisplayed: () => notifee.cancelDisplayedNotifications(),
+    removeNotifications: () => notifee.cancelDisplayedNotifications(),
     /** Calls the only `listener(data)` once for each press and returns a function that removes it. */
     addPressListener: subscribeToPresses(),
   };

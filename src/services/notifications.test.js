@@ -33,7 +33,7 @@ async function addPressListener(notifications = createNotifications()) {
   return listener;
 }
 
-async function displayOnPlatform(platform) {
+async function displayNotificationOn(platform) {
   jest.replaceProperty(Platform, 'OS', platform);
   await createNotifications().displayNotification(notification);
   return notifee.displayNotification.mock.lastCall[0];
@@ -60,11 +60,11 @@ test.each([
   ['ios', { title: '<b>Ada</b>', body: 'R&B' }],
   ['android', { title: '&lt;b&gt;Ada&lt;/b&gt;', body: 'R&amp;B' }],
 ])('displays markup as text on %s', async (platform, expectedText) => {
-  expect(await displayOnPlatform(platform)).toMatchObject(expectedText);
+  expect(await displayNotificationOn(platform)).toMatchObject(expectedText);
 });
 
 test('uses the channel, the small icon and a pressAction on Android', async () => {
-  const { android } = await displayOnPlatform('android');
+  const { android } = await displayNotificationOn('android');
 
   const [channel] = notifee.createChannel.mock.lastCall;
   expect(android).toEqual({

@@ -1,9 +1,5 @@
-import { createDevice, saveLog } from '../../tests/support/createDevice';
-import {
-  buildResponse,
-  createFakeApi,
-} from '../../tests/support/createFakeApi';
-import { createTestServices } from '../../tests/support/createTestServices';
+import { createFakeApiDevice, saveLog } from '../../tests/support/createDevice';
+import { buildResponse } from '../../tests/support/createFakeApi';
 import { buildAccount, buildLog } from '../../tests/support/fixtures';
 import { selectLogs } from '../store/logs';
 import { getBackupKey, getUserKeys } from './keys';
@@ -18,16 +14,13 @@ let serverLogs;
 
 beforeEach(async () => {
   serverLogs = [];
-  const api = createFakeApi({
+  device = await createFakeApiDevice({
+    account: user,
     rows: { logs: serverLogs },
     handlers: {
       'POST /logs': ({ data }) => buildResponse(buildLog(JSON.parse(data))),
     },
   });
-  device = await createDevice(
-    { token: 'token', user },
-    { services: createTestServices(api) },
-  );
   storage = device.services.storage;
   queuedLog = await saveLog(device);
 });
@@ -135,12 +128,18 @@ describe('a corrupt queue', () => {
 });
 
 describe('an unwritable queue', () => {
-  test('rejects a save and keeps the earlier ones', async () => {
+  test('rejects a save', async () => {
     rejectWrites(keys.queue);
 
     await expect(saveLog(device)).rejects.toMatchObject({
       code: 'storage_unavailable',
     });
+  });
+
+  test('keeps the earlier saves', async () => {
+    rejectWrites(keys.queue);
+
+    await expect(saveLog(device)).rejects.toThrow();
 
     expect(device.select(selectLogs)).toEqual([queuedLog]);
     expect(await getLogsAfterRestart()).toEqual([queuedLog]);

@@ -8,7 +8,7 @@ export function readJson(storage, key, schema) {
   }
 }
 
-/** Stores text that the app can do without, and returns whether it was stored. */
+/** Returns whether `text` was stored. It is for values whose failed write is not an error. */
 export function tryWriteText(storage, key, text) {
   try {
     storage.setItem(key, text);

@@ -13,7 +13,7 @@ const mutationSchema = z.object({
   updatedAt: z.iso.datetime({ offset: true }),
 });
 
-/** Drops each invalid part, so that it cannot take the valid mutations with it. */
+/** Drops each invalid part separately, so that the valid mutations still load. */
 const storedQueueSchema = z.looseObject({
   mutations: z
     .array(z.unknown())

@@ -31,16 +31,16 @@ function pickRecentQueries(queries) {
     ([, query]) => query.fulfilledTimeStamp,
     'desc',
   );
-  const picked = {};
+  const recentQueries = {};
   let remainingLength = MAX_CACHE_LENGTH;
   for (const [cacheKey, { error, ...query }] of entries) {
     const { length } = JSON.stringify(query);
     if (length <= remainingLength) {
-      picked[cacheKey] = { ...query, status: 'fulfilled' };
+      recentQueries[cacheKey] = { ...query, status: 'fulfilled' };
       remainingLength -= length;
     }
   }
-  return picked;
+  return recentQueries;
 }
 
 export function writeResponseCache(storage, keys, store) {

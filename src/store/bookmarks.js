@@ -3,7 +3,11 @@ import keyBy from 'lodash/keyBy';
 import maxBy from 'lodash/maxBy';
 import { v4 as generateUuid } from 'uuid';
 import { omitLoggedBookmarks } from '../lib/bookmarks';
-import { createTimestamp, enqueueMutation } from '../sync/enqueueMutation';
+import {
+  createTimestamp,
+  enqueueDeletion,
+  enqueueMutation,
+} from '../sync/enqueueMutation';
 import { createRowsSelector } from '../sync/selectors';
 import { selectItemLogs, selectLogs } from './logs';
 
@@ -57,12 +61,5 @@ export function createBookmark({ item, fromUser = null }) {
 }
 
 export function deleteBookmark(bookmark) {
-  return dispatch =>
-    dispatch(
-      enqueueMutation({
-        type: 'bookmarks/delete',
-        rowId: bookmark.id,
-        updatedAt: dispatch(createTimestamp(bookmark.updatedAt)),
-      }),
-    );
+  return enqueueDeletion('bookmarks/delete', bookmark);
 }

@@ -1,9 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { hasPerformer } from '../lib/concerts';
 import { getUtcOffsetMinutes } from '../lib/dates';
-import { createTimestamp, enqueueMutation } from '../sync/enqueueMutation';
+import {
+  createTimestamp,
+  enqueueDeletion,
+  enqueueMutation,
+} from '../sync/enqueueMutation';
 import { createRowsSelector } from '../sync/selectors';
-import { buildPostUpdate, enqueuePostDeletion } from './posts';
+import { buildPostUpdate } from './buildPostUpdate';
 
 /** Returns the user's concerts, from the most recent to the oldest. */
 export const selectConcerts = createRowsSelector('concerts');
@@ -74,5 +78,5 @@ export function updateConcert(concert, values) {
 }
 
 export function deleteConcert(concert) {
-  return enqueuePostDeletion('concerts/delete', concert);
+  return enqueueDeletion('concerts/delete', concert);
 }

@@ -28,7 +28,7 @@ export const connectivitySlice = createSlice({
 export const { syncEnded } = connectivitySlice.actions;
 export const { selectIsOnline, selectSyncError } = connectivitySlice.selectors;
 
-/** Takes whether the API answered a request. After a failure, a sync attempt decides whether the app is offline. */
+/** `isReachable` is whether the API answered a request. After a failure, a sync attempt decides whether the app is offline. */
 export function updateConnectivity(isReachable) {
   return (dispatch, getState, { syncScheduler }) => {
     if (isReachable === selectIsOnline(getState())) {

@@ -9,6 +9,7 @@ import {
   insertEntry,
 } from '../lib/listEntries';
 import { createTimestamp, enqueueMutation } from '../sync/enqueueMutation';
+import { getOrderSubjectId } from '../sync/mutations/listMutations';
 import { omitUnchangedVisibility } from '../sync/omitUnchangedVisibility';
 import { selectResolvedId } from '../sync/queueSlice';
 import { createRowsSelector } from '../sync/selectors';
@@ -204,7 +205,7 @@ export function moveEntry({ id, listId }, position) {
     await dispatch(
       enqueueListWrite(listId, {
         type: 'lists/reorder',
-        subjectId: `${listId}:order`,
+        subjectId: getOrderSubjectId(listId),
         dependencyIds: [listId],
         values: { entryIds },
       }),

@@ -4,10 +4,8 @@ import {
   buildVenue,
   saveConcert,
 } from '../../tests/support/concertFixtures';
-import { createDevice } from '../../tests/support/createDevice';
-import { createFakeApi } from '../../tests/support/createFakeApi';
-import { createTestServices } from '../../tests/support/createTestServices';
-import { buildAccount, buildItem } from '../../tests/support/fixtures';
+import { createFakeApiDevice } from '../../tests/support/createDevice';
+import { buildItem } from '../../tests/support/fixtures';
 import { buildAlbumList, saveList } from '../../tests/support/listFixtures';
 import { selectMutations } from '../sync/queueSlice';
 import { deleteConcert, updateConcert } from './concerts';
@@ -26,13 +24,9 @@ const fullList = buildAlbumList(times(500, String));
 let device;
 
 beforeEach(async () => {
-  const services = createTestServices(
-    createFakeApi({ rows: { lists: [shortList, fullList] } }),
-  );
-  device = await createDevice(
-    { token: 'token', user: buildAccount() },
-    { services },
-  );
+  device = await createFakeApiDevice({
+    rows: { lists: [shortList, fullList] },
+  });
   await device.syncOnce();
 });
 

@@ -1,9 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getUtcOffsetMinutes } from '../lib/dates';
 import { summarizeLogsByItem } from '../lib/logs';
-import { createTimestamp, enqueueMutation } from '../sync/enqueueMutation';
+import {
+  createTimestamp,
+  enqueueDeletion,
+  enqueueMutation,
+} from '../sync/enqueueMutation';
 import { createRowsSelector } from '../sync/selectors';
-import { buildPostUpdate, enqueuePostDeletion } from './posts';
+import { buildPostUpdate } from './buildPostUpdate';
 
 /** Returns the user's logs, from the most recent listen to the oldest. */
 export const selectLogs = createRowsSelector('logs');
@@ -81,5 +85,5 @@ export function updateLog(log, values) {
 }
 
 export function deleteLog(log) {
-  return enqueuePostDeletion('logs/delete', log);
+  return enqueueDeletion('logs/delete', log);
 }

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
-import { selectConfirmedRows } from '../sync/confirmedRows';
+import { selectConfirmedRow } from '../sync/confirmedRows';
 import {
   getMutationType,
   isCreation,
@@ -37,9 +37,7 @@ export const selectUnsyncedChanges = createSelector(
     const changes = Object.entries(groupBy(allMutations, 'rowId')).map(
       ([id, mutations]) => {
         const { entity } = getMutationType(mutations[0]);
-        const confirmedRow = selectConfirmedRows({ confirmed }, entity).find(
-          row => row.id === id,
-        );
+        const confirmedRow = selectConfirmedRow({ confirmed }, entity, id);
         return {
           id,
           entity,

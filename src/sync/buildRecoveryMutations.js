@@ -6,6 +6,7 @@ import { zVisibility } from '../api/generated/schemas';
 import { getUtcOffsetMinutes } from '../lib/dates';
 import { buildMutation } from './enqueueMutation';
 import { entities } from './entities';
+import { getOrderSubjectId } from './mutations/listMutations';
 
 const EMBEDDED_FIELDS = ['item', 'headliner', 'venue', 'fromUser', 'entries'];
 
@@ -76,7 +77,7 @@ function buildOrderWrites(list, serverList) {
     buildMutation({
       type: 'lists/reorder',
       rowId: list.id,
-      subjectId: `${list.id}:order`,
+      subjectId: getOrderSubjectId(list.id),
       values: { entryIds },
       updatedAt: list.updatedAt,
     }),

@@ -8,7 +8,7 @@ import { mutationAcknowledged } from './queueSlice';
 
 export const changesPulled = createAction('confirmed/changesPulled');
 
-export const initialConfirmedState = {
+const initialConfirmedState = {
   /** The position in GET /sync that `tables` reflects; null before the first pull. */
   cursor: null,
   lastAcknowledgedId: null,
@@ -32,7 +32,7 @@ export function applyChanges(rows, entity, changes) {
   );
 }
 
-function applyToTables(tables, changes) {
+function applyChangesToTables(tables, changes) {
   return mapValues(tables, (rows, entity) =>
     applyChanges(rows, entity, changes),
   );
@@ -42,14 +42,18 @@ function applyToTables(tables, changes) {
 export function confirmedReducer(state = initialConfirmedState, action) {
   if (changesPulled.match(action)) {
     const { changes, cursor } = action.payload;
-    return { ...state, cursor, tables: applyToTables(state.tables, changes) };
+    return {
+      ...state,
+      cursor,
+      tables: applyChangesToTables(state.tables, changes),
+    };
   }
   if (mutationAcknowledged.match(action)) {
     const { changes, mutationId } = action.payload;
     return {
       ...state,
       lastAcknowledgedId: mutationId,
-      tables: applyToTables(state.tables, changes),
+      tables: applyChangesToTables(state.tables, changes),
     };
   }
   return state;
@@ -61,4 +65,8 @@ export function selectSyncCursor(state) {
 
 export function selectConfirmedRows(state, entity) {
   return state.confirmed.tables[entity];
+}
+
+export function selectConfirmedRow(state, entity, id) {
+  return selectConfirmedRows(state, entity).find(row => row.id === id);
 }

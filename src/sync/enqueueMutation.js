@@ -50,3 +50,10 @@ export function enqueueMutation(fields) {
     syncScheduler.requestRun();
   };
 }
+
+export function enqueueDeletion(type, row) {
+  return dispatch => {
+    const updatedAt = dispatch(createTimestamp(row.updatedAt));
+    return dispatch(enqueueMutation({ type, rowId: row.id, updatedAt }));
+  };
+}

@@ -1,5 +1,5 @@
 import { isRetryableError, isSessionError } from '../api/errors';
-import { selectConfirmedRows } from './confirmedRows';
+import { selectConfirmedRow } from './confirmedRows';
 import { entities } from './entities';
 import { getMutationType } from './mutations/mutationTypes';
 import { findNextMutation } from './queueRules';
@@ -35,9 +35,7 @@ function acknowledgeSubject(mutation, subject) {
     return acknowledgeRow(mutation, subject);
   }
   return (dispatch, getState) => {
-    const row = selectConfirmedRows(getState(), entity).find(
-      ({ id }) => id === mutation.rowId,
-    );
+    const row = selectConfirmedRow(getState(), entity, mutation.rowId);
     dispatch(acknowledgeRow(mutation, applyResponse(row, mutation, subject)));
   };
 }

@@ -1,10 +1,5 @@
-import { createDevice, saveLog } from '../../tests/support/createDevice';
-import {
-  buildProblemResponse,
-  createFakeApi,
-} from '../../tests/support/createFakeApi';
-import { createTestServices } from '../../tests/support/createTestServices';
-import { buildAccount } from '../../tests/support/fixtures';
+import { createFakeApiDevice, saveLog } from '../../tests/support/createDevice';
+import { buildProblemResponse } from '../../tests/support/createFakeApi';
 import { selectSyncState } from './selectors';
 
 test.each([
@@ -29,13 +24,9 @@ test.each([
   ['422', 'failed', () => buildProblemResponse(422, 'validation_failed')],
   ['500', 'failed', () => buildProblemResponse(500, 'internal_error')],
 ])('after %s a log is %s', async (description, expectedState, handler) => {
-  const services = createTestServices(
-    createFakeApi({ handlers: { 'POST /logs': handler } }),
-  );
-  const device = await createDevice(
-    { token: 'token', user: buildAccount() },
-    { services },
-  );
+  const device = await createFakeApiDevice({
+    handlers: { 'POST /logs': handler },
+  });
   const log = await saveLog(device);
 
   await device.syncOnce();

@@ -44,10 +44,10 @@ export function mapFailures(mutations) {
   const failures = new Map();
   function resolveFailure(mutation) {
     if (!failures.has(mutation.id)) {
-      const inherited = prerequisites.get(mutation).map(resolveFailure);
+      const inheritedFailures = prerequisites.get(mutation).map(resolveFailure);
       failures.set(
         mutation.id,
-        mutation.failure ?? inherited.find(Boolean) ?? null,
+        mutation.failure ?? inheritedFailures.find(Boolean) ?? null,
       );
     }
     return failures.get(mutation.id);
@@ -71,16 +71,16 @@ function appendDeletion(mutations, deletion) {
  */
 function appendWrite(mutations, mutation) {
   const failures = mapFailures(mutations);
-  const unsendable = mutations.filter(
+  const unsendableMutations = mutations.filter(
     queued =>
       queued.subjectId === mutation.subjectId && failures.get(queued.id),
   );
-  if (unsendable.length === 0) {
+  if (unsendableMutations.length === 0) {
     return [...mutations, mutation];
   }
   const values = Object.assign(
     {},
-    ...unsendable.map(queued => queued.values),
+    ...unsendableMutations.map(queued => queued.values),
     mutation.values,
   );
   const correction = {
@@ -88,12 +88,16 @@ function appendWrite(mutations, mutation) {
     dependencyIds: mutation.dependencyIds,
     failure: null,
   };
-  const remaining = mutations
-    .filter(queued => isCreation(queued) || !unsendable.includes(queued))
+  const remainingMutations = mutations
+    .filter(
+      queued => isCreation(queued) || !unsendableMutations.includes(queued),
+    )
     .map(queued =>
-      unsendable.includes(queued) ? { ...queued, ...correction } : queued,
+      unsendableMutations.includes(queued)
+        ? { ...queued, ...correction }
+        : queued,
     );
-  return [...remaining, { ...mutation, ...correction }];
+  return [...remainingMutations, { ...mutation, ...correction }];
 }
 
 /** Returns the queue with `mutation` at its end, without the mutations that it supersedes. */
@@ -114,19 +118,19 @@ export function appendMutation(mutations, mutation) {
  * subject again since, that change corrects it, as it would if it were made now.
  */
 export function recordFailure(mutations, mutationId, failure) {
-  const failed = mutations.find(({ id }) => id === mutationId);
-  if (!failed) {
+  const failedMutation = mutations.find(({ id }) => id === mutationId);
+  if (!failedMutation) {
     return mutations;
   }
-  const marked = mutations.map(queued =>
-    queued === failed ? { ...failed, failure } : queued,
+  const markedMutations = mutations.map(queued =>
+    queued === failedMutation ? { ...failedMutation, failure } : queued,
   );
-  const latest = mutations.findLast(
-    ({ subjectId }) => subjectId === failed.subjectId,
+  const latestMutation = mutations.findLast(
+    ({ subjectId }) => subjectId === failedMutation.subjectId,
   );
-  return isEqual(latest.values, failed.values)
-    ? marked
-    : appendMutation(without(marked, latest), latest);
+  return isEqual(latestMutation.values, failedMutation.values)
+    ? markedMutations
+    : appendMutation(without(markedMutations, latestMutation), latestMutation);
 }
 
 /** Returns the queue without the failed mutations of `rowId` and those that need what they create. */
@@ -151,8 +155,8 @@ export function replaceIds(value, idAliases) {
 
 /** Returns the queue with `existingId` instead of `subjectId`. An earlier deletion of `existingId` no longer applies. */
 export function moveToExistingSubject(mutations, { subjectId, existingId }) {
-  const remaining = mutations.filter(
+  const remainingMutations = mutations.filter(
     queued => !(queued.subjectId === existingId && isDeletion(queued)),
   );
-  return replaceIds(remaining, { [subjectId]: existingId });
+  return replaceIds(remainingMutations, { [subjectId]: existingId });
 }

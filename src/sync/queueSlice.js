@@ -39,12 +39,12 @@ export const queueSlice = createSlice({
     },
     mutationAcknowledged(state, { payload }) {
       const { mutationId, changes, idAliases } = payload;
-      const remaining = original(state).mutations.filter(
+      const remainingMutations = original(state).mutations.filter(
         ({ id }) => id !== mutationId,
       );
       state.mutations = idAliases
-        ? replaceIds(remaining, idAliases)
-        : remaining;
+        ? replaceIds(remainingMutations, idAliases)
+        : remainingMutations;
       state.uncachedChanges = unionBy(
         changes,
         original(state).uncachedChanges,

@@ -7,7 +7,7 @@ import {
   pressControl,
   setConnected,
 } from '../support/renderApp';
-import { signInWithCode } from '../support/signIn';
+import { completeSignUp, signInWithCode } from '../support/signIn';
 import {
   createLog,
   createUser,
@@ -29,12 +29,11 @@ async function queueLogOffline(user, query) {
 
 test('a new user signs in by code, picks a handle and reaches the feed', async () => {
   await launchApp();
-  await signInWithCode('first.visit@example.com');
-  await fillField('Display name', 'Ada');
-  await fillField('Handle', 'First_Visit');
-
-  await pressButton('Continue');
-  await pressButton('Not now');
+  await completeSignUp({
+    email: 'first.visit@example.com',
+    displayName: 'Ada',
+    handle: 'First_Visit',
+  });
 
   expect(
     await screen.findByText('Follow friends to fill your feed'),

@@ -49,13 +49,21 @@ test('a bookmark syncs on reconnection', async () => {
   await waitForServerBookmarks([{ fromUserId: friend.id }]);
 });
 
-test('logging the item clears its bookmark at once, then on the server', async () => {
-  await pressButton('Log Blue');
-  await pressButton('Save log');
+describe('logging the item', () => {
+  beforeEach(async () => {
+    await pressButton('Log Blue');
+    await pressButton('Save log');
+  });
 
-  expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
-  await setConnected(services, true);
-  await waitForServerBookmarks([null]);
+  test('clears its bookmark offline', async () => {
+    expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
+  });
+
+  test('deletes its bookmark from the server', async () => {
+    await setConnected(services, true);
+
+    await waitForServerBookmarks([null]);
+  });
 });
 
 test('Undo restores a removed bookmark with its friend', async () => {

@@ -43,7 +43,7 @@ async function openFriendList() {
   return services;
 }
 
-test('four common items with differences 0, 1, 2 and 3 show 83%', async () => {
+test('acceptance 9: four common items with differences 0, 1, 2 and 3 show 83%', async () => {
   await openCompare([5, 5, 5, 5], [5, 6, 7, 8]);
 
   expect(await screen.findByText('83%')).toBeOnTheScreen();

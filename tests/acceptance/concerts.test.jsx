@@ -58,7 +58,7 @@ async function saveFestival() {
   await pressButton('Save show');
 }
 
-test('logging a festival at a new venue shows its rating as the venue average', async () => {
+test('acceptance 7: logging a festival at a new venue shows its rating as the venue average', async () => {
   const user = await createUser();
   await launchApp({ session: user.session });
   await navigateTo('ConcertEditor');

@@ -40,7 +40,7 @@ async function enableContactMatching(phoneNumber) {
   await screen.findByRole('switch', { checked: true });
 }
 
-test('acceptance check 11: denied contacts access is explained, and handle search still works', async () => {
+test('acceptance 11: denied contacts access is explained, and handle search still works', async () => {
   const friend = await createUser();
   const services = await openFindFriends(await createUser());
   services.contacts.setAccess('denied');

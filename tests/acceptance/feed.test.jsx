@@ -26,7 +26,7 @@ function getCardIndex(text) {
   return element.props.index;
 }
 
-test('a new account sees the empty feed and Find Friends', async () => {
+test('acceptance 1: a new account sees the empty feed and Find Friends', async () => {
   await launchApp({ session: (await createUser()).session });
 
   expect(
@@ -35,7 +35,7 @@ test('a new account sees the empty feed and Find Friends', async () => {
   expect(screen.getByText('Find Friends')).toBeOnTheScreen();
 });
 
-test("a refresh puts a friend's new public log at the top", async () => {
+test("acceptance 8: a refresh puts a friend's new public log at the top", async () => {
   await createLog(friend, 'Aja', { review: 'Older review' });
   await launchApp({ session: user.session });
   await screen.findByText('Older review');

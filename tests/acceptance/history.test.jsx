@@ -8,7 +8,7 @@ import { buildItem } from '../support/fixtures';
 import { launchApp, navigateTo, pressControl } from '../support/renderApp';
 import { createLog, createUser, findItem } from '../support/testApi';
 
-async function saveList(device, items) {
+async function saveListOfItems(device, items) {
   const id = generateUuid();
   const values = { title: 'Best', kind: 'album', visibility: 'public' };
   const contents = items.map(item => ({ item }));
@@ -38,7 +38,7 @@ test('syncs a list made from items in their order', async () => {
     await findItem(user, 'joni blue'),
   ];
   const device = await createDevice(user.session);
-  const listId = await saveList(device, items);
+  const listId = await saveListOfItems(device, items);
 
   await device.syncOnce();
 
@@ -48,7 +48,7 @@ test('syncs a list made from items in their order', async () => {
 
 test('keeps every entry of a full list through a restart', async () => {
   const device = await createDevice((await createUser()).session);
-  const listId = await saveList(
+  const listId = await saveListOfItems(
     device,
     times(MAX_ENTRY_COUNT, () => buildItem()),
   );

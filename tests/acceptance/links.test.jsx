@@ -4,8 +4,8 @@ import { navigationRef } from '../../src/navigation/navigationRef';
 import { writeSession } from '../../src/storage/session';
 import { createTestServices } from '../support/createTestServices';
 import { postList } from '../support/listApi';
-import { fillField, launchApp, pressButton } from '../support/renderApp';
-import { signInWithCode } from '../support/signIn';
+import { launchApp } from '../support/renderApp';
+import { completeSignUp } from '../support/signIn';
 import { createUser } from '../support/testApi';
 
 async function createListUrl(visibility) {
@@ -13,7 +13,7 @@ async function createListUrl(visibility) {
   return `${process.env.TEST_API_URL}/s/list/${list.shareSlug}`;
 }
 
-function launchFromUrl(url, session) {
+function launchAppFromUrl(url, session) {
   const services = { ...createTestServices(), links: createFakeLinks(url) };
   if (session) {
     writeSession(services.storage, session);
@@ -31,7 +31,7 @@ function findHeading(name) {
   return screen.findByRole('heading', { name });
 }
 
-test('acceptance check 12: the share link of a private list shows "This list is private" to another user', async () => {
+test('acceptance 12: the share link of a private list shows "This list is private" to another user', async () => {
   await openUrlWhileRunning(await createListUrl('private'));
 
   expect(await findHeading('This list is private')).toBeOnTheScreen();
@@ -40,7 +40,7 @@ test('acceptance check 12: the share link of a private list shows "This list is 
 test('a link that launches the app opens its list above the tabs', async () => {
   const { session } = await createUser();
 
-  await launchFromUrl(await createListUrl('public'), session);
+  await launchAppFromUrl(await createListUrl('public'), session);
 
   await findHeading('Favourites');
   const { routes } = navigationRef.getRootState();
@@ -48,13 +48,13 @@ test('a link that launches the app opens its list above the tabs', async () => {
 });
 
 test('a link survives sign-in and the handle step', async () => {
-  await launchFromUrl(await createListUrl('public'));
+  await launchAppFromUrl(await createListUrl('public'));
 
-  await signInWithCode('invited@example.com');
-  await fillField('Display name', 'Ines');
-  await fillField('Handle', 'invited');
-  await pressButton('Continue');
-  await pressButton('Not now');
+  await completeSignUp({
+    email: 'invited@example.com',
+    displayName: 'Ines',
+    handle: 'invited',
+  });
 
   expect(await findHeading('Favourites')).toBeOnTheScreen();
 });

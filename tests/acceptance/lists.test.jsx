@@ -22,7 +22,7 @@ async function openList(routeName, list) {
   return services;
 }
 
-test('dragging entry 3 to the top gives 3, 1, 2, also after a restart', async () => {
+test('acceptance 5: dragging entry 3 to the top gives 3, 1, 2, also after a restart', async () => {
   const list = await postAlbumList(user, ['Aja', 'Blue', 'Ctrl']);
   const services = await openList('ListEditor', list);
   await waitForEntries(['Aja', 'Blue', 'Ctrl']);
@@ -42,7 +42,7 @@ test('dragging entry 3 to the top gives 3, 1, 2, also after a restart', async ()
   );
 });
 
-test('the search of a song list shows only songs', async () => {
+test('acceptance 6: the search of a song list shows only songs', async () => {
   await openList('ListEditor', await postList(user, [], { kind: 'song' }));
   await pressButton('Add songs');
 
@@ -53,7 +53,7 @@ test('the search of a song list shows only songs', async () => {
   expect(screen.queryByText('Portishead')).toBeNull();
 });
 
-test('the API refuses an artist in a song list', async () => {
+test('acceptance 6: the API refuses an artist in a song list', async () => {
   const list = await postList(user, [], { kind: 'song' });
   const artist = await findItem(user, 'Portishead', 'artist');
 

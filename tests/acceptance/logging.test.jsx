@@ -32,7 +32,7 @@ function waitForServerLogs(expectedLogs) {
   );
 }
 
-test('logging an album with 8 shows that rating and one play', async () => {
+test('acceptance 2: logging an album with 8 shows that rating and one play', async () => {
   await launchApp({ session: user.session });
   await pressControl('tab', 'Search');
   await fillField('Search albums', 'Blue');
@@ -48,16 +48,16 @@ test('logging an album with 8 shows that rating and one play', async () => {
   await waitForServerLogs([{ rating: 8, review: 'Nothing missing.' }]);
 });
 
-test('the API refuses the rating 11 and saves nothing', async () => {
+test('acceptance 3: the API refuses the rating 11 and saves nothing', async () => {
   const problem = await createLog(user, 'Blue', { rating: 11 });
 
   expect(problem).toMatchObject({ status: 422, code: 'validation_failed' });
   expect(await getLogs(user)).toEqual([]);
 });
 
-test("tomorrow's date blocks the save", async () => {
+test("acceptance 4: tomorrow's date blocks the save", async () => {
   const { requests } = await openLogEditor('Blue');
-  const dayOfMonth = addDays(new Date(), 1).getDate();
+  const dayOfMonth = addDays(Date.now(), 1).getDate();
   await pressButton('Pick a date');
   if (dayOfMonth === 1) {
     await pressButton('Next month');
@@ -72,7 +72,7 @@ test("tomorrow's date blocks the save", async () => {
   expect(requests.map(({ route }) => route)).not.toContain('POST /logs');
 });
 
-test('a song logged offline is pending until the phone reconnects', async () => {
+test('acceptance 10: a song logged offline is pending until the phone reconnects', async () => {
   const services = await openLogEditor('Teardrop', 'song');
   await setConnected(services, false);
   await pressButton('Save log');

@@ -35,12 +35,14 @@ async function addFollower() {
   return follower;
 }
 
-function launchSignedIn() {
+function launchSignedInApp() {
   return launchApp({ services, session: user.session });
 }
 
 function getDisplayedTitles() {
-  return services.notifications.displayed.map(({ title }) => title);
+  return services.notifications.displayedNotifications.map(
+    ({ title }) => title,
+  );
 }
 
 function waitForDisplay() {
@@ -52,7 +54,7 @@ describe('with permission', () => {
 
   test('a notification is displayed once across a launch, a restart and a background fetch', async () => {
     await addFollower();
-    await launchSignedIn();
+    await launchSignedInApp();
     await waitForDisplay();
 
     await restartApp(services);
@@ -74,7 +76,7 @@ describe('with permission', () => {
 
   test('resuming the app displays a new notification', async () => {
     AppState.addEventListener.mockClear();
-    await launchSignedIn();
+    await launchSignedInApp();
     await addFollower();
 
     await act(async () =>
@@ -122,7 +124,7 @@ describe('with permission', () => {
     await pollNotifications(services);
 
     services.notifications.pressNotification(
-      services.notifications.displayed[0],
+      services.notifications.displayedNotifications[0],
     );
     await launchApp({ services });
 
@@ -136,7 +138,7 @@ describe('with permission', () => {
   test('a press on a notification of another account opens nothing', async () => {
     const follower = await addFollower();
     await pollNotifications(services);
-    const [notification] = services.notifications.displayed;
+    const [notification] = services.notifications.displayedNotifications;
     await launchApp({ services, session: follower.session });
 
     await act(async () =>
@@ -151,7 +153,7 @@ describe('with permission denied', () => {
   beforeEach(async () => {
     services.notifications.setPermitted(false);
     await addFollower();
-    await launchSignedIn();
+    await launchSignedInApp();
     await pressControl('tab', 'Lists');
     await screen.findByRole('button', { name: 'Notifications, 1 unread' });
   });
@@ -163,9 +165,15 @@ describe('with permission denied', () => {
   test('the Notifications screen still lists the notification', async () => {
     await pressButton('Notifications, 1 unread');
 
+    expect(await screen.findByText(FOLLOW_TITLE)).toBeOnTheScreen();
+  });
+
+  test('a request for alerts reports the denial beside the list', async () => {
+    await pressButton('Notifications, 1 unread');
+
     await pressButton(/Turn on alerts/);
 
-    await screen.findByText('Alerts are off');
+    expect(await screen.findByText('Alerts are off')).toBeOnTheScreen();
     expect(await screen.findByText(FOLLOW_TITLE)).toBeOnTheScreen();
   });
 
@@ -182,7 +190,7 @@ describe('with permission denied', () => {
 });
 
 test('permission is not requested before the user asks for alerts', async () => {
-  await launchSignedIn();
+  await launchSignedInApp();
 
   await navigateTo('Notifications');
 
@@ -195,7 +203,7 @@ test('each launch registers the same installation id', async () => {
     services.requests
       .filter(({ route }) => route === 'POST /devices')
       .map(({ data }) => JSON.parse(data));
-  await launchSignedIn();
+  await launchSignedInApp();
 
   await restartApp(services);
 

@@ -134,7 +134,7 @@ describe('two phones', () => {
     });
   }
 
-  async function syncInOrder(phones) {
+  async function syncPhonesInOrder(phones) {
     for (const phone of [...phones, ...phones]) {
       await phone.syncOnce();
     }
@@ -149,7 +149,10 @@ describe('two phones', () => {
     await editingPhone.dispatch(updateLog(log, buildLogValues({ rating: 3 })));
     await deletingPhone.dispatch(deleteLog(log));
 
-    expect(await syncInOrder([deletingPhone, editingPhone])).toEqual([[], []]);
+    expect(await syncPhonesInOrder([deletingPhone, editingPhone])).toEqual([
+      [],
+      [],
+    ]);
   });
 
   test.each([
@@ -172,7 +175,10 @@ describe('two phones', () => {
         updateLog(log, buildLogValues({ review: 'The best' })),
       );
 
-      const logsByPhone = await syncInOrder([phones[first], phones[second]]);
+      const logsByPhone = await syncPhonesInOrder([
+        phones[first],
+        phones[second],
+      ]);
 
       const expectedLogs = [{ review: 'The best', visibility: 'private' }];
       expect(logsByPhone).toMatchObject([expectedLogs, expectedLogs]);

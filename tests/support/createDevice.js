@@ -4,8 +4,9 @@ import { createFakeStorage } from '../../dev/fakes/storage';
 import { createSessionStore } from '../../src/store/createStore';
 import { createLog, selectLog } from '../../src/store/logs';
 import { runSync } from '../../src/sync/runSync';
+import { createFakeApi } from './createFakeApi';
 import { createTestServices } from './createTestServices';
-import { buildItem, buildLogValues } from './fixtures';
+import { buildAccount, buildItem, buildLogValues } from './fixtures';
 
 const openStores = new Set();
 
@@ -53,6 +54,18 @@ export async function createDevice(
       });
     },
   };
+}
+
+/** Returns a device on a fake API. `rows` and `handlers` are those of createFakeApi. */
+export function createFakeApiDevice({
+  account = buildAccount(),
+  rows,
+  handlers,
+}) {
+  const services = createTestServices(
+    createFakeApi({ account, rows, handlers }),
+  );
+  return createDevice({ token: 'token', user: account }, { services });
 }
 
 /** Saves a new log on `device`, as the Log Editor does, and returns its row. */

@@ -15,7 +15,7 @@ export function buildProblemResponse(status, code) {
 }
 
 /** A handler whose request never ends, for loading states. */
-export function neverRespond() {
+export function suspendRequest() {
   return new Promise(() => {});
 }
 
@@ -52,7 +52,7 @@ export function createFakeApi({ account, rows = {}, handlers }) {
   return async config => {
     const handler =
       allHandlers[`${config.method.toUpperCase()} ${config.url}`] ??
-      neverRespond;
+      suspendRequest;
     return handler(config);
   };
 }

@@ -56,16 +56,16 @@ const DATED_RATIO = 0.9;
 const FAVORITE_ITEM_COUNT = 7;
 const FAVORITE_INTERVAL = 4;
 
-function pickCyclic(values, index) {
+function getCyclicValue(values, index) {
   return values[index % values.length];
 }
 
 function buildItems(itemCount) {
   return times(itemCount, index =>
     buildItem({
-      kind: pickCyclic(KINDS, index),
-      title: `${pickCyclic(ADJECTIVES, index)} ${pickCyclic(NOUNS, index)}`,
-      artistName: pickCyclic(ARTISTS, index % 10),
+      kind: getCyclicValue(KINDS, index),
+      title: `${getCyclicValue(ADJECTIVES, index)} ${getCyclicValue(NOUNS, index)}`,
+      artistName: getCyclicValue(ARTISTS, index % 10),
       year: 2026 - (index % 9) * (index % 8),
     }),
   );
@@ -87,18 +87,18 @@ export function buildHistory(logCount, today) {
     return buildLog({
       item: items[isFavorite ? index % FAVORITE_ITEM_COUNT : index],
       listenedOn: index < logCount * DATED_RATIO ? getPastDate(dayCount) : null,
-      rating: pickCyclic(RATINGS, index),
-      review: pickCyclic(REVIEWS, index),
+      rating: getCyclicValue(RATINGS, index),
+      review: getCyclicValue(REVIEWS, index),
       onRepeat: isFavorite,
     });
   });
   const concerts = times(Math.floor(logCount / LOGS_PER_CONCERT), index =>
     buildConcert({
-      headlinerText: pickCyclic(ARTISTS, (index + 2) % 10),
+      headlinerText: getCyclicValue(ARTISTS, (index + 2) % 10),
       attendedOn: getPastDate(2 + index * 33),
-      venue: pickCyclic(venues, index),
-      experienceRating: pickCyclic(RATINGS, index + 2),
-      venueRating: pickCyclic(RATINGS, index),
+      venue: getCyclicValue(venues, index),
+      experienceRating: getCyclicValue(RATINGS, index + 2),
+      venueRating: getCyclicValue(RATINGS, index),
     }),
   );
   return { logs, concerts };

@@ -8,9 +8,12 @@ import {
 import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { writeSession } from '../../src/storage/session';
+import { startTestClock } from './clock';
 import { createFakeApi } from './createFakeApi';
 import { createTestServices } from './createTestServices';
 import { buildAccount } from './fixtures';
+
+startTestClock();
 
 /** Starts the app on `services`. With a `session`, it resolves once the tabs are shown. */
 export async function launchApp({

@@ -8,3 +8,12 @@ export async function signInWithCode(email) {
   await screen.findByText('Check your email');
   await fillField('6-digit code', await getLatestCode(email));
 }
+
+/** Creates an account through the screens, without a password. */
+export async function completeSignUp({ email, displayName, handle }) {
+  await signInWithCode(email);
+  await fillField('Display name', displayName);
+  await fillField('Handle', handle);
+  await pressButton('Continue');
+  await pressButton('Not now');
+}

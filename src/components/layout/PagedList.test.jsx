@@ -2,7 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { Provider } from 'react-redux';
-import { neverRespond } from '../../../tests/support/createFakeApi';
+import { suspendRequest } from '../../../tests/support/createFakeApi';
 import { buildProblem } from '../../../tests/support/fixtures';
 import { pressButton } from '../../../tests/support/renderApp';
 import { baseApi, disposeQueries } from '../../api/baseApi';
@@ -38,7 +38,7 @@ let sendRequest;
 let store;
 
 beforeEach(() => {
-  sendRequest = jest.fn(neverRespond);
+  sendRequest = jest.fn(suspendRequest);
   store = configureStore({
     reducer: { api: baseApi.reducer, connectivity: connectivitySlice.reducer },
     middleware: getDefaultMiddleware =>

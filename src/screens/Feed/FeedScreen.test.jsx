@@ -188,9 +188,8 @@ test('returning to the feed after two minutes shows new cards', async () => {
   await screen.findByText('Follow friends to fill your feed');
   await pressControl('tab', 'Lists');
   cards.push(buildCard());
-  const getTime = jest
-    .spyOn(Date, 'now')
-    .mockReturnValue(new Date().getTime() + 120_000);
+  const laterTime = Date.now() + 120_000;
+  const getTime = jest.spyOn(Date, 'now').mockReturnValue(laterTime);
 
   await pressControl('tab', 'Feed');
   getTime.mockRestore();

@@ -15,7 +15,7 @@ export function useMarkRead(firstPage) {
     if (newestId) {
       markRead(newestId)
         .unwrap()
-        .then(notifications.removeDisplayed)
+        .then(notifications.removeNotifications)
         .then(refreshNotifications, noop);
     }
   }, [newestId, markRead, notifications, refreshNotifications]);

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { neverRespond } from '../../../tests/support/createFakeApi';
+import { suspendRequest } from '../../../tests/support/createFakeApi';
 import { buildLog } from '../../../tests/support/fixtures';
 import { renderScreen } from '../../../tests/support/renderApp';
 
@@ -8,7 +8,7 @@ function renderProfile(options) {
 }
 
 test('shows no count before it is known', async () => {
-  await renderProfile({ handlers: { 'GET /sync': neverRespond } });
+  await renderProfile({ handlers: { 'GET /sync': suspendRequest } });
 
   expect(screen.getAllByText('–')).toHaveLength(4);
 });

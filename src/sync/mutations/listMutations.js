@@ -28,6 +28,11 @@ function getOrderedIds(mutation) {
   return uniq(mutation.values.entryIds);
 }
 
+/** The order of a list is its own subject, so that a reorder replaces only earlier reorders. */
+export function getOrderSubjectId(listId) {
+  return `${listId}:order`;
+}
+
 function getEntryUrl({ rowId, subjectId }) {
   return `/lists/${rowId}/entries/${subjectId}`;
 }

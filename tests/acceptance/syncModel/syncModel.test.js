@@ -42,7 +42,7 @@ async function getServerRows(user) {
   );
 }
 
-async function syncBoth([firstPhone, secondPhone]) {
+async function syncBothPhones([firstPhone, secondPhone]) {
   await firstPhone.syncOnce();
   await secondPhone.syncOnce();
   await firstPhone.syncOnce();
@@ -71,7 +71,7 @@ async function runSequence({ clockSkewsMs, initialSaves, steps }) {
       for (const step of phaseSteps) {
         await runStep(model, step);
       }
-      await syncBoth(phones);
+      await syncBothPhones(phones);
     }
     await checkFinalState(user, model);
   } finally {

@@ -3,7 +3,7 @@ import { buildHistory } from '../historyFixtures';
 import { createUser } from '../testApi';
 import { openApp, tapControl } from './test';
 
-export async function openProfile(page, user) {
+async function openProfile(page, user) {
   await openApp(page, user);
   await tapControl(page, 'tab', 'Profile');
 }
