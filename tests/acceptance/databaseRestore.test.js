@@ -32,15 +32,23 @@ function confirmLostRows(rowsByEntity) {
   device.dispatch(changesPulled({ changes, cursor: `99.${changes[0].id}` }));
 }
 
-test("pulls another phone's new log and sends the lost log again", async () => {
-  confirmLostRows({ logs: buildLog({ item, review: 'Lost' }) });
-  await createLog(user, 'Aja', { review: 'New' });
+describe("with a lost log and another phone's new log", () => {
+  beforeEach(async () => {
+    confirmLostRows({ logs: buildLog({ item, review: 'Lost' }) });
+    await createLog(user, 'Aja', { review: 'New' });
+    await device.syncOnce();
+  });
 
-  await device.syncOnce();
+  test('sends the lost log again', async () => {
+    expect(await getLogs(user)).toMatchObject([
+      { review: 'New' },
+      { review: 'Lost' },
+    ]);
+  });
 
-  const logs = await getLogs(user);
-  expect(logs).toMatchObject([{ review: 'New' }, { review: 'Lost' }]);
-  expect(device.select(selectLogs)).toEqual(logs);
+  test('pulls the new log', async () => {
+    expect(device.select(selectLogs)).toEqual(await getLogs(user));
+  });
 });
 
 test('sends a queued edit of a lost log', async () => {

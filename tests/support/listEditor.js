@@ -5,6 +5,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 const ROW_HEIGHT = 68;
 const LIST_HEIGHT = 700;
+const FRAMES_PER_STEP = 10;
 
 function getEntryRows() {
   return screen.getAllByLabelText(/^No\. \d+,/);
@@ -36,8 +37,11 @@ function fireLayout(element, y, height) {
   });
 }
 
-function waitForFrames() {
-  return act(() => new Promise(resolve => setTimeout(resolve, 100)));
+/** Counts frames, because a fixed delay can pass without a frame on a busy machine. */
+async function waitForFrames() {
+  for (let frameIndex = 0; frameIndex < FRAMES_PER_STEP; frameIndex++) {
+    await act(() => new Promise(resolve => requestAnimationFrame(resolve)));
+  }
 }
 
 /** fireGestureHandler sends all events in one frame, but the list moves a row by one position a frame. */
@@ -46,12 +50,14 @@ export async function dragEntry(fromPosition, toPosition) {
   screen
     .getAllByTestId('entry-cell')
     .forEach((cell, index) => fireLayout(cell, index * ROW_HEIGHT, ROW_HEIGHT));
-  fireEvent(getEntryRows()[fromPosition - 1], 'longPress');
   await waitForFrames();
 
   const { handlers } = getByGestureTestId('reorder-pan');
   const y = (fromPosition - 0.5) * ROW_HEIGHT;
+  // A pan begins on touch, before the long press. The list releases a row whose pan has not begun.
   handlers.onBegin({ state: State.BEGAN, y, translationY: 0 });
+  fireEvent(getEntryRows()[fromPosition - 1], 'longPress');
+  await waitForFrames();
   for (const position of [...range(fromPosition, toPosition), toPosition]) {
     const translationY = (position - fromPosition) * ROW_HEIGHT;
     handlers.onUpdate({ state: State.ACTIVE, translationY });
