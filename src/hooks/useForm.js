@@ -1,5 +1,6 @@
 import { useFormik } from 'formik';
 import identity from 'lodash/identity';
+import pick from 'lodash/pick';
 import { useRef } from 'react';
 import { getErrorMessage } from '../lib/errorMessages';
 
@@ -19,12 +20,14 @@ function getFieldErrors(schema, payload, messages) {
 /**
  * A Formik form that validates `getPayload(values)` with a zod `schema` and passes
  * that payload to `onSubmit`. When `onSubmit` rejects, the values stay and the error
- * appears beside the field that it names, or as `submitError`.
+ * appears beside the field that it names, or as `submitError`. Until the first submit,
+ * only `immediateErrorFields` show their errors.
  */
 export function useForm({
   initialValues,
   schema,
   messages = {},
+  immediateErrorFields = [],
   getPayload = identity,
   onSubmit,
 }) {
@@ -56,7 +59,10 @@ export function useForm({
     validate: values => getFieldErrors(schema, getPayload(values), messages),
     onSubmit: submitValues,
   });
-  const errors = formik.submitCount > 0 ? formik.errors : {};
+  const errors =
+    formik.submitCount > 0
+      ? formik.errors
+      : pick(formik.errors, immediateErrorFields);
 
   return {
     values: formik.values,

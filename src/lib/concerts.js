@@ -69,7 +69,7 @@ export function describeVisit(concert) {
   return joinDetails(
     getConcertSubtitle(concert),
     performers.length > 0 && describePerformers(performers),
-    venueRating && `Venue ${venueRating}/10`,
+    venueRating && `Venue\u00A0${venueRating}/10`,
   );
 }
 

@@ -17,12 +17,12 @@ test.each([
 test("describeConcert names a festival's headliner and venue", () => {
   const concert = buildConcert({ type: 'festival', eventName: 'Primavera' });
 
-  expect(describeConcert(concert)).toBe('Big Thief · Paradiso, Amsterdam');
+  expect(describeConcert(concert)).toBe('Big Thief\u00A0· Paradiso, Amsterdam');
 });
 
 test.each([
-  [{ performers: ['A'] }, 'with A · Venue 6/10'],
-  [{ performers: ['A', 'B', 'C'] }, 'with A +2 · Venue 6/10'],
+  [{ performers: ['A'] }, 'with A\u00A0· Venue\u00A06/10'],
+  [{ performers: ['A', 'B', 'C'] }, 'with A +2\u00A0· Venue\u00A06/10'],
   [{ venueRating: null }, ''],
 ])('describeVisit of %j is "%s"', (fields, expected) => {
   expect(describeVisit(buildConcert(fields))).toBe(expected);

@@ -9,9 +9,9 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
-/** Joins the non-empty `parts` with a middle dot. */
+/** Joins the non-empty `parts` with a middle dot. The no-break space prevents a line from starting with the dot. */
 export function joinDetails(...parts) {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00A0· ');
 }
 
 /** Returns "a, b and c". */

@@ -9,6 +9,8 @@ import { MAX_RATING } from './ratings';
 export const RECENT_DAY_COUNT = 30;
 export const TOP_COUNT = 10;
 
+const MIN_RECENT_PLAY_COUNT = 2;
+
 /** Orders by play count, then by rating. */
 function getScore({ playCount, rating }) {
   return playCount * (MAX_RATING + 1) + (rating ?? 0);
@@ -36,5 +38,7 @@ export function findRecentTopItems(logs, today) {
     logs,
     ({ listenedOn }) => listenedOn !== null && listenedOn >= startDate,
   );
-  return findTopItems(summarizeLogsByItem(recentLogs).values());
+  return findTopItems(summarizeLogsByItem(recentLogs).values()).filter(
+    ({ playCount }) => playCount >= MIN_RECENT_PLAY_COUNT,
+  );
 }

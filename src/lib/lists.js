@@ -6,7 +6,7 @@ export const LIST_KIND_LABELS = {
   album: 'Albums',
   song: 'Songs',
   artist: 'Artists',
-  concert: 'Concerts',
+  concert: 'Shows',
   venue: 'Venues',
 };
 

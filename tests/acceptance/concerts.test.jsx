@@ -44,7 +44,7 @@ async function openConcertMenu() {
 
 async function addVenue(name, city) {
   await fillField('Search venues', name);
-  await screen.findByText(`No “${name}” here yet`);
+  await screen.findByText(`No venues called “${name}”`);
   await pressButton('Add it yourself');
   await fillField('City', city);
   await pressButton('Add venue');

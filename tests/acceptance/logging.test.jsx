@@ -62,7 +62,7 @@ test("acceptance 4: tomorrow's date blocks the save", async () => {
   if (dayOfMonth === 1) {
     await pressButton('Next month');
   }
-  await pressButton(String(dayOfMonth));
+  await pressButton(new RegExp(`day ${dayOfMonth} `));
 
   await pressButton('Save log');
 

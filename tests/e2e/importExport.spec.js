@@ -60,7 +60,7 @@ test('a spreadsheet is imported with its mapping, answers and visibility', async
 }) => {
   const user = await openScreen(page, 'Import');
   await chooseFile(page, CONCERT_SPREADSHEET);
-  await tapControl(page, 'radio', 'Concerts');
+  await tapControl(page, 'radio', 'Shows');
   await getVisibleText(page, 'Choose a column for “Venue”').waitFor();
   await tapButton(page, 'Room: Leave out');
   await tapButton(page, 'Venue');

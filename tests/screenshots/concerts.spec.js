@@ -46,6 +46,7 @@ test('shows and concert detail', async ({ page }) => {
 
 test('venue search and detail', async ({ page }) => {
   await openSearchTab(page, 'Venue');
+  await captureScreen(page, 'venue-search-idle');
   await fillField(page, 'Search venues', 'amsterdam');
   await captureScreen(page, 'venue-search');
   await tapButton(page, /^Paradiso/);

@@ -23,7 +23,7 @@ import {
 test('importing a spreadsheet', async ({ page }) => {
   await openScreen(page, 'Import');
   await chooseFile(page, CONCERT_SPREADSHEET);
-  await tapControl(page, 'radio', 'Concerts');
+  await tapControl(page, 'radio', 'Shows');
   await captureScreen(page, 'import-mapping');
   await tapButton(page, 'Room: Leave out');
   await captureScreen(page, 'import-mapping-field');

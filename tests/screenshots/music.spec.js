@@ -6,6 +6,7 @@ import {
 } from '../support/browser/network';
 import {
   fillField,
+  getControl,
   openApp,
   tapButton,
   tapControl,
@@ -38,6 +39,9 @@ test('search and item detail', async ({ page }) => {
 test('search states', async ({ page }) => {
   await searchAlbums(page, await createUser(), '');
   await captureScreen(page, 'search-idle');
+  await fillField(page, 'Search albums', 'karma police');
+  await getControl(page, 'button', 'Search songs').waitFor();
+  await captureScreen(page, 'search-no-results');
   await suspendRequests(page, '/catalog/search*');
   await fillField(page, 'Search albums', 'blue rev');
   await captureScreen(page, 'search-loading');
@@ -64,7 +68,9 @@ test('log editor and detail', async ({ page }) => {
   await captureScreen(page, 'log-editor');
   await tapButton(page, 'Pick a date');
   await captureScreen(page, 'log-editor-calendar');
-  await tapButton(page, '1');
+  await tapButton(page, 'Next month');
+  await tapButton(page, /day 15 /);
+  await captureScreen(page, 'log-editor-future-date');
   await tapButton(page, 'Close');
   await captureScreen(page, 'log-editor-discard');
   await tapButton(page, 'Discard');

@@ -62,6 +62,7 @@ export function MonthView({
       <OptionGrid
         values={listDates(month)}
         getLabel={date => formatDate(date, 'd')}
+        getAccessibleLabel={date => formatDate(date, 'EEEE d MMMM yyyy')}
         columnCount={WEEKDAYS.length}
         firstColumnIndex={getFirstColumnIndex(month)}
         selectedValue={value}

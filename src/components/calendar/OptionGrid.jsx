@@ -5,11 +5,20 @@ import { MIN_TOUCH_SIZE, radii } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Text } from '../ui/Text';
 
-function OptionCell({ label, isSelected, isCurrent, onPress }) {
+function OptionCell({
+  label,
+  accessibleLabel,
+  isSelected,
+  isCurrent,
+  isFuture,
+  onPress,
+}) {
   const { colors } = useTheme();
+  const unselectedColor = isFuture ? 'textSecondary' : 'textPrimary';
   return (
     <Pressable
       role="button"
+      aria-label={accessibleLabel}
       aria-selected={isSelected}
       onPress={onPress}
       style={({ pressed }) => [
@@ -19,8 +28,8 @@ function OptionCell({ label, isSelected, isCurrent, onPress }) {
       ]}
     >
       <Text
-        variant="rowTitle"
-        color={isSelected ? 'onAccent' : 'textPrimary'}
+        variant={isFuture ? 'caption' : 'rowTitle'}
+        color={isSelected ? 'onAccent' : unselectedColor}
         adjustsFontSizeToFit
         numberOfLines={1}
       >
@@ -30,10 +39,11 @@ function OptionCell({ label, isSelected, isCurrent, onPress }) {
   );
 }
 
-/** The days, months or years of a calendar. `currentValue` is the one that contains today. */
+/** The days, months or years of a calendar. `currentValue` is the one that contains today, and later values are dimmed. */
 export function OptionGrid({
   values,
   getLabel,
+  getAccessibleLabel = getLabel,
   columnCount,
   firstColumnIndex = 0,
   selectedValue,
@@ -51,8 +61,10 @@ export function OptionGrid({
         {!!value && (
           <OptionCell
             label={getLabel(value)}
+            accessibleLabel={getAccessibleLabel(value)}
             isSelected={value === selectedValue}
             isCurrent={value === currentValue}
+            isFuture={value > currentValue}
             onPress={() => onSelect(value)}
           />
         )}

@@ -10,6 +10,7 @@ export function CatalogResults({ query, kind, ...resultsProps }) {
       search={search}
       query={query}
       subject="music"
+      kind={kind}
       icon={Disc3}
       hasRoundCovers={kind === 'artist'}
       {...resultsProps}

@@ -12,6 +12,6 @@ export const ITEM_KIND_FILTERS = [ALL_FILTER, ...MUSIC_FILTERS];
 
 export const DIARY_KIND_FILTERS = [
   ALL_FILTER,
-  { value: 'concert', label: 'Shows' },
+  { value: 'concert', label: LIST_KIND_LABELS.concert },
   ...MUSIC_FILTERS,
 ];

@@ -66,8 +66,8 @@ export function CompareListButton({ list }) {
         ) : (
           <OwnRowsFallback>
             <Text color="textSecondary">
-              You have no {kind} lists yet. Rank a few of your own, then come
-              back to see where you agree.
+              You have no {getKindNoun(kind)} lists yet. Rank a few of your own,
+              then come back to see where you agree.
             </Text>
             <Button
               icon={Plus}

@@ -23,17 +23,18 @@ function LocalSearchNotice({ subject }) {
   );
 }
 
-function NoResults({ icon, query, isLocal, onAddItem }) {
+function NoResults({ icon, kind, query, isLocal, actions, onAddItem }) {
   return (
     <EmptyState
       icon={icon}
-      title={`No “${truncate(query.trim())}” here yet`}
+      title={`No ${kind}s called “${truncate(query.trim())}”`}
       message={
         isLocal
           ? "Add it yourself now. It syncs when you're back online."
           : 'Check the spelling, or add it yourself.'
       }
     >
+      {actions}
       <Button label="Add it yourself" onPress={onAddItem} />
     </EmptyState>
   );
@@ -60,21 +61,29 @@ function AddItemFooter({ onAddItem }) {
 
 /**
  * The results of `search`, a search hook's result, with their states. `idleContent` shows while
- * `query` is blank and there are no results. `subject` is the user's word for what is searched.
+ * `query` is blank and there are no results. `subject` is the user's word for what is searched,
+ * and `kind` for one result. `noResultsActions` are shown above "Add it yourself" when nothing matches.
  */
 export function SearchResults({
   search: { items, isLoading, isLocal },
   query,
   subject,
+  kind,
   icon,
   hasRoundCovers,
   header,
+  footer,
   idleContent,
+  noResultsActions,
   renderItem,
   onAddItem,
 }) {
+  const hasQuery = query.trim() !== '';
+  const hasAddItemFooter =
+    onAddItem && hasQuery && (isLoading || items.length > 0);
+
   function renderEmptyContent() {
-    if (query.trim() === '') {
+    if (!hasQuery) {
       return idleContent;
     }
     if (isLoading) {
@@ -84,8 +93,10 @@ export function SearchResults({
       onAddItem && (
         <NoResults
           icon={icon}
+          kind={kind}
           query={query}
           isLocal={isLocal}
+          actions={noResultsActions}
           onAddItem={onAddItem}
         />
       )
@@ -104,10 +115,10 @@ export function SearchResults({
       }
       empty={renderEmptyContent()}
       footer={
-        onAddItem &&
-        (isLoading || items.length > 0) && (
-          <AddItemFooter onAddItem={onAddItem} />
-        )
+        <>
+          {footer}
+          {hasAddItemFooter && <AddItemFooter onAddItem={onAddItem} />}
+        </>
       }
     />
   );

@@ -11,12 +11,12 @@ import { Button } from '../ui/Button';
 import { FollowButton } from '../users/FollowButton';
 import { EmptyState } from './EmptyState';
 
-function describeError(error, subject) {
+function describeError(error, { subject, offlineTitle }) {
   switch (error.code) {
     case 'network_unavailable':
       return {
         icon: CloudOff,
-        title: "You're offline",
+        title: offlineTitle,
         message: "This will load when you're back online.",
       };
     case 'not_found':
@@ -75,9 +75,14 @@ function NextStep({ error, onRetry }) {
 }
 
 /** Explains a failed read. `subject` is the user's word for the content, such as "log". */
-export function LoadError({ error, subject = 'page', onRetry }) {
+export function LoadError({
+  error,
+  subject = 'page',
+  offlineTitle = "You're offline",
+  onRetry,
+}) {
   return (
-    <EmptyState {...describeError(error, subject)}>
+    <EmptyState {...describeError(error, { subject, offlineTitle })}>
       <NextStep error={error} onRetry={onRetry} />
     </EmptyState>
   );

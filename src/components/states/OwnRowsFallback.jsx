@@ -14,7 +14,12 @@ export function OwnRowsFallback({ skeleton = <RowsSkeleton />, children }) {
     return children;
   }
   return syncError ? (
-    <LoadError error={syncError} onRetry={() => dispatch(requestSync())} />
+    <LoadError
+      error={syncError}
+      // The screen's OfflineNotice already reports the offline state.
+      offlineTitle="Not on this phone yet"
+      onRetry={() => dispatch(requestSync())}
+    />
   ) : (
     skeleton
   );

@@ -1,8 +1,6 @@
 import { FormField } from '../../components/form/FormField';
 import { Text } from '../../components/ui/Text';
-
-// The no-break space prevents a line from starting with the dot.
-const NAME_SEPARATOR = '\u00A0· ';
+import { joinDetails } from '../../lib/format';
 
 /** Renders nothing without `names`. */
 export function Performers({ names }) {
@@ -12,7 +10,7 @@ export function Performers({ names }) {
   return (
     <FormField label="Also played">
       <Text variant="rowTitle" selectable>
-        {names.join(NAME_SEPARATOR)}
+        {joinDetails(...names)}
       </Text>
     </FormField>
   );

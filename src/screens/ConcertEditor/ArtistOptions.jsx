@@ -1,5 +1,6 @@
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import { StyleSheet, View } from 'react-native';
 import { CatalogResults } from '../../components/catalog/CatalogResults';
 import { ItemRow } from '../../components/catalog/ItemRow';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -14,7 +15,7 @@ const searchHint = (
   />
 );
 
-/** Offers `query` as free text and the artists that match it. `onSelect` receives `{ name, item }`. */
+/** Offers the artists that match `query`, then `query` as free text. `onSelect` receives `{ name, item }`. */
 export function ArtistOptions({ query, idleContent = searchHint, onSelect }) {
   const typedName = query.trim();
   return (
@@ -22,15 +23,17 @@ export function ArtistOptions({ query, idleContent = searchHint, onSelect }) {
       query={query}
       kind="artist"
       idleContent={idleContent}
-      header={
+      footer={
         typedName !== '' && (
-          <RowGroup>
-            <ActionRow
-              icon={PenLine}
-              label={`Use “${typedName}” as typed`}
-              onPress={() => onSelect({ name: typedName, item: null })}
-            />
-          </RowGroup>
+          <View style={styles.freeText}>
+            <RowGroup>
+              <ActionRow
+                icon={PenLine}
+                label={`Use “${typedName}” as typed`}
+                onPress={() => onSelect({ name: typedName, item: null })}
+              />
+            </RowGroup>
+          </View>
         )
       }
       renderItem={({ item }) => (
@@ -42,3 +45,7 @@ export function ArtistOptions({ query, idleContent = searchHint, onSelect }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  freeText: { marginTop: 8 },
+});

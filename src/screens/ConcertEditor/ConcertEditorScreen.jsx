@@ -32,6 +32,11 @@ const PICKERS_BY_FIELD = {
   venue: VenuePicker,
 };
 
+/** Each preset has its own draft, because a restored draft replaces every value of the form. */
+function getNewDraftId({ headliner, venue }) {
+  return ['concert', headliner?.id, venue?.id].filter(Boolean).join(':');
+}
+
 /**
  * Params, all optional: `concert` to edit, or a `headliner` item and a `venue` to preset
  * and the `listId` of a list to add the new concert to.
@@ -71,6 +76,7 @@ export function ConcertEditorScreen({ navigation, route }) {
         <PostEditorScreen
           postType="concert"
           post={concert}
+          newDraftId={getNewDraftId({ headliner, venue })}
           title={concert ? 'Edit show' : 'Log a show'}
           form={form}
           fieldNames={FIELD_NAMES}

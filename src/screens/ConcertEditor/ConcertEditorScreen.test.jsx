@@ -5,6 +5,7 @@ import {
   buildVenue,
 } from '../../../tests/support/concertFixtures';
 import { buildResponse } from '../../../tests/support/createFakeApi';
+import { buildItem } from '../../../tests/support/fixtures';
 import {
   fillField,
   pressButton,
@@ -75,7 +76,7 @@ test('reaches a date in 1995 in four taps of the calendar', async () => {
   await renderEditor();
   await pressButton(/^Date/);
 
-  for (const name of [/^Year/, '1995', 'June 1995', '24']) {
+  for (const name of [/^Year/, '1995', 'June 1995', 'Saturday 24 June 1995']) {
     await pressButton(name);
   }
 
@@ -115,6 +116,21 @@ test('adds several performers in one search', async () => {
   await pressButton('Done');
 
   expect(screen.getAllByRole('button', { name: /^Remove/ })).toHaveLength(2);
+});
+
+test('lists matching artists before the free-text option', async () => {
+  const items = [buildItem({ kind: 'artist', title: 'Mitski' })];
+  await renderEditor({
+    handlers: { 'GET /catalog/search': () => buildResponse({ items }) },
+  });
+  await pressButton('Who did you see?');
+
+  await fillField('Search artists', 'mitski');
+  await screen.findByText('Mitski');
+
+  expect(screen.getAllByText(/mitski/i).at(-1)).toHaveTextContent(
+    'Use “mitski” as typed',
+  );
 });
 
 test('Done adds the typed performer', async () => {
@@ -180,7 +196,7 @@ test('offers an existing venue in the form for a new one', async () => {
   await renderEditor({ handlers: { 'GET /venues': searchVenues } });
   await pressButton('Where was it?');
   await fillField('Search venues', 'the old church');
-  await screen.findByText('No “the old church” here yet');
+  await screen.findByText('No venues called “the old church”');
   await pressButton('Add it yourself');
 
   await fillField('Venue name', 'paradiso');

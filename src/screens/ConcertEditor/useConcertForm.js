@@ -72,6 +72,7 @@ export function useConcertForm({ concert, headliner, venue, onSaved }) {
     initialValues: getFormValues(initialConcert),
     schema: isImported ? importedConcertSchema : ratedConcertSchema,
     messages: FIELD_MESSAGES,
+    immediateErrorFields: ['attendedOn'],
     getPayload,
     async onSubmit(payload) {
       const values = {

@@ -48,10 +48,10 @@ const SOURCES = [
   {
     icon: Table,
     label: 'Your own spreadsheet',
-    description: 'Albums, songs, artists or concerts',
+    description: 'Albums, songs, artists or shows',
     note: "Any columns will do. You'll tell us which is which.",
     instructions: [
-      'Give the columns names, like Artist, Album, Rating and Date. Concerts need a date and a venue.',
+      'Give the columns names, like Artist, Album, Rating and Date. Shows need a date and a venue.',
       'In Excel, save as “CSV UTF-8”. In Google Sheets or Numbers, export as CSV.',
     ],
   },

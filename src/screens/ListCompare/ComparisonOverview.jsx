@@ -4,6 +4,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
+import { getKindNoun } from '../../lib/lists';
 import { ComparisonHeading } from './ComparisonHeading';
 import { EntryRail } from './EntryRail';
 import { MAX_CHART_PAIR_COUNT, RankChart } from './RankChart';
@@ -26,8 +27,8 @@ export function ComparisonOverview({ comparison }) {
             <RankChart pairs={pairs} user={otherList.user} />
           ) : (
             <Text color="textSecondary">
-              When you both rank the same {otherList.kind}, you'll see here
-              where each of you put it.
+              When you both rank the same {getKindNoun(otherList.kind)}, you'll
+              see here where each of you put it.
             </Text>
           )}
           {pairs.length > MAX_CHART_PAIR_COUNT && (

@@ -17,6 +17,7 @@ import { PostEngagement } from '../Post/PostEngagement';
 import { usePostDetail } from '../Post/usePostDetail';
 import { EditListButton } from './EditListButton';
 import { ListHero } from './ListHero';
+import { OwnerRatingsCaption } from './OwnerRatingsCaption';
 import { ViewedEntryRow } from './ViewedEntryRow';
 
 /** Params: `listId`. */
@@ -47,6 +48,7 @@ export function ListViewScreen({ navigation, route }) {
           navigation.push('Comments', { postKey, title: list.title })
         }
       />
+      {!isOwn && <OwnerRatingsCaption list={list} owner={author} />}
     </View>
   );
 

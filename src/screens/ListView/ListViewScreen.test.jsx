@@ -37,6 +37,33 @@ test('counts the entries that the viewer logged', async () => {
   ).toBeOnTheScreen();
 });
 
+test("labels the ratings on a friend's list as the friend's", async () => {
+  const list = buildAlbumList(['Aja']);
+
+  await renderFriendList({
+    ...list,
+    ownerRatings: { [list.entries[0].refId]: 6 },
+  });
+
+  expect(await screen.findByText("Maya's ratings")).toBeOnTheScreen();
+});
+
+test.each([
+  [9, 'You: 9'],
+  [null, 'You logged this'],
+])(
+  'marks an entry that the viewer logged with rating %s as "%s"',
+  async (rating, expectedText) => {
+    const list = buildAlbumList(['Aja', 'Blue']);
+
+    await renderFriendList(list, {
+      logs: [buildLog({ item: list.entries[0].item, rating })],
+    });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
 test("shows the user's own list without a response from the API", async () => {
   const list = buildAlbumList(['Aja']);
 

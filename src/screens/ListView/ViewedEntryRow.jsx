@@ -1,8 +1,10 @@
 import { useSelector } from 'react-redux';
 import { EntryRow } from '../../components/lists/EntryRow';
 import { RatingRing } from '../../components/ratings/RatingRing';
+import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
+import { formatRating } from '../../lib/ratings';
 import { calculateVenueAverage } from '../../lib/venues';
 import { selectVenueConcerts } from '../../store/concerts';
 import { selectItemSummary } from '../../store/logs';
@@ -14,7 +16,21 @@ function selectViewerRating(state, { refId, venue }) {
     : selectItemSummary(state, refId)?.rating;
 }
 
-/** Shows the rating of the list's owner. The user's own list has no `ownerRatings`. */
+/** Renders nothing unless the viewer logged the item of `entry` or rated its venue. */
+function ViewerRating({ entry }) {
+  const rating = useSelector(state => selectViewerRating(state, entry));
+  const summary = useSelector(state => selectItemSummary(state, entry.refId));
+  if (!rating && !summary) {
+    return null;
+  }
+  return (
+    <Text variant="caption" color="accent">
+      {rating ? `You: ${formatRating(rating)}` : 'You logged this'}
+    </Text>
+  );
+}
+
+/** The ring is the rating of the list's owner. The user's own list has no `ownerRatings` and no `fromUser`. */
 export function ViewedEntryRow({ entry, ownerRatings, fromUser }) {
   const openEntry = useOpenEntry(fromUser);
   const ownerRating = useSelector(state =>
@@ -30,7 +46,9 @@ export function ViewedEntryRow({ entry, ownerRatings, fromUser }) {
       <EntryRow
         entry={entry}
         trailing={rating && <RatingRing rating={rating} />}
-      />
+      >
+        {fromUser && <ViewerRating entry={entry} />}
+      </EntryRow>
     </Touchable>
   );
 }

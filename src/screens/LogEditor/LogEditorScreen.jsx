@@ -24,7 +24,7 @@ export function LogEditorScreen({ navigation, route }) {
     <PostEditorScreen
       postType="log"
       post={log}
-      itemId={item.id}
+      newDraftId={item.id}
       title={log ? 'Edit log' : 'Log a listen'}
       form={form}
       fieldNames={FIELD_NAMES}

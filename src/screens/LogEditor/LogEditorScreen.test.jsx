@@ -49,6 +49,34 @@ test('presets the visibility from the account', async () => {
   expect(screen.getByRole('radio', { name: 'Private' })).toBeChecked();
 });
 
+test.each([
+  ['public', 'private', 'Private'],
+  ['public', 'followers', 'Followers'],
+  ['followers', 'public', 'Followers'],
+])(
+  'with default visibility %s and a %s latest log, presets %s',
+  async (defaultVisibility, visibility, expectedLabel) => {
+    await renderEditor({
+      account: buildAccount({ defaultVisibility }),
+      rows: { logs: [buildLog({ item, visibility })] },
+    });
+
+    expect(screen.getByRole('radio', { name: expectedLabel })).toBeChecked();
+  },
+);
+
+test('shows the error of a future date as soon as it is picked', async () => {
+  await renderEditor();
+  await pressButton('Pick a date');
+  await pressButton('Next month');
+
+  await pressButton(/\b15\b/);
+
+  expect(
+    await screen.findByText("Date can't be in the future"),
+  ).toBeOnTheScreen();
+});
+
 test('presets "On repeat" from the latest log of the item', async () => {
   await renderEditor({ rows: { logs: [buildLog({ item, onRepeat: true })] } });
 

@@ -7,6 +7,7 @@ import { useForm } from '../../hooks/useForm';
 import { FUTURE_DATE_MESSAGE, getToday, isFutureDate } from '../../lib/dates';
 import { formatNumber } from '../../lib/format';
 import { trimToNull } from '../../lib/text';
+import { getStrictestVisibility } from '../../lib/visibility';
 import { showToast } from '../../overlays/toast';
 import { useAccount } from '../../session/SessionContext';
 import { createLog, selectItemSummary, updateLog } from '../../store/logs';
@@ -39,7 +40,10 @@ export function useLogForm({ item, log, onSaved }) {
     listenedOn: getToday(),
     rating: null,
     onRepeat: summary?.latestLog.onRepeat ?? false,
-    visibility: defaultVisibility,
+    visibility: getStrictestVisibility(
+      defaultVisibility,
+      summary?.latestLog.visibility,
+    ),
   }));
   const [previousRating] = useState(log ? null : summary?.rating);
 
@@ -47,6 +51,7 @@ export function useLogForm({ item, log, onSaved }) {
     initialValues: getFormValues(log ?? newLog),
     schema: formSchema,
     messages: MESSAGES,
+    immediateErrorFields: ['listenedOn'],
     getPayload: values => ({ ...values, review: trimToNull(values.review) }),
     async onSubmit(values) {
       await dispatch(

@@ -1,16 +1,39 @@
 import { screen } from '@testing-library/react-native';
-import { buildLog } from '../../../tests/support/fixtures';
+import times from 'lodash/times';
+import { buildItem, buildLog } from '../../../tests/support/fixtures';
 import { pressButton, renderScreen } from '../../../tests/support/renderApp';
 import { getToday } from '../../lib/dates';
 
+function buildRecentLogs(logCount, fields) {
+  const item = buildItem();
+  return times(logCount, () =>
+    buildLog({ item, listenedOn: getToday(), ...fields }),
+  );
+}
+
 test('shows what was logged most when nothing is marked on repeat', async () => {
   await renderScreen('Profile', {
-    rows: { logs: [buildLog({ listenedOn: getToday() })] },
+    rows: { logs: buildRecentLogs(2) },
   });
 
   await pressButton('On repeat: See all');
 
   expect(await screen.findByText('Last 30 days')).toBeOnTheScreen();
+});
+
+test('omits an item with one log from "Most logged"', async () => {
+  await renderScreen('OnRepeat', { rows: { logs: buildRecentLogs(1) } });
+
+  expect(screen.queryByText('Most logged')).toBeNull();
+});
+
+test('lists the on-repeat items before the most logged ones', async () => {
+  await renderScreen('OnRepeat', {
+    rows: { logs: buildRecentLogs(2, { onRepeat: true }) },
+  });
+
+  const [firstHeading] = screen.getAllByText(/^(In rotation|Most logged)$/);
+  expect(firstHeading).toHaveTextContent('In rotation');
 });
 
 test('opens the editor to log an on-repeat item again', async () => {

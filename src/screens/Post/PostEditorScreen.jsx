@@ -16,15 +16,15 @@ import { useDraft } from './useDraft';
 const DELETED_POST_SCREEN_COUNT = 2;
 
 /** A draft of an edit belongs to one version of the post, so it cannot undo a later change. */
-function getDraftId({ postType, post, itemId }) {
-  return post ? `${post.id}:${post.updatedAt}` : (itemId ?? postType);
+function getEditDraftId(post) {
+  return `${post.id}:${post.updatedAt}`;
 }
 
-/** The frame of a log's or a concert's editor. `post` is undefined for a new one; `itemId` is a log's item. */
+/** The frame of a log's or a concert's editor. A new post has no `post`, and its draft is stored under `newDraftId`. */
 export function PostEditorScreen({
   postType,
   post,
-  itemId,
+  newDraftId,
   title,
   form,
   fieldNames,
@@ -32,7 +32,7 @@ export function PostEditorScreen({
 }) {
   const navigation = useNavigation();
   const { openSheet, getSheetProps } = useSheets();
-  const removeDraft = useDraft(form, getDraftId({ postType, post, itemId }));
+  const removeDraft = useDraft(form, post ? getEditDraftId(post) : newDraftId);
   const noun = POST_NOUNS[postType];
 
   function closeDeletedPost() {

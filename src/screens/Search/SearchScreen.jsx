@@ -9,6 +9,7 @@ import { ChipTabs } from '../../components/ui/ChipTabs';
 import { useOpenVenue } from '../../hooks/useOpenVenue';
 import { ITEM_KIND_OPTIONS } from '../../lib/items';
 import { searchRecorded } from '../../store/recentSearchesSlice';
+import { OtherKindButtons } from './OtherKindButtons';
 import { RecentSearches } from './RecentSearches';
 import { VenueOptions } from './VenueOptions';
 
@@ -30,6 +31,10 @@ export function SearchScreen({ navigation, route }) {
     }
   }, [focusRequestedAt]);
 
+  function setKind(kind) {
+    setSearch({ ...search, kind });
+  }
+
   function recordSearch() {
     Keyboard.dismiss();
     const query = search.query.trim();
@@ -44,11 +49,7 @@ export function SearchScreen({ navigation, route }) {
   }
 
   const kindTabs = (
-    <ChipTabs
-      options={KIND_OPTIONS}
-      value={search.kind}
-      onChange={kind => setSearch({ ...search, kind })}
-    />
+    <ChipTabs options={KIND_OPTIONS} value={search.kind} onChange={setKind} />
   );
 
   return (
@@ -74,6 +75,9 @@ export function SearchScreen({ navigation, route }) {
           {...search}
           header={kindTabs}
           idleContent={<RecentSearches onSelect={setSearch} />}
+          noResultsActions={
+            <OtherKindButtons currentKind={search.kind} onSelect={setKind} />
+          }
           renderItem={({ item }) => (
             <LoggableItemRow item={item} onSelect={recordSearch} />
           )}

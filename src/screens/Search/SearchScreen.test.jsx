@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildConcert } from '../../../tests/support/concertFixtures';
 import {
   buildProblemResponse,
   buildResponse,
@@ -31,7 +32,7 @@ test('shows a skeleton until the first results arrive', async () => {
 test('prefills a manual item with a query that has no results', async () => {
   await renderSearch(buildResponse({ items: [] }));
   await fillField('Search albums', 'Demo Tape');
-  await screen.findByText('No “Demo Tape” here yet');
+  await screen.findByText('No albums called “Demo Tape”');
 
   await pressButton('Add it yourself');
 
@@ -82,4 +83,46 @@ test('a focus request leaves the Venue tab for a music search', async () => {
   await navigateTo('Search', { focusRequestedAt: 1 });
 
   expect(screen.getByLabelText('Search albums')).toHaveDisplayValue('');
+});
+
+test('offers to search songs for a query that matches no album', async () => {
+  const song = buildItem({ kind: 'song', title: 'Karma Police' });
+  const searchCatalog = ({ params }) =>
+    buildResponse({ items: params.kind === 'song' ? [song] : [] });
+  await renderScreen('Search', {
+    handlers: { 'GET /catalog/search': searchCatalog },
+  });
+  await fillField('Search albums', 'karma');
+
+  await pressButton('Search songs');
+
+  expect(await screen.findByText('Karma Police')).toBeOnTheScreen();
+});
+
+test('opens the log editor from the row of a rated item', async () => {
+  const item = buildItem();
+  await renderScreen('Search', {
+    rows: { logs: [buildLog({ item, rating: 9 })] },
+    handlers: { 'GET /catalog/search': () => buildResponse({ items: [item] }) },
+  });
+  await fillField('Search albums', 'blue');
+
+  await pressButton('Log Blue');
+
+  expect(await screen.findByText('Log a listen')).toBeOnTheScreen();
+});
+
+describe('the Venue tab with a blank query', () => {
+  beforeEach(async () => {
+    await renderScreen('Search', { rows: { concerts: [buildConcert()] } });
+    await pressControl('tab', 'Venue');
+  });
+
+  test('lists the visited venues under a heading', () => {
+    expect(screen.getByText('Your venues')).toBeOnTheScreen();
+  });
+
+  test('omits the prompt to add a missing venue', () => {
+    expect(screen.queryByText('Not the one you mean?')).toBeNull();
+  });
 });

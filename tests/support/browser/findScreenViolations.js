@@ -12,7 +12,7 @@ const CONTROL_ROLES = [
 ];
 const EMPTY_NAME = /^\s*$/;
 // Ten rating cells or seven calendar cells divide the width of their row.
-const ROW_CELL_LABEL = /\d+ of 10$|^\d{1,2}$/;
+const ROW_CELL_LABEL = /\d+ of 10$|^\w+day \d{1,2} \w+ \d{4}$/;
 const ROUNDING_TOLERANCE = 1;
 
 function getControls(page, options) {
