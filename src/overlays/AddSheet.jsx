@@ -3,19 +3,8 @@ import Disc3 from 'lucide-react-native/icons/disc-3';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { View } from 'react-native';
-import { IconBadge } from '../components/ui/IconBadge';
-import { MediaRow } from '../components/ui/MediaRow';
 import { Sheet } from '../components/ui/Sheet';
-
-function AddOption({ icon, ...rowProps }) {
-  return (
-    <MediaRow
-      leading={<IconBadge icon={icon} />}
-      titleVariant="cardTitle"
-      {...rowProps}
-    />
-  );
-}
+import { SheetOption } from '../components/ui/SheetOption';
 
 export function AddSheet({ isOpen, onClose }) {
   const navigation = useNavigation();
@@ -28,7 +17,7 @@ export function AddSheet({ isOpen, onClose }) {
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title="What are you adding?">
       <View>
-        <AddOption
+        <SheetOption
           icon={Disc3}
           title="Log music"
           subtitle="An album, a song or an artist"
@@ -39,13 +28,13 @@ export function AddSheet({ isOpen, onClose }) {
             })
           }
         />
-        <AddOption
+        <SheetOption
           icon={Ticket}
           title="Log a show"
           subtitle="A concert, a festival or another live show"
           onPress={() => openScreen('ConcertEditor')}
         />
-        <AddOption
+        <SheetOption
           icon={ListOrdered}
           title="New list"
           subtitle="Rank anything, in your own order"

@@ -56,7 +56,7 @@ test.describe('with 3 entries', () => {
     await expect(getEntryRow(page, 1)).toContainText('Kid A');
   });
 
-  test('a swipe removes an entry and Undo restores it', async ({ page }) => {
+  test('Undo restores an entry that a swipe removed', async ({ page }) => {
     await swipeEntry(page, 2);
     await pollServerTitles().toEqual(['Blue', 'Kid A']);
 

@@ -37,7 +37,7 @@ async function openAlbum(page) {
   await tapButton(page, /^Blue Joni Mitchell/);
 }
 
-test("a new user's log is there after a restart and on a second device", async ({
+test("a new user's log persists after a restart and on a second device", async ({
   page,
   browser,
 }) => {

@@ -1,10 +1,8 @@
 import { captureScreen } from '../support/browser/captureScreen';
 import { disconnectApi } from '../support/browser/network';
+import { openScreen } from '../support/browser/openScreen';
 import {
   fillField,
-  getControl,
-  navigateTo,
-  openApp,
   tapButton,
   tapControl,
   test,
@@ -12,18 +10,12 @@ import {
 import { createFollowPair } from '../support/feedApi';
 import { createLog, createUser, signInUser } from '../support/testApi';
 
-async function openRoute(page, user, routeName, params) {
-  await openApp(page, user);
-  await getControl(page, 'tab', 'Feed').waitFor();
-  await navigateTo(page, routeName, params);
-}
-
 /** Opens the newest post of `type` in the seeded feed. */
 async function openSeededPost(page, type, routeName) {
   const user = await signInUser('noor@example.com');
   const { items: cards } = (await user.get('/feed')).body;
   const { id } = cards.find(card => card.type === type);
-  await openRoute(page, user, routeName, { [`${type}Id`]: id });
+  await openScreen(page, routeName, { user, params: { [`${type}Id`]: id } });
 }
 
 test("a friend's log", async ({ page }) => {
@@ -52,7 +44,7 @@ test("a friend's list", async ({ page }) => {
 test('a long comment and a failed comment', async ({ page }) => {
   const { user, friend } = await createFollowPair();
   const log = await createLog(friend, 'Blue', { rating: 9 });
-  await openRoute(page, user, 'LogDetail', { logId: log.id });
+  await openScreen(page, 'LogDetail', { user, params: { logId: log.id } });
   await fillField(
     page,
     'Add a comment',
@@ -67,12 +59,12 @@ test('a long comment and a failed comment', async ({ page }) => {
 });
 
 for (const visibility of ['followers', 'private']) {
-  test(`a stranger's log with the visibility ${visibility}`, async ({
+  test(`an unfollowed user's log with the visibility ${visibility}`, async ({
     page,
   }) => {
     const author = await createUser({ displayName: 'Maya' });
     const log = await createLog(author, 'Blue', { visibility });
-    await openRoute(page, await createUser(), 'LogDetail', { logId: log.id });
+    await openScreen(page, 'LogDetail', { params: { logId: log.id } });
     await captureScreen(page, `post-${visibility}`);
   });
 }

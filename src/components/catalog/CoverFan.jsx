@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CoverArt } from './CoverArt';
 
-/** Center, left, right. */
+/** The sign of each cover's horizontal offset and rotation: center, left, right. */
 const DIRECTIONS = [0, -1, 1];
 
 function getCoverStyle(index, size) {

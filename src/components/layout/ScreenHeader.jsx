@@ -20,7 +20,7 @@ export function ScreenHeader({
 }) {
   const navigation = useNavigation();
   const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
-  // Sides of equal width center the title, and `actionsWidth` keeps a long one off the actions.
+  // Sides of equal width center the title, and `actionsWidth` prevents a long title from overlapping the actions.
   const sideStyle = [styles.side, !!title && styles.equalSide];
   return (
     <View style={styles.header}>

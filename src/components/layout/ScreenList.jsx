@@ -6,7 +6,7 @@ import { useKeyboardHeight } from './useKeyboardHeight';
 import { useRefreshControl } from './useRefreshControl';
 
 // By default FlashList scrolls past rows that are inserted at the top.
-const CONTENT_POSITION = { disabled: true };
+const CONTENT_POSITION_CONFIG = { disabled: true };
 
 function getRowId(row) {
   return row.id;
@@ -23,7 +23,7 @@ export function ScreenList({ header, empty, footer, onRefresh, ...listProps }) {
       keyExtractor={getRowId}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={CONTENT_POSITION}
+      maintainVisibleContentPosition={CONTENT_POSITION_CONFIG}
       refreshControl={refreshControl}
       contentContainerStyle={{ ...padding, paddingBottom }}
       ListHeaderComponent={

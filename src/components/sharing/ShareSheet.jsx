@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { useShareLink } from '../../hooks/useShareLink';
 import { POST_NOUNS } from '../../lib/posts';
 import { Button } from '../ui/Button';
-import { IconBadge } from '../ui/IconBadge';
-import { MediaRow } from '../ui/MediaRow';
 import { Sheet } from '../ui/Sheet';
+import { SheetOption } from '../ui/SheetOption';
 
 const EDITOR_ROUTE_GETTERS = {
   list: list => ['ListDetails', { list }],
@@ -69,18 +68,16 @@ export function ShareSheet({ subjectType, subject, syncState, ...sheetProps }) {
     <Sheet {...sheetProps} title={`Share this ${noun}`}>
       <View>
         {subjectType === 'list' && (
-          <MediaRow
-            leading={<IconBadge icon={Send} />}
+          <SheetOption
+            icon={Send}
             title="Send to a friend"
-            titleVariant="cardTitle"
             subtitle="It shows up in their Earmark"
             onPress={() => openScreen('SendList', { listId: subject.id })}
           />
         )}
-        <MediaRow
-          leading={<IconBadge icon={Link} />}
+        <SheetOption
+          icon={Link}
           title="Share a link"
-          titleVariant="cardTitle"
           subtitle={
             subject.visibility === 'followers'
               ? 'Only your followers can open it'

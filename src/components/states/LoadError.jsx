@@ -46,7 +46,7 @@ function describeError(error, { subject, offlineTitle }) {
   }
 }
 
-function NextStep({ error, onRetry }) {
+function RecoveryActions({ error, onRetry }) {
   const navigation = useNavigation();
   const openUser = useOpenUser();
   if (error.code === 'followers_only') {
@@ -83,7 +83,7 @@ export function LoadError({
 }) {
   return (
     <EmptyState {...describeError(error, { subject, offlineTitle })}>
-      <NextStep error={error} onRetry={onRetry} />
+      <RecoveryActions error={error} onRetry={onRetry} />
     </EmptyState>
   );
 }

@@ -17,15 +17,20 @@ function renderRemoteConcert(response) {
   });
 }
 
-test("shows another user's concert without the author's menu", async () => {
-  await renderRemoteConcert(
-    buildResponse({ ...concert, user: buildAccount() }),
+describe("another user's concert", () => {
+  beforeEach(() =>
+    renderRemoteConcert(buildResponse({ ...concert, user: buildAccount() })),
   );
 
-  await pressButton('More');
+  test('shows its notes', async () => {
+    expect(await screen.findByText(concert.notes)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(concert.notes)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Edit show' })).toBeNull();
+  test('has no Edit action', async () => {
+    await pressButton('More');
+
+    expect(screen.queryByRole('button', { name: 'Edit show' })).toBeNull();
+  });
 });
 
 test('says that a concert is private', async () => {

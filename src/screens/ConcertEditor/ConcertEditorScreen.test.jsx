@@ -18,7 +18,7 @@ function renderEditor(options) {
   return renderScreen('ConcertEditor', options);
 }
 
-function editConcert(fields) {
+function renderExistingConcert(fields) {
   return renderEditor({ params: { concert: buildConcert(fields) } });
 }
 
@@ -63,7 +63,7 @@ test('asks for a headliner or an event name for a festival', async () => {
 });
 
 test('refuses a future date', async () => {
-  await editConcert({ attendedOn: '2999-01-01' });
+  await renderExistingConcert({ attendedOn: '2999-01-01' });
 
   await pressButton('Save show');
 
@@ -84,7 +84,7 @@ test('reaches a date in 1995 in four taps of the calendar', async () => {
 });
 
 test('keeps a lineup of 21 names and blocks the save', async () => {
-  await editConcert();
+  await renderExistingConcert();
   await pasteLineup(21);
 
   await pressButton('Save show');
@@ -94,7 +94,7 @@ test('keeps a lineup of 21 names and blocks the save', async () => {
 });
 
 test('moves the names past the limit to the notes', async () => {
-  await editConcert({ notes: 'Mud.' });
+  await renderExistingConcert({ notes: 'Mud.' });
   await pasteLineup(22);
 
   await pressButton('Move 2 names to notes');
@@ -158,7 +158,7 @@ test('the return key picks the typed headliner', async () => {
 });
 
 test('a pasted lineup that was not added blocks the save', async () => {
-  await editConcert();
+  await renderExistingConcert();
   await pressButton('Paste a lineup');
   await fillField('Lineup', 'Low');
 
@@ -168,7 +168,7 @@ test('a pasted lineup that was not added blocks the save', async () => {
 });
 
 test('saves an imported concert without ratings', async () => {
-  await editConcert({
+  await renderExistingConcert({
     isImported: true,
     experienceRating: null,
     venueRating: null,

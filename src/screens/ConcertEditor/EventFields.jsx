@@ -75,7 +75,7 @@ function EventNameRow({ value, onChange, error, placeholder }) {
   );
 }
 
-/** Who played, where and when. `onOpenPicker` receives the name of a field. */
+/** The headliner, event name, venue and date fields. `onOpenPicker` receives the name of a field. */
 export function EventFields({ form, onOpenPicker }) {
   const { openSheet, getSheetProps } = useSheets();
   const { type, headliner, venue, attendedOn } = form.values;

@@ -8,7 +8,7 @@ import { MAX_PERFORMER_COUNT } from './concertFormSchema';
 import { PerformerChips } from './PerformerChips';
 import { SearchOverlay } from './SearchOverlay';
 
-/** Stays open for several picks, and lists them between searches. */
+/** Stays open after each selection, and lists `performers` while the query is blank. */
 export function PerformersPicker({ value: performers, onChange, onClose }) {
   const [query, setQuery] = useState('');
 
@@ -24,7 +24,7 @@ export function PerformersPicker({ value: performers, onChange, onClose }) {
     }
   }
 
-  function finishPicking() {
+  function confirmSelection() {
     addTypedName();
     onClose();
   }
@@ -50,7 +50,7 @@ export function PerformersPicker({ value: performers, onChange, onClose }) {
       submitBehavior="submit"
       onSubmitEditing={addTypedName}
       onClose={onClose}
-      footer={<Button label="Done" onPress={finishPicking} />}
+      footer={<Button label="Done" onPress={confirmSelection} />}
     >
       <ArtistOptions
         query={query}

@@ -54,5 +54,5 @@ function buildFormSchema(requestSchema) {
 
 export const ratedConcertSchema = buildFormSchema(zConcertCreate);
 
-/** Its ratings may be null. */
+/** The ratings of an imported concert may be null. */
 export const importedConcertSchema = buildFormSchema(zConcertUpdate);

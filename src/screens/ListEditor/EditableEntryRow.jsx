@@ -11,10 +11,10 @@ import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { PAGE_GUTTER } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
-import { LONG_PRESS_MS } from './useDragProps';
+import { LONG_PRESS_DELAY_MS } from './useDragProps';
 
 const REMOVE_WIDTH_RATIO = 0.4;
-// No swipe to the right reaches this offset, so the back gesture of iOS gets it.
+// No swipe to the right reaches this offset, so the iOS back gesture handles those swipes.
 const RIGHT_SWIPE_OFFSET = 10_000;
 
 const dragHandle = <Icon icon={GripVertical} color="textSecondary" />;
@@ -86,7 +86,7 @@ export const EditableEntryRow = memo(function SwipeableEntryRow({
         onAccessibilityAction={event =>
           actionHandlers[event.nativeEvent.actionName]?.()
         }
-        delayLongPress={LONG_PRESS_MS}
+        delayLongPress={LONG_PRESS_DELAY_MS}
         onLongPress={startDrag}
         onPress={() => onPress(entry.id)}
         style={({ pressed }) => [

@@ -4,10 +4,10 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../services/ServicesContext';
 
-export const LONG_PRESS_MS = 250;
+export const LONG_PRESS_DELAY_MS = 250;
 // The row's long press, a JavaScript timer, must fire before the native pan activates and
 // cancels it. The margin allows for a busy thread and is shorter than a user's reaction time.
-const PAN_DELAY_MS = LONG_PRESS_MS + 130;
+const PAN_DELAY_MS = LONG_PRESS_DELAY_MS + 130;
 const BASE_WINDOW_SIZE = 5;
 const MIN_ROWS_PER_SCREEN = 4;
 

@@ -1,16 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '../../components/bookmarks/BookmarkButton';
 import { ItemRow } from '../../components/catalog/ItemRow';
+import { LogItemButton } from '../../components/logs/LogItemButton';
 import { SyncBadge } from '../../components/sync/SyncBadge';
-import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { Avatar } from '../../components/users/Avatar';
 import { useOpenItem } from '../../hooks/useOpenItem';
 
 export function BookmarkRow({ bookmark: { id, item, fromUser } }) {
-  const navigation = useNavigation();
   const openItem = useOpenItem();
   return (
     <ItemRow
@@ -18,12 +15,7 @@ export function BookmarkRow({ bookmark: { id, item, fromUser } }) {
       onPress={() => openItem(item)}
       action={
         <View style={styles.actions}>
-          <IconButton
-            icon={CirclePlus}
-            label={`Log ${item.title}`}
-            color="textSecondary"
-            onPress={() => navigation.push('LogEditor', { item })}
-          />
+          <LogItemButton item={item} />
           <BookmarkButton item={item} />
         </View>
       }

@@ -16,7 +16,7 @@ function getPayload({ kind, title, artistName, year }) {
   };
 }
 
-/** `item` has the initial values. */
+/** The form that creates a manual item. `item` has its initial values. */
 export function useNewItemForm({ item, onCreated }) {
   const { kind, title, artistName, year } = item;
   const dispatch = useDispatch();

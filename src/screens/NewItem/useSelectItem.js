@@ -29,7 +29,7 @@ export function useSelectItem({ listId, refusedItem }) {
     navigation.popTo('ListEditor', { listId });
   }
 
-  function startLogging(item) {
+  function openLogEditor(item) {
     navigation.replace('ItemDetail', { itemId: item.id, item });
     navigation.push('LogEditor', { item });
   }
@@ -37,5 +37,5 @@ export function useSelectItem({ listId, refusedItem }) {
   if (refusedItem) {
     return replaceRefusedItem;
   }
-  return listId ? addToList : startLogging;
+  return listId ? addToList : openLogEditor;
 }

@@ -5,8 +5,8 @@ import { useAccount } from '../../session/SessionContext';
 import { createDraftStorage } from '../../storage/drafts';
 
 /**
- * Keeps the changed values of `form` in storage and restores them, so that they outlast
- * the end of the process or of the session. Returns a function that removes the draft.
+ * Keeps the changed values of `form` in storage and restores them, so that they persist
+ * across a restart or an expired session. Returns a function that removes the draft.
  */
 export function useDraft(form, draftId) {
   const { storage } = useServices();

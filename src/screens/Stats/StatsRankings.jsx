@@ -1,12 +1,11 @@
 import { CoverArt } from '../../components/catalog/CoverArt';
-import { ItemRow } from '../../components/catalog/ItemRow';
 import { ConcertRow } from '../../components/concerts/ConcertRow';
+import { ItemSummaryRow } from '../../components/history/ItemSummaryRow';
 import { TopItemsSection } from '../../components/history/TopItemsSection';
 import { ExpandableSection } from '../../components/layout/ExpandableSection';
 import { Section } from '../../components/layout/Section';
 import { RatingRing } from '../../components/ratings/RatingRing';
 import { MediaRow } from '../../components/ui/MediaRow';
-import { useOpenItem } from '../../hooks/useOpenItem';
 import { useOpenVenue } from '../../hooks/useOpenVenue';
 import { getVenueCover } from '../../lib/concerts';
 import { formatCount, joinDetails } from '../../lib/format';
@@ -14,18 +13,6 @@ import { ArtistsSection } from './ArtistsSection';
 import { BarChart } from './BarChart';
 
 const TOP_ITEMS_SUBTITLE = 'Most logged, then best rated';
-
-function TopSongRow({ summary: { item, playCount, rating } }) {
-  const openItem = useOpenItem();
-  return (
-    <ItemRow
-      item={item}
-      subtitle={joinDetails(item.artistName, formatCount(playCount, 'log'))}
-      trailing={rating && <RatingRing rating={rating} />}
-      onPress={() => openItem(item)}
-    />
-  );
-}
 
 function BestVenueRow({ venue, averageRating, visitCount }) {
   const openVenue = useOpenVenue();
@@ -59,7 +46,7 @@ export function StatsRankings({ stats, year }) {
         title="Top songs"
         subtitle={TOP_ITEMS_SUBTITLE}
         rows={stats.topSongs}
-        renderRow={summary => <TopSongRow summary={summary} />}
+        renderRow={summary => <ItemSummaryRow summary={summary} />}
       />
       <BarChart
         title="Decades"

@@ -60,7 +60,7 @@ export function StatsScreen() {
           )}
         </View>
         {hasHistory && (
-          // The key returns each rail to its start.
+          // A new key resets the scroll offset of each CoverRail.
           <StatsRankings key={year} year={year} stats={stats} />
         )}
       </ScreenScrollView>

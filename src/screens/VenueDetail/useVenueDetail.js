@@ -10,7 +10,7 @@ import { selectSyncState } from '../../sync/selectors';
 export function useVenueDetail(params) {
   const venueId = useResolvedId(params.venueId);
   const concerts = useSelector(state => selectVenueConcerts(state, venueId));
-  const knownVenue =
+  const cachedVenue =
     useSelector(state => selectLocalVenue(state, venueId)) ?? params.venue;
   const isOnServer = useSelector(
     state => selectSyncState(state, venueId) === 'synced',
@@ -18,6 +18,6 @@ export function useVenueDetail(params) {
   const query = useGetVenueQuery(venueId, { skip: !isOnServer });
   // Parsing removes the concerts, which a concert or a list entry must not embed.
   const venue =
-    knownVenue ?? (query.currentData && zVenue.parse(query.currentData));
+    cachedVenue ?? (query.currentData && zVenue.parse(query.currentData));
   return { venue, concerts, query };
 }
