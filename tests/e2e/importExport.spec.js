@@ -118,3 +118,18 @@ test('a backup keeps its visibility in an account that is private by default', a
 
   expect(await getLogs(user)).toMatchObject([{ visibility: 'public' }]);
 });
+
+test('the preview names a new item that is not among the first rows', async ({
+  page,
+}) => {
+  await openScreen(page, 'Import');
+  const matchedRows = 'Joni Mitchell,Blue\n'.repeat(5);
+  await chooseFile(page, {
+    name: 'albums.csv',
+    text: `Artist,Album\n${matchedRows}Duster,Stratosphere (Remastered)\n`,
+  });
+
+  await tapButton(page, 'Continue');
+
+  await expect(getVisibleText(page, 'Stratosphere (Remastered)')).toBeVisible();
+});

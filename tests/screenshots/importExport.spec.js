@@ -33,6 +33,10 @@ test('importing a spreadsheet', async ({ page }) => {
   await answerConcertQuestions(page);
   await tapButton(page, 'See the preview');
   await captureScreen(page, 'import-preview');
+  await getVisibleText(page, 'New to Earmark').evaluate(heading =>
+    heading.scrollIntoView({ block: 'center' }),
+  );
+  await captureScreen(page, 'import-preview-new');
   await getVisibleText(page, '“TBD”').scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-preview-notices');
 });

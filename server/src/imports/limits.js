@@ -11,6 +11,9 @@ export const MAX_COLUMN_COUNT = 100;
 export const MAX_BACKUP_BYTES = 100 * BYTES_PER_MEGABYTE;
 export const MAX_BACKUP_OBJECT_COUNT = 1_000_000;
 
+/** The number of new items and venues that a preview names. */
+export const MAX_CATALOG_ADDITION_COUNT = 500;
+
 export const PREVIEW_LIMIT = {
   name: 'import previews',
   points: 300,

@@ -14,7 +14,7 @@ import { DATE_ORDERS } from './csv/dates.js';
 import { MAPPABLE_FIELDS } from './csv/fields.js';
 import { RECOGNIZED_FORMATS } from './csv/formats.js';
 import { RATING_SCALES } from './csv/ratings.js';
-import { MAX_COLUMN_COUNT } from './limits.js';
+import { MAX_CATALOG_ADDITION_COUNT, MAX_COLUMN_COUNT } from './limits.js';
 import { NOTICE_REASONS } from './notices.js';
 
 const formatSchema = z
@@ -116,6 +116,16 @@ const sampleRowSchema = z
   })
   .meta({ id: 'ImportSampleRow' });
 
+const catalogAdditionSchema = z
+  .object({
+    kind: z.enum([...itemKindSchema.options, 'venue']),
+    title: z.string(),
+    subtitle: z.string().nullable().meta({
+      description: 'The artist of an item, or the city of a venue.',
+    }),
+  })
+  .meta({ id: 'ImportCatalogAddition' });
+
 const noticeSchema = z
   .object({
     rowNumber: rowNumberSchema,
@@ -150,6 +160,9 @@ export const importPreviewSchema = z
       description: 'Null until `missingFields` and `questions` are empty.',
     }),
     sampleRows: z.array(sampleRowSchema),
+    catalogAdditions: z.array(catalogAdditionSchema).meta({
+      description: `The first ${MAX_CATALOG_ADDITION_COUNT} venues and items that the import would create.`,
+    }),
     notices: z.array(noticeSchema),
   })
   .meta({

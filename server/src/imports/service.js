@@ -52,7 +52,13 @@ export async function previewImport(db, user, file, optionsJson) {
     optionsJson,
   );
   if (!history) {
-    return { ...description, counts: null, sampleRows: [], notices: [] };
+    return {
+      ...description,
+      counts: null,
+      sampleRows: [],
+      catalogAdditions: [],
+      notices: [],
+    };
   }
   return db.runTransaction(async transaction => {
     await forceIndexScans(transaction);

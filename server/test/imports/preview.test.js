@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createUser } from '../support/api.js';
-import { createItem, createLog } from '../support/factories.js';
+import { createItem, createLog, createVenue } from '../support/factories.js';
 import { pullRows } from '../support/reads.js';
 import {
   importFile,
@@ -181,4 +181,36 @@ test('numbers rows as a spreadsheet does', async () => {
   ]);
 
   expect(summarizeNotices(notices)).toEqual([[5, 'missing_title']]);
+});
+
+describe('catalogAdditions', () => {
+  test('names each new item once and no stored item', async () => {
+    const { title, artistName } = await createItem(user);
+
+    const preview = await previewFile(user, [
+      'Artist,Album',
+      `${artistName},${title}`,
+      'Duster,Stratosphere',
+      'Duster,Stratosphere',
+    ]);
+
+    expect(preview.catalogAdditions).toEqual([
+      { kind: 'album', title: 'Stratosphere', subtitle: 'Duster' },
+    ]);
+  });
+
+  test('names each new venue once and no stored venue', async () => {
+    const { name, city } = await createVenue(user);
+
+    const preview = await previewFile(user, [
+      'Artist,Date,Venue,City',
+      `Low,2024-02-01,${name},${city}`,
+      'Low,2024-02-02,Salt Cellar,Duluth',
+      'Low,2024-02-03,salt cellar,Duluth',
+    ]);
+
+    expect(preview.catalogAdditions).toEqual([
+      { kind: 'venue', title: 'Salt Cellar', subtitle: 'Duluth' },
+    ]);
+  });
 });

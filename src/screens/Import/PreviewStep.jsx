@@ -10,6 +10,7 @@ import { Notice } from '../../components/states/Notice';
 import { Text } from '../../components/ui/Text';
 import { hasAdditions } from '../../lib/imports';
 import { SECTION_GAP } from '../../theme/metrics';
+import { CatalogAdditions } from './CatalogAdditions';
 import { NoticeRow } from './NoticeRow';
 import { PreviewSummary } from './PreviewSummary';
 import { SampleRow } from './SampleRow';
@@ -35,6 +36,7 @@ function Additions({ flow }) {
           onChange={flow.setVisibility}
         />
       )}
+      <CatalogAdditions preview={flow.preview} />
       <Section title="A first look" subtitle="From the top of the file">
         {sampleRows.map((row, index) => (
           <SampleRow key={index} row={row} itemKind={options.kind} />

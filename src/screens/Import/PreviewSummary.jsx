@@ -63,12 +63,6 @@ export function PreviewSummary({ preview, fileName }) {
         <Count label="Already there" count={counts.existing} />
         <Count label="Skipped" count={counts.skipped} color="danger" />
       </Card>
-      {newCount > 0 && (
-        <Text variant="caption" color="textSecondary">
-          New music and venues join Earmark's catalog, where everyone can find
-          them. Who added them is never shown.
-        </Text>
-      )}
       <TagGroup>
         {describeOptions(options).map(label => (
           <Tag key={label} label={label} />

@@ -1,8 +1,9 @@
 import { defaults, mapValues, sortBy, uniq } from 'lodash-es';
 import { getConcertTitle } from '../../concerts/getConcertTitle.js';
-import { mapInBatches } from '../../lib/batches.js';
+import { groupInBatches, mapInBatches } from '../../lib/batches.js';
 import { computeVenueKey } from '../../venues/keys.js';
 import { listItems, listVenues } from '../history.js';
+import { MAX_CATALOG_ADDITION_COUNT } from '../limits.js';
 import { findStoredVenueKeys } from './queries.js';
 
 const SAMPLE_ROW_COUNT = 5;
@@ -14,10 +15,12 @@ const EMPTY_SAMPLE_ROW = {
   performers: [],
 };
 
-async function countVenues(db, history) {
-  const venueKeys = uniq(
-    await mapInBatches(listVenues(history), computeVenueKey),
+async function matchVenues(db, history) {
+  const venuesByKey = await groupInBatches(
+    listVenues(history),
+    computeVenueKey,
   );
+  const venueKeys = [...venuesByKey.keys()];
   const storedKeys = new Set(await findStoredVenueKeys(db, venueKeys));
   const concertVenueKeys = await mapInBatches(history.concerts, ({ venue }) =>
     computeVenueKey(venue),
@@ -25,11 +28,28 @@ async function countVenues(db, history) {
   return {
     matchedConcertCount: concertVenueKeys.filter(key => storedKeys.has(key))
       .length,
-    newVenueCount: venueKeys.length - storedKeys.size,
+    newVenues: venueKeys
+      .filter(key => !storedKeys.has(key))
+      .map(key => venuesByKey.get(key)[0]),
   };
 }
 
-/** Returns the `counts` and `notices` of a preview or an import. */
+function listCatalogAdditions(newItems, newVenues) {
+  return [
+    ...newVenues.map(({ name, city }) => ({
+      kind: 'venue',
+      title: name,
+      subtitle: city,
+    })),
+    ...newItems.map(({ kind, title, artistName }) => ({
+      kind,
+      title,
+      subtitle: artistName,
+    })),
+  ].slice(0, MAX_CATALOG_ADDITION_COUNT);
+}
+
+/** Returns the `counts`, `notices` and `catalogAdditions` of a preview or an import. */
 export async function summarizePlan(db, plan, fileNotices) {
   const { history, matchesByKey } = plan;
   const notices = sortBy([...fileNotices, ...plan.notices], 'rowNumber');
@@ -39,16 +59,23 @@ export async function summarizePlan(db, plan, fileNotices) {
   const matchedRows = [...history.logs, ...history.bookmarks].filter(
     row => matchesByKey.get(row.item.key).storedItem,
   );
-  const { matchedConcertCount, newVenueCount } = await countVenues(db, history);
+  const newItems = matches
+    .filter(match => !match.storedItem)
+    .map(match => match.item);
+  const { matchedConcertCount, newVenues } = await matchVenues(db, history);
   const counts = {
     ...mapValues(history, 'length'),
     matched: matchedRows.length + matchedConcertCount,
-    newItems: matches.filter(match => !match.storedItem).length,
-    newVenues: newVenueCount,
+    newItems: newItems.length,
+    newVenues: newVenues.length,
     existing: plan.storedRowCount,
     skipped: notices.filter(notice => notice.isSkipped).length,
   };
-  return { counts, notices };
+  return {
+    counts,
+    notices,
+    catalogAdditions: listCatalogAdditions(newItems, newVenues),
+  };
 }
 
 function buildSampleRows(type, rows, describeRow) {
