@@ -50,7 +50,7 @@ export const catalogRoutes = [
     method: 'get',
     path: '/catalog/:id/reviews',
     summary:
-      "List the followees' logs of an item that have a review, newest first",
+      "List the followees' logs of an item that have a review or their latest rating, newest first",
     params: idParamsSchema,
     query: pageQuerySchema,
     response: reviewPageSchema,

@@ -37,31 +37,42 @@ export async function findLog(db, logId) {
   return log;
 }
 
+/** Returns the condition that a row of `logs` is the latest visible log of its user and item among the `item_logs` that satisfy `filter`. */
+function buildLatestLogCondition(viewerId, filter = sql`true`) {
+  return sql`logs.id = (
+    SELECT id
+    FROM logs AS item_logs
+    WHERE item_logs.user_id = logs.user_id
+      AND item_logs.item_id = logs.item_id
+      AND ${filter}
+      AND ${buildVisibilityCondition('item_logs', viewerId)}
+    ORDER BY ${latestLogOrder}
+    LIMIT 1
+  )`;
+}
+
 /** Returns the owner's latest visible log of each item, where that log is on repeat. */
 export function findOnRepeatPage(db, { ownerId, viewerId, cursor }) {
   const condition = sql`
     logs.user_id = ${ownerId}
     AND logs.on_repeat
-    AND logs.id = (
-      SELECT id
-      FROM logs AS item_logs
-      WHERE item_logs.user_id = logs.user_id
-        AND item_logs.item_id = logs.item_id
-        AND ${buildVisibilityCondition('item_logs', viewerId)}
-      ORDER BY ${latestLogOrder}
-      LIMIT 1
-    )
+    AND ${buildLatestLogCondition(viewerId)}
   `;
   return findRowPageWhere(db, logTable, { condition, viewerId, cursor });
 }
 
+/** Returns each followee's reviews of the item and the log whose rating counts in the friends' average. */
 export function findFriendReviewPage(db, { itemId, viewerId, cursor }) {
+  const isLatestRating = buildLatestLogCondition(
+    viewerId,
+    sql`item_logs.rating IS NOT NULL`,
+  );
   const reviewsQuery = sql`
     SELECT *
     FROM logs
     WHERE user_id = follows.followee_id
       AND item_id = ${itemId}
-      AND review IS NOT NULL
+      AND (review IS NOT NULL OR ${isLatestRating})
   `;
   return db.getRows(
     buildPageQuery({

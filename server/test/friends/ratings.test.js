@@ -153,3 +153,27 @@ test("gives a list the owner's latest visible rating of each item", async () => 
 
   expect(ownerRatings).toEqual({ [itemId]: 8 });
 });
+
+describe('ratings without a review', () => {
+  test('lists the latest rating of each friend once', async () => {
+    const itemId = await createRatedItem([2, 10, null], [6]);
+
+    expect(await getItems(viewer, `/catalog/${itemId}/reviews`)).toMatchObject([
+      { rating: 6 },
+      { rating: 10 },
+    ]);
+  });
+
+  test('lists the visible rating that precedes a private one', async () => {
+    const friend = await createFollowee(viewer);
+    const { itemId } = await createLog(friend, {
+      rating: 4,
+      visibility: 'public',
+    });
+    await createLog(friend, { itemId, rating: 9, visibility: 'private' });
+
+    expect(await getItems(viewer, `/catalog/${itemId}/reviews`)).toMatchObject([
+      { rating: 4, user: { id: friend.id } },
+    ]);
+  });
+});

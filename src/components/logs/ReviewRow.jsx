@@ -21,9 +21,15 @@ export function ReviewRow({ log }) {
             user={log.user}
             suffix={`· ${formatRelativeDate(log.listenedOn)}`}
           />
-          <Text variant="review" numberOfLines={4}>
-            {log.review}
-          </Text>
+          {log.review ? (
+            <Text variant="review" numberOfLines={4}>
+              {log.review}
+            </Text>
+          ) : (
+            <Text variant="caption" color="textSecondary">
+              Rated it, no review
+            </Text>
+          )}
         </View>
         {log.rating && <RatingRing rating={log.rating} />}
       </Touchable>

@@ -4,23 +4,34 @@ import { formatRating } from '../../lib/ratings';
 import { RatingRing } from '../ratings/RatingRing';
 import { Card } from './Card';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const VALUE_SIZE = 48;
 
-function Stat({ label, valueText, children }) {
+function Stat({ label, valueText, onPress, children }) {
+  const Container = onPress ? Touchable : View;
   return (
-    <View accessible aria-label={`${label} ${valueText}`} style={styles.stat}>
+    <Container
+      accessible
+      aria-label={`${label} ${valueText}`}
+      onPress={onPress}
+      style={styles.stat}
+    >
       <Text variant="caption" color="textSecondary" align="center">
         {label}
       </Text>
       <View style={styles.value}>{children}</View>
-    </View>
+    </Container>
   );
 }
 
-export function RatingStat({ label, rating }) {
+export function RatingStat({ label, rating, onPress }) {
   return (
-    <Stat label={label} valueText={rating ? formatRating(rating) : 'none'}>
+    <Stat
+      label={label}
+      valueText={rating ? formatRating(rating) : 'none'}
+      onPress={onPress}
+    >
       <RatingRing rating={rating} size={VALUE_SIZE} isAnimated />
     </Stat>
   );

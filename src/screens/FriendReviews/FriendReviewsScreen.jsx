@@ -27,7 +27,7 @@ export function FriendReviewsScreen({ route }) {
         empty={
           <EmptyState
             icon={MessageSquareQuote}
-            title="No reviews from friends yet"
+            title="No ratings or reviews from friends yet"
           />
         }
       />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import sortBy from 'lodash/sortBy';
 import { Fragment } from 'react';
 import { useGetFriendReviewsInfiniteQuery } from '../../api/catalog';
 import { getPagedItems } from '../../api/pagination';
@@ -9,7 +10,7 @@ import { Divider } from '../../components/ui/Divider';
 
 const PREVIEW_COUNT = 3;
 
-/** The newest reviews by friends. Most items have none, so it has no skeleton. */
+/** The newest reviews by friends, then their ratings. Most items have none, so it has no skeleton. */
 export function FriendReviews({ item }) {
   const navigation = useNavigation();
   const query = useGetFriendReviewsInfiniteQuery(item.id);
@@ -17,6 +18,7 @@ export function FriendReviews({ item }) {
   if (logs.length === 0) {
     return query.isError ? <SectionFallback query={query} /> : null;
   }
+  const previewLogs = sortBy(logs, log => !log.review).slice(0, PREVIEW_COUNT);
   return (
     <Section
       title="From friends"
@@ -27,7 +29,7 @@ export function FriendReviews({ item }) {
         }
       }
     >
-      {logs.slice(0, PREVIEW_COUNT).map(log => (
+      {previewLogs.map(log => (
         <Fragment key={log.id}>
           <Divider />
           <ReviewRow log={log} />

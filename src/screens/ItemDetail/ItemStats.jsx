@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { FriendsRatingStat } from '../../components/ratings/FriendsRatingStat';
 import { CountStat, RatingStat, StatCard } from '../../components/ui/StatCard';
@@ -10,11 +11,15 @@ function ConcertCountStat({ artist }) {
 }
 
 export function ItemStats({ item, detail }) {
+  const navigation = useNavigation();
   const summary = useSelector(state => selectItemSummary(state, item.id));
   return (
     <StatCard>
       <RatingStat label="Your rating" rating={summary?.rating} />
-      <FriendsRatingStat detail={detail} />
+      <FriendsRatingStat
+        detail={detail}
+        onPress={() => navigation.push('FriendReviews', { item })}
+      />
       <CountStat label="Plays" count={summary?.playCount ?? 0} />
       {item.kind === 'artist' && <ConcertCountStat artist={item} />}
     </StatCard>
