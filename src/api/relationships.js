@@ -65,6 +65,16 @@ function removeUserPosts(userId) {
   };
 }
 
+/** Removes the user and their posts from every cached collection and detail. */
+export function removeCachedUser(userId) {
+  return dispatch => {
+    ALL_COLLECTIONS.forEach(collections =>
+      dispatch(removeUserItems(userId, collections)),
+    );
+    dispatch(removeUserPosts(userId));
+  };
+}
+
 function storeFollow(userId, isFollowing) {
   function updateUser(user) {
     if (user?.id === userId) {
@@ -77,6 +87,11 @@ function storeFollow(userId, isFollowing) {
     dispatch(
       updateCachedItems(RELATED_USER_ENDPOINTS, users =>
         users.forEach(updateUser),
+      ),
+    );
+    dispatch(
+      updateCachedItems(['getNotifications'], notifications =>
+        notifications.forEach(({ actor }) => updateUser(actor)),
       ),
     );
   };
@@ -99,10 +114,7 @@ export function applyFollowChange({ userId, isFollowing }) {
 export function applyBlockChange({ userId, isBlocked }) {
   return dispatch => {
     if (isBlocked) {
-      ALL_COLLECTIONS.forEach(collections =>
-        dispatch(removeUserItems(userId, collections)),
-      );
-      dispatch(removeUserPosts(userId));
+      dispatch(removeCachedUser(userId));
     }
     dispatch(baseApi.util.invalidateTags(['Relationships', 'Blocks']));
   };

@@ -1,7 +1,11 @@
 import { baseApi, buildOwnerTags, SEARCH_CACHE_SECONDS } from './baseApi';
 import { dispatchOnSuccess } from './dispatchOnSuccess';
 import { definePagedQuery } from './pagination';
-import { applyBlockChange, applyFollowChange } from './relationships';
+import {
+  applyBlockChange,
+  applyFollowChange,
+  removeCachedUser,
+} from './relationships';
 
 function getUserUrl(userId) {
   return `/users/${encodeURIComponent(userId)}`;
@@ -25,6 +29,12 @@ const usersApi = baseApi.injectEndpoints({
     getProfile: build.query({
       query: userId => ({ url: getUserUrl(userId) }),
       providesTags: (result, error, userId) => buildOwnerTags(userId),
+      async onQueryStarted(userId, { dispatch, queryFulfilled }) {
+        const { error } = await queryFulfilled.catch(result => result);
+        if (error?.code === 'not_found') {
+          dispatch(removeCachedUser(userId));
+        }
+      },
     }),
     getFollowingCount: build.query({
       query: userId => ({ url: getUserUrl(userId) }),

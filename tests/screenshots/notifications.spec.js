@@ -21,6 +21,7 @@ async function createNotifiedUser() {
   await user.post('/notifications/read', {});
   await friend.put(`/lists/${list.id}/shares/${user.id}`);
   await friend.put(`/logs/${log.id}/like`);
+  await commenter.put(`/follow/${user.id}`);
   await commenter.post(`/logs/${log.id}/comments`, {
     text: 'The bass on this one keeps me company on every night drive. '.repeat(
       4,

@@ -6,7 +6,7 @@ import { useAccount } from '../../session/SessionContext';
 import { Button } from '../ui/Button';
 
 /** Follows or unfollows the RelatedUser `user`. Renders nothing for the signed-in user. */
-export function FollowButton({ user, ...buttonProps }) {
+export function FollowButton({ user, followLabel = 'Follow', ...buttonProps }) {
   const account = useAccount();
   const services = useServices();
   const [setFollowing] = useSetFollowingMutation();
@@ -15,7 +15,7 @@ export function FollowButton({ user, ...buttonProps }) {
     user.isFollowing,
     saveFollow,
   );
-  const label = isFollowing ? 'Following' : 'Follow';
+  const label = isFollowing ? 'Following' : followLabel;
 
   async function saveFollow(value) {
     await setFollowing({ userId: user.id, isFollowing: value }).unwrap();

@@ -3,9 +3,14 @@ import { v4 as generateUuid } from 'uuid';
 import {
   buildPageResponse,
   buildResponse,
+  neverRespond,
 } from '../../../tests/support/createFakeApi';
 import { FIXTURE_TIMESTAMP } from '../../../tests/support/fixtures';
-import { pressButton, renderScreen } from '../../../tests/support/renderApp';
+import {
+  navigateTo,
+  pressButton,
+  renderScreen,
+} from '../../../tests/support/renderApp';
 import {
   buildCard,
   buildComment,
@@ -18,7 +23,7 @@ const TITLE = 'Maya commented';
 
 const card = buildCard();
 
-function buildNotification(subjectType) {
+function buildNotification(subjectType, fields) {
   return zNotification.parse({
     id: generateUuid(),
     type: 'comment',
@@ -29,6 +34,7 @@ function buildNotification(subjectType) {
     subjectId: card.id,
     isRead: false,
     createdAt: FIXTURE_TIMESTAMP,
+    ...fields,
   });
 }
 
@@ -69,4 +75,39 @@ test('lists a notification that a poll finds while the screen is open', async ()
   await act(backgroundFetch.runScheduledTask);
 
   expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+});
+
+describe('"Follow back"', () => {
+  const actor = buildRelatedUser({ followsViewer: true });
+  const followRoute = `PUT /follow/${actor.id}`;
+  let services;
+
+  beforeEach(async () => {
+    const onRead = jest.fn(() =>
+      buildPageResponse([buildNotification('user', { type: 'follow', actor })]),
+    );
+    services = await renderScreen('Notifications', {
+      handlers: {
+        'GET /notifications': onRead,
+        [followRoute]: () => buildResponse({}),
+      },
+    });
+    await screen.findByText(TITLE);
+    onRead.mockImplementation(neverRespond);
+    await pressButton('Follow back Maya');
+  });
+
+  test('follows the new follower', () => {
+    expect(services.requests.map(({ route }) => route)).toContain(followRoute);
+  });
+
+  test('updates the cached notification', async () => {
+    await pressButton('Back');
+
+    await navigateTo('Notifications');
+
+    expect(
+      await screen.findByRole('button', { name: 'Following Maya' }),
+    ).toBeOnTheScreen();
+  });
 });
