@@ -56,3 +56,9 @@ test('password change', async ({ page }) => {
   await tapButton(page, 'Save password');
   await captureScreen(page, 'password-error');
 });
+
+test('a link while signed out', async ({ page }) => {
+  await page.goto(`${process.env.TEST_PREVIEW_URL}s/list/favourites`);
+  await getVisibleText(page, 'Sign in to see this list').waitFor();
+  await captureScreen(page, 'sign-in-link');
+});

@@ -33,6 +33,9 @@ function scrollToText(page, text) {
 test('empty feed', async ({ page }) => {
   await openApp(page, await createUser());
   await captureScreen(page, 'feed-empty');
+  await tapButton(page, 'Find Friends');
+  await scrollToText(page, 'No suggestions yet');
+  await captureScreen(page, 'find-friends-no-suggestions');
   await navigateTo(page, 'ListenLater');
   await captureScreen(page, 'listen-later-empty');
 });

@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { useGetCommentsInfiniteQuery } from '../../api/comments';
 import { PageHeading } from '../../components/layout/PageHeading';
 import { OfflineCacheNotice } from '../../components/states/OfflineNotice';
 import { selectList } from '../../store/lists';
@@ -8,10 +9,11 @@ import { CommentThread } from './CommentThread';
 export function CommentsScreen({ route }) {
   const { postKey, title } = route.params;
   const ownList = useSelector(state => selectList(state, postKey.id));
+  const { currentData } = useGetCommentsInfiniteQuery(postKey);
   return (
     <CommentThread postKey={postKey}>
       <PageHeading overline={title ?? ownList?.title} title="Comments" />
-      <OfflineCacheNotice />
+      {currentData && <OfflineCacheNotice />}
     </CommentThread>
   );
 }

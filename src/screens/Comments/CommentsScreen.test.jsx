@@ -4,6 +4,7 @@ import {
   buildProblemResponse,
   buildResponse,
   createDeferredHandler,
+  neverRespond,
 } from '../../../tests/support/createFakeApi';
 import { buildLog } from '../../../tests/support/fixtures';
 import {
@@ -12,6 +13,7 @@ import {
   pressButton,
   renderScreen,
   restartApp,
+  setConnected,
 } from '../../../tests/support/renderApp';
 import { buildComment } from '../../../tests/support/socialFixtures';
 
@@ -93,4 +95,22 @@ test('requests notification permission after the first comment only', async () =
   await sendComment('Second.');
 
   expect(notifications.getRequestCount()).toBe(1);
+});
+
+test('says offline that the comments are cached', async () => {
+  const services = await renderComments();
+  await screen.findByText('No comments yet.');
+
+  await setConnected(services, false);
+
+  expect(await screen.findByText(/Showing what loaded last/)).toBeOnTheScreen();
+});
+
+test('does not claim a cache for comments that never loaded', async () => {
+  const services = await renderComments({ onRead: neverRespond });
+
+  await setConnected(services, false);
+
+  await screen.findByText("Comments load when you're back online.");
+  expect(screen.queryByText(/Showing what loaded last/)).toBeNull();
 });

@@ -20,13 +20,20 @@ function RatingsHeading({ title, children }) {
   );
 }
 
+function hasAdjacentRatings({ viewerRating, otherRating }) {
+  return Math.abs(viewerRating - otherRating) === 1;
+}
+
 function Disagreements({ pairs, user }) {
   if (pairs.length === 0) {
     return null;
   }
+  const title = pairs.every(hasAdjacentRatings)
+    ? 'Only a point apart'
+    : 'Where you differ most';
   return (
     <View>
-      <RatingsHeading title="Where you disagree">
+      <RatingsHeading title={title}>
         <RatingGapLegend user={user} />
       </RatingsHeading>
       {pairs.map(pair => (

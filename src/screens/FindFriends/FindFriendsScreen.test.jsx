@@ -137,3 +137,11 @@ describe('after a match', () => {
     expect(getBatchSizes(services)).toEqual([1]);
   });
 });
+
+test('explains how to get suggestions when there are none', async () => {
+  await renderScreen('FindFriends', {
+    handlers: { 'GET /users/suggestions': () => buildPageResponse([]) },
+  });
+
+  expect(await screen.findByText(/^No suggestions yet/)).toBeOnTheScreen();
+});

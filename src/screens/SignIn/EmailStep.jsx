@@ -11,6 +11,7 @@ import { LegalLinks } from '../../components/users/LegalLinks';
 import { useForm } from '../../hooks/useForm';
 import { useSession } from '../../session/SessionContext';
 import { EMAIL_MESSAGE, EmailField, normalizeEmail } from './EmailField';
+import { PendingSubjectNotice } from './PendingSubjectNotice';
 
 export function EmailStep({ step, onStepChange }) {
   const { expiredEmail } = useSession();
@@ -44,6 +45,7 @@ export function EmailStep({ step, onStepChange }) {
           message="You were signed out. Sign in again and anything unsynced will be saved."
         />
       )}
+      <PendingSubjectNotice />
       <EmailField
         {...form.getFieldProps('email')}
         enterKeyHint="send"
