@@ -12,11 +12,11 @@ function formatCount(count, noun) {
   return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-function formatSummary({ recordCount, createdCounts, takeoverCount }) {
+function formatSummary({ recordCount, createdCounts, mergedManualItemCount }) {
   const formattedCounts = Object.entries(createdCounts).map(([kind, count]) =>
     formatCount(count, kind),
   );
-  return `${formatCount(recordCount, 'record')}: added ${formattedCounts.join(', ')}; took over ${formatCount(takeoverCount, 'manual item')}`;
+  return `${formatCount(recordCount, 'record')}: added ${formattedCounts.join(', ')}; took over ${formatCount(mergedManualItemCount, 'manual item')}`;
 }
 
 function printProgress({ recordCount, fractionRead }) {

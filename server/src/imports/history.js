@@ -11,7 +11,7 @@ import { computeVenueKey } from '../venues/keys.js';
  * @property {object[]} concerts
  * @property {object[]} lists An entry has an `item`, a `venue` or a `concert`.
  * @property {object[]} bookmarks
- * @property {object[]} comments A comment has the `post` that it belongs to.
+ * @property {object[]} comments A comment has the `postId` of its log, concert or list.
  */
 
 /** @returns {History} */

@@ -119,12 +119,14 @@ export function isDataRow(cells, { columns }) {
 }
 
 function assertCellCount({ cells, lineNumber, isUnterminated }, columns) {
-  const counts = `line ${lineNumber} has ${cells.length} values for ${columns.length} columns`;
+  const countMessage = `line ${lineNumber} has ${cells.length} values for ${columns.length} columns`;
   if (cells.slice(columns.length).some(Boolean)) {
-    throw new Error(`${counts}; quote values that contain the delimiter`);
+    throw new Error(`${countMessage}; quote values that contain the delimiter`);
   }
   if (isUnterminated && cells.length < columns.length) {
-    throw new Error(`${counts} and no line break; the file may be truncated`);
+    throw new Error(
+      `${countMessage} and no line break; the file may be truncated`,
+    );
   }
 }
 

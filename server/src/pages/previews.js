@@ -30,7 +30,7 @@ const dateFormat = new Intl.DateTimeFormat('en-GB', {
   timeZone: 'UTC',
 });
 
-function joinLabel(...parts) {
+function joinLabelParts(...parts) {
   return compact(parts).join(' · ');
 }
 
@@ -60,7 +60,7 @@ export function buildLogPreview({ user, item, rating, review }) {
     ...describeItem(item),
     user,
     action: `logged ${ITEM_NOUNS[item.kind]}`,
-    label: joinLabel(item.kind, item.year),
+    label: joinLabelParts(item.kind, item.year),
     rating,
     quote: review,
   };
@@ -72,7 +72,7 @@ export function buildConcertPreview(concert) {
     ...describeConcert(concert),
     user: concert.user,
     action: 'went to a show',
-    label: joinLabel(CONCERT_LABELS[concert.type], date),
+    label: joinLabelParts(CONCERT_LABELS[concert.type], date),
     rating: concert.experienceRating,
     quote: concert.notes,
   };
@@ -83,7 +83,7 @@ export function buildListPreview({ user, kind, title, entries }) {
   return {
     user,
     action: 'made a list',
-    label: joinLabel(`${kind}s`, entries.length),
+    label: joinLabelParts(`${kind}s`, entries.length),
     title,
     entries: shownEntries.map(describeEntry),
     omittedEntryCount: entries.length - shownEntries.length,

@@ -842,7 +842,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** List the followees' logs of an item that have a review, newest first */
+        /** List the followees' logs of an item that have a review or their latest rating, newest first */
         get: {
             parameters: {
                 query?: {
@@ -5065,6 +5065,8 @@ export interface components {
             /** @description Null until `missingFields` and `questions` are empty. */
             counts: components["schemas"]["ImportCounts"] | null;
             sampleRows: components["schemas"]["ImportSampleRow"][];
+            /** @description The first 500 venues and items that the import would create. */
+            catalogAdditions: components["schemas"]["ImportCatalogAddition"][];
             notices: components["schemas"]["ImportNotice"][];
         };
         /** @enum {string} */
@@ -5127,6 +5129,13 @@ export interface components {
             rating: number | null;
             text: string | null;
             performers: string[];
+        };
+        ImportCatalogAddition: {
+            /** @enum {string} */
+            kind: "album" | "song" | "artist" | "venue";
+            title: string;
+            /** @description The artist of an item, or the city of a venue. */
+            subtitle: string | null;
         };
         ImportNotice: {
             /** @description The row as a spreadsheet numbers it. Null in a JSON file. */

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useKeyboardHeight } from '../../components/layout/useKeyboardHeight';
 
 /** With the route param `showsLatestComment`, fetches every page of `query`. Returns true from then on. */
-function useLatestComment(query) {
+function useIsLatestCommentLoaded(query) {
   const { hasNextPage, isSuccess, isFetching, fetchNextPage } = query;
   const isRequested = useRoute().params.showsLatestComment;
   const [isLoaded, setIsLoaded] = useState(false);
@@ -42,7 +42,7 @@ export function useThreadScroll(query) {
   const [sentCommentId, setSentCommentId] = useState(null);
   const [isComposing, setIsComposing] = useState(false);
   const isKeyboardVisible = useKeyboardHeight() > 0;
-  useScrollToEnd(listRef, useLatestComment(query));
+  useScrollToEnd(listRef, useIsLatestCommentLoaded(query));
   useScrollToEnd(listRef, isComposing && isKeyboardVisible);
   useScrollToEnd(listRef, sentCommentId);
   return { listRef, setIsComposing, setSentCommentId };

@@ -18,9 +18,9 @@ import { radii } from '../../theme/metrics';
 const RING_SIZE = 144;
 const MIN_COMMON_COUNT = 3;
 
-function Person({ user, name }) {
+function LabeledAvatar({ user, name }) {
   return (
-    <View style={styles.person}>
+    <View style={styles.labeledAvatar}>
       <Avatar user={user} size={54} />
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
         {name}
@@ -81,10 +81,10 @@ export function TasteMatch({ comparison }) {
   const { user, tasteMatch, commonCount } = comparison;
   return (
     <View style={styles.hero}>
-      <View style={styles.people}>
-        <Person user={account} name="You" />
+      <View style={styles.ringRow}>
+        <LabeledAvatar user={account} name="You" />
         <MatchRing tasteMatch={tasteMatch} />
-        <Person user={user} name={user.displayName} />
+        <LabeledAvatar user={user} name={user.displayName} />
       </View>
       {tasteMatch === null ? (
         <MissingMatchHeading comparison={comparison} />
@@ -118,14 +118,14 @@ export function TasteMatchSkeleton() {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: 12 },
-  people: {
+  ringRow: {
     alignItems: 'center',
     alignSelf: 'stretch',
     flexDirection: 'row',
     gap: 6,
     justifyContent: 'center',
   },
-  person: { alignItems: 'center', flex: 1, gap: 4, maxWidth: 88 },
+  labeledAvatar: { alignItems: 'center', flex: 1, gap: 4, maxWidth: 88 },
   percentage: { fontSize: 40, letterSpacing: -1, lineHeight: 50 },
   skeleton: { gap: 28 },
 });

@@ -9,7 +9,7 @@ import { useServices } from '../../services/ServicesContext';
 
 const PICKER_ERROR_MESSAGE = "Couldn't open that photo. Try another.";
 
-/** Each change is saved at once, apart from the profile form. */
+/** Each change is saved immediately, independently of the profile form. */
 export function useAvatarEditor() {
   const { photoPicker } = useServices();
   const [uploadAvatar, { isLoading: isUploading }] = useUploadAvatarMutation();

@@ -32,26 +32,28 @@ function renderFeed(cards, handlers) {
 }
 
 test('a card ends its review with the whole emoji', async () => {
-  const start = `${'a'.repeat(139)}👩‍🎤`;
+  const excerpt = `${'a'.repeat(139)}👩‍🎤`;
 
-  await renderFeed([buildCard({ review: `${start} and more` })]);
+  await renderFeed([buildCard({ review: `${excerpt} and more` })]);
 
-  expect(await screen.findByText(`${start}…`)).toBeOnTheScreen();
+  expect(await screen.findByText(`${excerpt}…`)).toBeOnTheScreen();
 });
 
 test('only a trending item that friends advise against has the skip tag', async () => {
-  const trends = [
+  const trendingItems = [
     { item: buildItem(), averageRating: 9, isLowRated: false },
     {
       item: buildItem({ title: 'St. Anger' }),
       averageRating: 3.5,
       isLowRated: true,
     },
-  ].map(trend =>
-    zTrendingItem.parse({ ...trend, logCount: 4, ratingCount: 2 }),
+  ].map(trendingItem =>
+    zTrendingItem.parse({ ...trendingItem, logCount: 4, ratingCount: 2 }),
   );
 
-  await renderFeed([], { 'GET /trending': () => buildPageResponse(trends) });
+  await renderFeed([], {
+    'GET /trending': () => buildPageResponse(trendingItems),
+  });
 
   expect(await screen.findByRole('button', { name: 'Skip' })).toHaveTextContent(
     /St\. Anger3\.5 · 4 logs/,
@@ -87,7 +89,7 @@ test('a like renders only the liked card', async () => {
   expect(renderCounts).toEqual([0, 1, 0]);
 });
 
-test('a like shows at once and reverts when it fails', async () => {
+test('a failed like reverts', async () => {
   const card = buildCard({ likeCount: 2 });
 
   await likeCard([card], card, buildProblemResponse(500, 'internal_error'));
@@ -95,7 +97,14 @@ test('a like shows at once and reverts when it fails', async () => {
   expect(
     await screen.findByRole('button', { name: 'Like, 2 likes' }),
   ).toBeOnTheScreen();
-  expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
+});
+
+test('a failed like shows an error', async () => {
+  const card = buildCard({ likeCount: 2 });
+
+  await likeCard([card], card, buildProblemResponse(500, 'internal_error'));
+
+  expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
 });
 
 test('a response that is older than a like does not undo it', async () => {
@@ -117,7 +126,7 @@ test('a response that is older than a like does not undo it', async () => {
   expect(screen.getByLabelText('Unlike, 5 likes')).toBeOnTheScreen();
 });
 
-test('an unlike during a like shows at once and is sent after it', async () => {
+test('an unlike during a like waits for the response to the like', async () => {
   const card = buildCard();
   const { handleRequest, sendResponse } = createDeferredHandler();
   const onUnlike = jest.fn(handleRequest);
@@ -189,10 +198,10 @@ test('returning to the feed after two minutes shows new cards', async () => {
   await pressControl('tab', 'Lists');
   cards.push(buildCard());
   const laterTime = Date.now() + 120_000;
-  const getTime = jest.spyOn(Date, 'now').mockReturnValue(laterTime);
+  const dateNowSpy = jest.spyOn(Date, 'now').mockReturnValue(laterTime);
 
   await pressControl('tab', 'Feed');
-  getTime.mockRestore();
+  dateNowSpy.mockRestore();
 
   expect(await screen.findByRole('button', { name: 'Blue' })).toBeOnTheScreen();
 });

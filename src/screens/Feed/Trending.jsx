@@ -7,7 +7,7 @@ import { formatRating, getRatingColor } from '../../lib/ratings';
 import { TrendingSkeleton } from './FeedSkeletons';
 
 function TrendingTile({
-  trend: { item, logCount, averageRating, isLowRated },
+  trendingItem: { item, logCount, averageRating, isLowRated },
 }) {
   const average = averageRating && (
     <>
@@ -38,15 +38,18 @@ export function Trending({ query }) {
   if (query.isLoading) {
     return <TrendingSkeleton />;
   }
-  const trends = query.currentData?.items ?? [];
-  if (trends.length === 0) {
+  const trendingItems = query.currentData?.items ?? [];
+  if (trendingItems.length === 0) {
     return null;
   }
   return (
     <Section title="Trending among friends" subtitle="Last 7 days">
       <CoverRail>
-        {trends.map(trend => (
-          <TrendingTile key={trend.item.id} trend={trend} />
+        {trendingItems.map(trendingItem => (
+          <TrendingTile
+            key={trendingItem.item.id}
+            trendingItem={trendingItem}
+          />
         ))}
       </CoverRail>
     </Section>

@@ -5,7 +5,7 @@ import { ContactMatchingRow } from '../../components/users/ContactMatchingRow';
 import { useShareLink } from '../../hooks/useShareLink';
 import { useAccount } from '../../session/SessionContext';
 
-/** The ways in which other people can find the user. */
+/** The rows that make the user discoverable: the profile link and contact matching. */
 export function DiscoveryRows() {
   const account = useAccount();
   const shareLink = useShareLink();

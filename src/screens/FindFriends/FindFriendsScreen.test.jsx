@@ -38,6 +38,14 @@ async function renderFindFriends({
   return services;
 }
 
+async function blockMatch() {
+  await pressButton('Maya');
+  await pressButton('More');
+  await pressButton('Block');
+  await pressButton('Yes, block');
+  await screen.findByRole('button', { name: 'Sync contacts' });
+}
+
 function getBatchSizes({ requests }) {
   return requests
     .filter(({ route }) => route === MATCH_ROUTE)
@@ -76,16 +84,24 @@ test('explains limited access to the contacts', async () => {
   ).toBeOnTheScreen();
 });
 
-test('does not repeat an offline sync on reconnection', async () => {
-  const services = await renderFindFriends();
-  await setConnected(services, false);
-  await pressButton('Sync contacts');
-  await screen.findByText('Matching needs a connection');
+describe('a reconnection after an offline sync', () => {
+  let services;
 
-  await setConnected(services, true);
+  beforeEach(async () => {
+    services = await renderFindFriends();
+    await setConnected(services, false);
+    await pressButton('Sync contacts');
+    await screen.findByText('Matching needs a connection');
+    await setConnected(services, true);
+  });
 
-  expect(screen.queryByText(/^You're offline/)).toBeNull();
-  expect(getBatchSizes(services)).toEqual([]);
+  test('removes the offline notice', () => {
+    expect(screen.queryByText(/^You're offline/)).toBeNull();
+  });
+
+  test('does not repeat the sync', () => {
+    expect(getBatchSizes(services)).toEqual([]);
+  });
 });
 
 test("shares a link to the user's profile", async () => {
@@ -125,15 +141,15 @@ describe('after a match', () => {
     expect(await screen.findByText('Maya')).toBeOnTheScreen();
   });
 
-  test('a block removes the match without sending the hashes again', async () => {
-    await pressButton('Maya');
-    await pressButton('More');
-    await pressButton('Block');
+  test('a block removes the match', async () => {
+    await blockMatch();
 
-    await pressButton('Yes, block');
-
-    await screen.findByRole('button', { name: 'Sync contacts' });
     expect(screen.queryByText('Maya')).toBeNull();
+  });
+
+  test('a block does not send the hashes again', async () => {
+    await blockMatch();
+
     expect(getBatchSizes(services)).toEqual([1]);
   });
 });

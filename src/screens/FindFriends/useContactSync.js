@@ -14,6 +14,7 @@ const STATUSES_BY_ERROR_CODE = {
   rate_limited: 'rateLimited',
 };
 
+/** Returns `idle` for a result with matches: `matched` is derived from the cache, where a block can remove them. */
 function getResultStatus(access, { items, error }) {
   if (error) {
     return STATUSES_BY_ERROR_CODE[error.code] ?? 'failed';

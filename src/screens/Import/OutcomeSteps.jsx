@@ -19,7 +19,7 @@ import { selectSyncError } from '../../store/connectivitySlice';
 import { StepButton } from './StepButton';
 
 /** `children` are the buttons, and `stateProps` are those of an EmptyState. */
-function Outcome({ notice, children, ...stateProps }) {
+function OutcomeScreen({ notice, children, ...stateProps }) {
   useAnnouncement(stateProps.title);
   return (
     <Screen footer={children}>
@@ -34,7 +34,7 @@ function Outcome({ notice, children, ...stateProps }) {
 export function UnreadableStep({ flow }) {
   const canRetry = isRetryableError(flow.error);
   return (
-    <Outcome
+    <OutcomeScreen
       icon={FileX}
       title={`We couldn't read ${flow.file.name}`}
       message={getFileErrorMessage(flow.error)}
@@ -45,13 +45,13 @@ export function UnreadableStep({ flow }) {
         label="Choose another file"
         onPress={flow.chooseFile}
       />
-    </Outcome>
+    </OutcomeScreen>
   );
 }
 
 export function UnconfirmedStep({ flow }) {
   return (
-    <Outcome
+    <OutcomeScreen
       icon={Hourglass}
       title="Your import may have finished"
       message="We didn't get a confirmation. It adds everything or nothing, and trying again never adds anything twice."
@@ -62,7 +62,7 @@ export function UnconfirmedStep({ flow }) {
         label="See past imports"
         onPress={flow.goBack}
       />
-    </Outcome>
+    </OutcomeScreen>
   );
 }
 
@@ -82,7 +82,7 @@ export function DoneStep({ flow }) {
   const navigation = useNavigation();
   const syncError = useSelector(selectSyncError);
   return (
-    <Outcome
+    <OutcomeScreen
       illustration={<CoverFan items={DECORATIVE_COVERS} />}
       title="Your history is in"
       message={describeResult(flow)}
@@ -101,6 +101,6 @@ export function DoneStep({ flow }) {
         label="Import more or undo"
         onPress={flow.goBack}
       />
-    </Outcome>
+    </OutcomeScreen>
   );
 }

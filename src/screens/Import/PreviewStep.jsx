@@ -23,7 +23,7 @@ function buildNoticeRows(notices) {
     .map((notice, index) => ({ ...notice, id: String(index) }));
 }
 
-function Additions({ flow }) {
+function AdditionSections({ flow }) {
   const { hasVisibility, sampleRows, options } = flow.preview;
   return (
     <>
@@ -65,7 +65,7 @@ export function PreviewStep({ flow }) {
         header={
           <View style={styles.header}>
             <PreviewSummary preview={flow.preview} fileName={flow.file.name} />
-            {canImport && <Additions flow={flow} />}
+            {canImport && <AdditionSections flow={flow} />}
             {notices.length > 0 && (
               <Text role="heading" variant="sectionTitle">
                 Skipped or changed

@@ -67,13 +67,13 @@ export function useImportFlow() {
         dispatch({ type: 'uploadProgressed', progress }),
     });
     // An import that failed on the phone may still have been committed.
-    const sync = dispatchToStore(requestSync());
+    const syncPromise = dispatchToStore(requestSync());
     if (error) {
       dispatch({ type: 'importFailed', error });
       return;
     }
     dispatch({ type: 'importSucceeded', result });
-    await sync;
+    await syncPromise;
     dispatch({ type: 'syncEnded' });
   }
 

@@ -11,7 +11,7 @@ const { minLength, maxLength } = zPasswordChange.shape.password;
 
 export const PASSWORD_HINT = `At least ${minLength} characters`;
 
-/** The credential field is the proof that is sent with the new password: `currentPassword`, `code` or none. */
+/** `credentialField` names the field that reauthenticates the user: `currentPassword`, `code` or none. */
 export function usePasswordForm({ initialCredentialField, onSaved }) {
   const [changePassword] = useChangePasswordMutation();
   const [credentialField, setCredentialField] = useState(
@@ -36,7 +36,7 @@ export function usePasswordForm({ initialCredentialField, onSaved }) {
     getPayload: values => pick(values, 'password', credentialField),
     async onSubmit(payload) {
       const { error } = await changePassword(payload);
-      // The code sign-in is no longer recent enough to serve as the proof.
+      // The code sign-in is no longer recent enough to reauthenticate the user.
       if (error?.code === 'reauthentication_failed' && !credentialField) {
         await switchToCode();
         return;

@@ -100,7 +100,7 @@ function addToSummary(summary, batch, matches) {
     if (storedItem === null) {
       summary.createdCounts[item.kind]++;
     } else if (storedItem.source !== item.source) {
-      summary.takeoverCount++;
+      summary.mergedManualItemCount++;
     }
   }
 }
@@ -139,7 +139,7 @@ async function importRecords(database, filePath, summary, onProgress) {
 
 /**
  * Imports a Discogs dump or a catalog CSV file and returns
- * `{ recordCount, createdCounts, takeoverCount }`. An error names the file and the
+ * `{ recordCount, createdCounts, mergedManualItemCount }`. An error names the file and the
  * cause, and its `summary` describes the records that were saved before it.
  *
  * @param {import('pg').Pool} pool
@@ -149,7 +149,7 @@ export async function importCatalogFile(pool, filePath, onProgress = noop) {
   const summary = {
     recordCount: 0,
     createdCounts: { artist: 0, album: 0, song: 0 },
-    takeoverCount: 0,
+    mergedManualItemCount: 0,
   };
   try {
     await importRecords(createDatabase(pool), filePath, summary, onProgress);

@@ -4,7 +4,7 @@ const EARMARK_SCALE = 10;
 const STAR_SCALE = 5;
 const PERCENT_SCALE = 100;
 /** The fraction of values that must exceed the lower bound of a scale. Fewer could be typing errors. */
-const MIN_EVIDENCE_RATIO = 0.25;
+const MIN_RATIO_ABOVE_BOUND = 0.25;
 /** Ratings up to 5 or 20 can also be low ratings of a larger scale. */
 const LOWER_BOUND_BY_INFERABLE_SCALE = { 10: 5, 100: 20 };
 
@@ -58,23 +58,24 @@ export function convertRating(value, scale) {
 /** Returns the scale that the snake_case `column` or its parsed `ratings` establish, or undefined. */
 export function inferRatingScale(column, ratings) {
   const values = ratings.map(rating => rating.value);
-  const coversValues = candidate => values.every(value => value <= candidate);
+  const includesAllValues = candidate =>
+    values.every(value => value <= candidate);
   // A header can also name the lowest rating, as in "Score (0.5-10)".
   const statedScale = RATING_SCALES.findLast(candidate =>
     column.split('_').includes(String(candidate)),
   );
   if (statedScale) {
-    return coversValues(statedScale) ? statedScale : undefined;
+    return includesAllValues(statedScale) ? statedScale : undefined;
   }
-  const scale = RATING_SCALES.find(coversValues);
+  const scale = RATING_SCALES.find(includesAllValues);
   const hasStars =
     column.includes('star') || ratings.every(({ unit }) => unit === 'stars');
   if (scale === STAR_SCALE && hasStars) {
     return scale;
   }
   const lowerBound = LOWER_BOUND_BY_INFERABLE_SCALE[scale] ?? Infinity;
-  const evidence = values.filter(value => value > lowerBound);
-  return evidence.length >= values.length * MIN_EVIDENCE_RATIO
+  const valuesAboveBound = values.filter(value => value > lowerBound);
+  return valuesAboveBound.length >= values.length * MIN_RATIO_ABOVE_BOUND
     ? scale
     : undefined;
 }

@@ -18,12 +18,12 @@ export async function planBookmarks(
     ...(await findStoredBookmarks(db, userId)),
   ];
   const storedKeys = new Set(await mapInBatches(storedRows, getKey));
-  const earlierMatches = new Set();
+  const visitedMatches = new Set();
   return mapInBatches(bookmarks, bookmark => {
     const match = matchesByKey.get(bookmark.item.key);
     const isStored =
-      storedKeys.has(getKey(bookmark)) || earlierMatches.has(match);
-    earlierMatches.add(match);
+      storedKeys.has(getKey(bookmark)) || visitedMatches.has(match);
+    visitedMatches.add(match);
     return { ...bookmark, id: randomUUID(), isStored };
   });
 }
