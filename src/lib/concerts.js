@@ -59,7 +59,7 @@ export function describeConcert(concert) {
 
 function describePerformers([firstName, ...otherNames]) {
   return otherNames.length > 0
-    ? `with ${firstName} +${otherNames.length}`
+    ? `with ${firstName}\u00A0+${otherNames.length}`
     : `with ${firstName}`;
 }
 

@@ -22,7 +22,7 @@ test("describeConcert names a festival's headliner and venue", () => {
 
 test.each([
   [{ performers: ['A'] }, 'with A\u00A0· Venue\u00A06/10'],
-  [{ performers: ['A', 'B', 'C'] }, 'with A +2\u00A0· Venue\u00A06/10'],
+  [{ performers: ['A', 'B', 'C'] }, 'with A\u00A0+2\u00A0· Venue\u00A06/10'],
   [{ venueRating: null }, ''],
 ])('describeVisit of %j is "%s"', (fields, expected) => {
   expect(describeVisit(buildConcert(fields))).toBe(expected);
