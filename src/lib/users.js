@@ -9,3 +9,7 @@ export function describeSuggestion({ followedBy, mutualCount }) {
   const others = mutualCount > 1 ? [formatCount(mutualCount - 1, 'other')] : [];
   return `Followed by ${joinWords([followedBy.displayName, ...others])}`;
 }
+
+export function normalizeHandle(text) {
+  return text.trim().replace(/^@/, '').toLowerCase();
+}

@@ -5,7 +5,7 @@ import { ItemRow } from '../catalog/ItemRow';
 import { RatingRing } from '../ratings/RatingRing';
 import { SyncBadge } from '../sync/SyncBadge';
 
-export function LogRow({ log, ...rowProps }) {
+export function LogRow({ log }) {
   const navigation = useNavigation();
   return (
     <ItemRow
@@ -16,7 +16,6 @@ export function LogRow({ log, ...rowProps }) {
       )}
       trailing={log.rating && <RatingRing rating={log.rating} />}
       onPress={() => navigation.push('LogDetail', { logId: log.id })}
-      {...rowProps}
     >
       <SyncBadge rowId={log.id} />
     </ItemRow>

@@ -22,8 +22,8 @@ export function Tag({
 }
 
 /** Lays out tags on as many lines as they need. */
-export function TagGroup({ style, children }) {
-  return <View style={[styles.group, style]}>{children}</View>;
+export function TagGroup({ children }) {
+  return <View style={styles.group}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -8,8 +8,8 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { ActionRow } from '../../components/ui/ActionRow';
 import { RowGroup } from '../../components/ui/RowGroup';
-import { normalizeHandle } from '../../components/users/ProfileFields';
 import { useForm } from '../../hooks/useForm';
+import { normalizeHandle } from '../../lib/users';
 import { useAccount } from '../../session/SessionContext';
 import { useClearSession } from '../../session/useSignOut';
 

@@ -1,10 +1,8 @@
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
-import {
-  ProfileFields,
-  useProfileForm,
-} from '../../components/users/ProfileFields';
+import { ProfileFields } from '../../components/users/ProfileFields';
+import { useProfileForm } from '../../components/users/useProfileForm';
 import { showToast } from '../../overlays/toast';
 import { UnsavedChangesGuard } from '../../overlays/UnsavedChangesGuard';
 import { useAccount } from '../../session/SessionContext';

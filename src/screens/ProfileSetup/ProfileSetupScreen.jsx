@@ -3,10 +3,8 @@ import { VisibilityField } from '../../components/form/VisibilityField';
 import { PageHeading } from '../../components/layout/PageHeading';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
-import {
-  ProfileFields,
-  useProfileForm,
-} from '../../components/users/ProfileFields';
+import { ProfileFields } from '../../components/users/ProfileFields';
+import { useProfileForm } from '../../components/users/useProfileForm';
 import { useAccount } from '../../session/SessionContext';
 import { useSignOut } from '../../session/useSignOut';
 
