@@ -4,7 +4,6 @@ import {
   buildProblemResponse,
   buildResponse,
   createDeferredHandler,
-  neverRespond,
 } from '../../../tests/support/createFakeApi';
 import { buildLog } from '../../../tests/support/fixtures';
 import {
@@ -107,9 +106,10 @@ test('says offline that the comments are cached', async () => {
 });
 
 test('does not claim a cache for comments that never loaded', async () => {
-  const services = await renderComments({ onRead: neverRespond });
-
+  const services = await renderScreen('Tabs');
   await setConnected(services, false);
+
+  await navigateTo('Comments', { postKey });
 
   await screen.findByText("Comments load when you're back online.");
   expect(screen.queryByText(/Showing what loaded last/)).toBeNull();
