@@ -106,3 +106,15 @@ test("friends' ratings and Listen later", async ({ page }) => {
   await navigateTo(page, 'ListenLater');
   await captureScreen(page, 'listen-later');
 });
+
+test("a friend's rating without a review", async ({ page }) => {
+  const user = await createUser();
+  const friend = await createUser({ displayName: 'Rita' });
+  await user.put(`/follow/${friend.id}`);
+  const { itemId } = await createLog(friend, 'Aja', { rating: 8 });
+  await openApp(page, user);
+  await getVisibleText(page, 'logged an album').waitFor();
+  await navigateTo(page, 'ItemDetail', { itemId });
+  await tapButton(page, '1 friend 8');
+  await captureScreen(page, 'friends-rating');
+});
