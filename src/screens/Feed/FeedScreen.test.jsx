@@ -107,23 +107,31 @@ test('a failed like shows an error', async () => {
   expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
 });
 
-test('a response that is older than a like does not undo it', async () => {
-  const card = buildCard();
-  const { handleRequest, sendResponse } = createDeferredHandler();
-  await renderFeed([card], {
-    [`GET /logs/${card.id}`]: handleRequest,
-    [`PUT /logs/${card.id}/like`]: () =>
-      buildResponse({ likeCount: 5, commentCount: 0, isLiked: true }),
+describe('a response that is older than a like', () => {
+  beforeEach(async () => {
+    const card = buildCard();
+    const { handleRequest, sendResponse } = createDeferredHandler();
+    await renderFeed([card], {
+      [`GET /logs/${card.id}`]: handleRequest,
+      [`PUT /logs/${card.id}/like`]: () =>
+        buildResponse({ likeCount: 5, commentCount: 0, isLiked: true }),
+    });
+    await pressButton('Blue');
+    await pressButton('Like, 0 likes');
+    await screen.findByRole('button', { name: 'Unlike, 5 likes' });
+
+    await sendResponse(buildResponse(buildLogDetail(card)));
   });
-  await pressButton('Blue');
-  await pressButton('Like, 0 likes');
-  await screen.findByRole('button', { name: 'Unlike, 5 likes' });
 
-  await sendResponse(buildResponse(buildLogDetail(card)));
+  test('keeps the like on Log Detail', () => {
+    expect(screen.getByLabelText('Unlike, 5 likes')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByLabelText('Unlike, 5 likes')).toBeOnTheScreen();
-  await pressButton('Back');
-  expect(screen.getByLabelText('Unlike, 5 likes')).toBeOnTheScreen();
+  test('keeps the like on the feed card', async () => {
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Unlike, 5 likes')).toBeOnTheScreen();
+  });
 });
 
 test('an unlike during a like waits for the response to the like', async () => {
