@@ -104,3 +104,11 @@ test.each(['/terms', '/privacy', '/account-deletion'])(
     expect(text).toContain('mailto:legal@earmark.example');
   },
 );
+
+test('labels a list of concerts as shows', async () => {
+  const list = await createList(await createUser(), { kind: 'concert' });
+
+  const response = await visitor.get(`/s/list/${list.shareSlug}`);
+
+  expect(response.text).toContain('>shows<');
+});

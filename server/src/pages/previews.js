@@ -83,7 +83,10 @@ export function buildListPreview({ user, kind, title, entries }) {
   return {
     user,
     action: 'made a list',
-    label: joinLabelParts(`${kind}s`, entries.length),
+    label: joinLabelParts(
+      kind === 'concert' ? 'shows' : `${kind}s`,
+      entries.length,
+    ),
     title,
     entries: shownEntries.map(describeEntry),
     omittedEntryCount: entries.length - shownEntries.length,
@@ -99,7 +102,7 @@ export function buildProfilePreview(profile) {
     subtitle: `@${profile.handle}`,
     counts: [
       { label: 'Logs', value: profile.logCount },
-      { label: 'Concerts', value: profile.concertCount },
+      { label: 'Shows', value: profile.concertCount },
       { label: 'Followers', value: profile.followerCount },
     ],
   };
