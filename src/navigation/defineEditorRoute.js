@@ -4,7 +4,7 @@ export function defineEditorRoute(name, component) {
     component,
     // A native modal would cover the sheets and toasts, so editors are cards that slide up.
     options: { animation: 'slide_from_bottom' },
-    // With a constant id, a double tap cannot stack two editors.
-    getId: () => name,
+    // A double tap pushes equal params twice, which must open one editor.
+    getId: ({ params }) => JSON.stringify(params ?? {}),
   };
 }

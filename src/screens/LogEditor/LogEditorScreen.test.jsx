@@ -163,3 +163,17 @@ describe('a review that is being typed', () => {
     expect(screen.getByLabelText('Review')).toHaveDisplayValue('');
   });
 });
+
+test('does not pass its values to the editor of another log', async () => {
+  const log = buildLog({ review: 'Another log' });
+  await renderEditor({ rows: { logs: [log] } });
+  await fillField('Review', 'Unsaved');
+
+  await act(async () =>
+    navigationRef.dispatch(
+      StackActions.push('LogEditor', { item: log.item, log }),
+    ),
+  );
+
+  expect(screen.getByLabelText('Review')).toHaveDisplayValue('Another log');
+});
