@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../components/form/SearchField';
@@ -15,7 +15,7 @@ export function SearchOverlay({
   ...fieldProps
 }) {
   const navigation = useNavigation();
-  useBackButton(onClose);
+  useBackButton(useIsFocused() ? onClose : undefined);
 
   // The back swipe of iOS would close the editor beneath the overlay.
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -20,7 +21,8 @@ export function PairwiseRankingScreen({ route }) {
   const ranking = usePairwiseRanking(entry);
   const { list, otherEntries, index, position, isComplete, answerCount } =
     ranking;
-  useBackButton(answerCount > 0 ? ranking.undoAnswer : undefined);
+  const isFocused = useIsFocused();
+  useBackButton(isFocused && answerCount > 0 ? ranking.undoAnswer : undefined);
 
   if (!list) {
     return <MissingListScreen />;
