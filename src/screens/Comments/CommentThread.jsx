@@ -15,6 +15,7 @@ import { useSheets } from '../../hooks/useSheets';
 import { POST_NOUNS } from '../../lib/posts';
 import { showErrorToast } from '../../overlays/toast';
 import { selectIsOnline } from '../../store/connectivitySlice';
+import { requestSync } from '../../sync/requestSync';
 import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';
 import { CommentSheets } from './CommentSheets';
@@ -66,6 +67,9 @@ export function CommentThread({
   const isRefused = query.isError && isAccessError(query.error);
 
   function refreshThread() {
+    if (!isOnServer) {
+      return dispatch(requestSync());
+    }
     return Promise.all([query.refetch(), dispatch(refetchPost(postKey))]);
   }
 
@@ -101,7 +105,7 @@ export function CommentThread({
         renderItem={({ item: comment }) => (
           <CommentRow comment={comment} onOpenMenu={openMenu} />
         )}
-        onRefresh={isOnServer ? refreshThread : undefined}
+        onRefresh={refreshThread}
         header={children}
         empty={
           isOnServer ? (
