@@ -1,9 +1,12 @@
 import 'react-native-get-random-values';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, LogBox } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/App';
 import { pollNotifications } from './src/notifications/pollNotifications';
 import { createNativeServices } from './src/services/createNativeServices';
+
+// @gorhom/bottom-sheet passes dependency arrays, which Reanimated ignores on a phone with this warning.
+LogBox.ignoreLogs(['Dependencies should only be used on the web']);
 
 const services = createNativeServices();
 

@@ -22,6 +22,18 @@ const EDGE_GAP = 12;
 
 export const IsInSheetContext = createContext(false);
 
+/** VoiceOver ignores the siblings of this view, which are the screens behind the sheet. */
+function ModalContainer({ children }) {
+  return (
+    <View
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, styles.container]}
+    >
+      {children}
+    </View>
+  );
+}
+
 function Backdrop(backdropProps) {
   return (
     <BottomSheetBackdrop
@@ -42,7 +54,6 @@ function SheetContent({ ref, title, message, onClose, children }) {
   return (
     <View
       role="dialog"
-      aria-modal
       onAccessibilityEscape={onClose}
       style={[
         styles.content,
@@ -90,6 +101,7 @@ function PresentedSheet({ onClose, ...contentProps }) {
       accessible={false}
       animationConfigs={SHEET_SPRING}
       backdropComponent={Backdrop}
+      containerComponent={ModalContainer}
       keyboardBlurBehavior="restore"
       onDismiss={handleDismiss}
       stackBehavior="push"
@@ -116,6 +128,7 @@ export function Sheet({ isOpen, ...sheetProps }) {
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   background: { borderRadius: radii.sheet },
   handle: { width: 36 },
   content: { gap: 14, paddingHorizontal: PAGE_GUTTER },
