@@ -6,6 +6,7 @@ import {
 } from '../support/browser/network';
 import {
   fillField,
+  getControl,
   openApp,
   tapButton,
   tapControl,
@@ -114,7 +115,10 @@ test('long text, offline and then refused', async ({ page }) => {
   await tapControl(page, 'radio', 'The show 9 of 10');
   await tapControl(page, 'radio', 'The venue 6 of 10');
   await tapButton(page, 'Save show');
-  await tapButton(page, /Venue rating/);
+  // The toast covers the center of the row.
+  await getControl(page, 'button', /Venue rating/).tap({
+    position: { x: 10, y: 10 },
+  });
   await captureScreen(page, 'venue-long-pending');
   await failRequests(page, '/concerts', { status: 422, code: 'future_date' });
   await reconnectApi(page);
