@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import keyBy from 'lodash/keyBy';
 import maxBy from 'lodash/maxBy';
+import uniqBy from 'lodash/uniqBy';
 import { v4 as generateUuid } from 'uuid';
 import { omitLoggedBookmarks } from '../lib/bookmarks';
 import {
@@ -16,8 +17,9 @@ export const selectBookmarks = createSelector(
   [createRowsSelector('bookmarks'), selectLogs],
   (bookmarks, logs) => {
     const itemIds = new Set(bookmarks.map(bookmark => bookmark.itemId));
+    // Until the next pull, a bookmark that a log cleared remains beside a newer one.
     return omitLoggedBookmarks(
-      bookmarks,
+      uniqBy(bookmarks, 'itemId'),
       logs.filter(log => itemIds.has(log.itemId)),
     );
   },
