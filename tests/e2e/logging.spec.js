@@ -6,6 +6,7 @@ import {
   openApp,
   tapButton,
   tapControl,
+  tapElement,
   test,
 } from '../support/browser/test';
 import { dispatchTouchDrag, getCenter } from '../support/browser/touch';
@@ -87,7 +88,7 @@ test('a second tap on a closing sheet does nothing', async ({ page }) => {
   await tapButton(page, 'More');
   await tapButton(page, 'Delete log');
   const deleteButton = getControl(page, 'button', 'Delete');
-  await deleteButton.tap({ trial: true });
+  await tapElement(deleteButton, { trial: true });
 
   await deleteButton.dblclick({ delay: 30 });
 

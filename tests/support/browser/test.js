@@ -59,8 +59,22 @@ export function getControl(page, role, name) {
   return page.getByRole(role, { name, exact: true }).first();
 }
 
+function isInOffscreenSheet(element) {
+  const sheet = element.closest('[role="dialog"]');
+  return sheet?.getBoundingClientRect().top >= window.innerHeight;
+}
+
+/**
+ * A sheet is mounted below the viewport before its animation starts. Playwright considers
+ * it stable there, scrolls to it and taps, and the click misses once the sheet moves.
+ */
+export async function tapElement(locator, options) {
+  await expect.poll(() => locator.evaluate(isInOffscreenSheet)).toBe(false);
+  await locator.tap(options);
+}
+
 export function tapControl(page, role, name) {
-  return getControl(page, role, name).tap();
+  return tapElement(getControl(page, role, name));
 }
 
 export function tapButton(page, name) {
