@@ -147,6 +147,23 @@ export function discardFailedMutations(mutations, rowId) {
   return mutations.filter(mutation => !isDiscarded(mutation));
 }
 
+/** Returns the queue without the failures that block `id`, which identifies a row or a list entry. */
+export function clearBlockingFailures(mutations, id) {
+  const prerequisites = mapPrerequisites(mutations);
+  const retriedMutations = new Set(
+    mutations.filter(({ rowId, subjectId }) => [rowId, subjectId].includes(id)),
+  );
+  // The loop also visits the mutations that it adds.
+  for (const mutation of retriedMutations) {
+    for (const prerequisite of prerequisites.get(mutation)) {
+      retriedMutations.add(prerequisite);
+    }
+  }
+  return mutations.map(mutation =>
+    retriedMutations.has(mutation) ? { ...mutation, failure: null } : mutation,
+  );
+}
+
 /** Returns a deep copy of `value` in which each string that is a key of `idAliases` is replaced. */
 export function replaceIds(value, idAliases) {
   const aliases = new Map(Object.entries(idAliases));

@@ -1,6 +1,7 @@
 import uniqueId from 'lodash/uniqueId';
 import {
   appendMutation,
+  clearBlockingFailures,
   discardFailedMutations,
   findNextMutation,
   mapFailures,
@@ -52,6 +53,34 @@ describe('with a failed item, a log of it and an unrelated log', () => {
       failedItem,
       unrelatedLog,
     ]);
+  });
+});
+
+describe('clearBlockingFailures', () => {
+  const buildEntryMutation = (type, subjectId, fields) =>
+    buildMutation(type, 'list', { subjectId, ...fields });
+  const mutations = [
+    buildMutation('venues/create', 'venue', { failure }),
+    buildMutation('concerts/create', 'concert', { dependencyIds: ['venue'] }),
+    buildEntryMutation('listEntries/create', 'entry', {
+      dependencyIds: ['list', 'concert'],
+    }),
+    buildEntryMutation('listEntries/update', 'otherEntry', { failure }),
+    buildMutation('logs/create', 'log', { failure }),
+  ];
+
+  test.each([
+    ['log', ['venue', 'otherEntry']],
+    ['concert', ['otherEntry', 'log']],
+    ['entry', ['otherEntry', 'log']],
+    ['otherEntry', ['venue', 'log']],
+    ['list', ['log']],
+  ])('for the id %s keeps the failures of %j', (id, expectedIds) => {
+    const failedIds = clearBlockingFailures(mutations, id)
+      .filter(mutation => mutation.failure)
+      .map(mutation => mutation.subjectId);
+
+    expect(failedIds).toEqual(expectedIds);
   });
 });
 

@@ -2,6 +2,7 @@ import { createSlice, original } from '@reduxjs/toolkit';
 import unionBy from 'lodash/unionBy';
 import {
   appendMutation,
+  clearBlockingFailures,
   discardFailedMutations,
   moveToExistingSubject,
   recordFailure,
@@ -80,6 +81,9 @@ export const queueSlice = createSlice({
         mutation.failure = null;
       }
     },
+    blockingFailuresCleared(state, { payload: id }) {
+      state.mutations = clearBlockingFailures(original(state).mutations, id);
+    },
     failedMutationsDiscarded(state, { payload: rowId }) {
       state.mutations = discardFailedMutations(
         original(state).mutations,
@@ -101,6 +105,7 @@ export const queueSlice = createSlice({
 });
 
 export const {
+  blockingFailuresCleared,
   clockOffsetMeasured,
   confirmedRowsCached,
   existingSubjectChosen,

@@ -1,4 +1,4 @@
-import { failuresCleared } from './queueSlice';
+import { blockingFailuresCleared, failuresCleared } from './queueSlice';
 
 /** Pushes and pulls now. Resolves when the attempt ends, whether or not it succeeded. */
 export function requestSync() {
@@ -8,6 +8,14 @@ export function requestSync() {
 export function retryFailedMutations() {
   return dispatch => {
     dispatch(failuresCleared());
+    return dispatch(requestSync());
+  };
+}
+
+/** Resends the failed mutations of one row or list entry, and the failed ones that they depend on. */
+export function retryChange(id) {
+  return dispatch => {
+    dispatch(blockingFailuresCleared(id));
     return dispatch(requestSync());
   };
 }

@@ -3,7 +3,7 @@ import { Pressable } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { selectIsOnline } from '../../store/connectivitySlice';
-import { retryFailedMutations } from '../../sync/requestSync';
+import { retryChange } from '../../sync/requestSync';
 import { selectSyncState } from '../../sync/selectors';
 import { Tag } from '../ui/Tag';
 
@@ -20,12 +20,12 @@ function PendingBadge() {
 }
 
 /** It has no role because it is nested in a row's button. SyncFailureCard has the accessible Retry. */
-function RetryBadge() {
+function RetryBadge({ rowId }) {
   const dispatch = useDispatch();
   return (
     <Pressable
       hitSlop={RETRY_HIT_SLOP}
-      onPress={() => dispatch(retryFailedMutations())}
+      onPress={() => dispatch(retryChange(rowId))}
     >
       <Tag label="Not saved · Retry" color="danger" />
     </Pressable>
@@ -38,5 +38,9 @@ export function SyncBadge({ rowId }) {
   if (syncState === 'synced') {
     return null;
   }
-  return syncState === 'failed' ? <RetryBadge /> : <PendingBadge />;
+  return syncState === 'failed' ? (
+    <RetryBadge rowId={rowId} />
+  ) : (
+    <PendingBadge />
+  );
 }

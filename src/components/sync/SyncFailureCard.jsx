@@ -4,7 +4,7 @@ import { useSheets } from '../../hooks/useSheets';
 import { getErrorMessage } from '../../lib/errorMessages';
 import { ConfirmationSheet } from '../../overlays/ConfirmationSheet';
 import { failedMutationsDiscarded } from '../../sync/queueSlice';
-import { retryFailedMutations } from '../../sync/requestSync';
+import { retryChange } from '../../sync/requestSync';
 import { selectSyncFailure } from '../../sync/selectors';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -36,7 +36,7 @@ export function SyncFailureCard({ rowId, onEdit, onDiscarded }) {
           isCompact
           variant="outline"
           label="Retry"
-          onPress={() => dispatch(retryFailedMutations())}
+          onPress={() => dispatch(retryChange(rowId))}
         />
         <Button
           isCompact

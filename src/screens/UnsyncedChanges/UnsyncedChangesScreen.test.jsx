@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
   buildProblemResponse,
   buildResponse,
 } from '../../../tests/support/createFakeApi';
 import { buildItem, buildLog } from '../../../tests/support/fixtures';
 import {
+  navigateTo,
   pressButton,
   pressControl,
   renderScreen,
@@ -61,5 +62,37 @@ describe('a refused log, opened from the notice on Profile', () => {
     await pressButton('Discard change');
 
     expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
+  });
+});
+
+describe('with two refused logs', () => {
+  const items = [buildItem({ title: 'Blue' }), buildItem({ title: 'Hejira' })];
+  let sentItemIds;
+
+  function refuseLog({ data }) {
+    sentItemIds.push(JSON.parse(data).itemId);
+    return buildProblemResponse(422, 'future_date');
+  }
+
+  beforeEach(async () => {
+    sentItemIds = [];
+    await renderScreen('Profile', { handlers: { 'POST /logs': refuseLog } });
+    for (const item of items) {
+      await navigateTo('LogEditor', { item });
+      await pressButton('Save log');
+    }
+    await screen.findByText(/^2 changes didn't sync/);
+    sentItemIds = [];
+  });
+
+  test.each([
+    ['Retry', 'UnsyncedChanges'],
+    ['Not saved · Retry', 'ItemDetail'],
+  ])('"%s" on %s resends only its own log', async (label, routeName) => {
+    await navigateTo(routeName, { itemId: items[0].id });
+
+    await userEvent.press(screen.getAllByText(label)[0]);
+
+    await waitFor(() => expect(sentItemIds).toEqual([items[0].id]));
   });
 });
