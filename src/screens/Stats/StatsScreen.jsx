@@ -8,7 +8,6 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { ChipTabs } from '../../components/ui/ChipTabs';
-import { joinDetails } from '../../lib/format';
 import {
   selectDefaultYear,
   selectStats,
@@ -16,10 +15,6 @@ import {
 } from '../../store/history';
 import { StatsOverview, StatsSkeleton } from './StatsOverview';
 import { StatsRankings } from './StatsRankings';
-
-function formatPeriod(year) {
-  return year ?? 'All time';
-}
 
 /** `year` is null for all time. */
 function usePeriod() {
@@ -29,7 +24,7 @@ function usePeriod() {
   const periods = [null, ...years];
   return {
     year: periods.includes(selectedYear) ? selectedYear : defaultYear,
-    options: periods.map(value => ({ value, label: formatPeriod(value) })),
+    options: periods.map(value => ({ value, label: value ?? 'All time' })),
     setYear: setSelectedYear,
   };
 }
@@ -40,7 +35,7 @@ export function StatsScreen() {
   const hasHistory = stats.logCount + stats.concertCount > 0;
 
   return (
-    <Screen title={hasHistory && joinDetails('Stats', formatPeriod(year))}>
+    <Screen>
       <ScreenScrollView>
         <View style={styles.overview}>
           <PageHeading title={`Your ${year ?? 'stats'}`} />

@@ -13,6 +13,14 @@ function renderStats() {
   return renderScreen('Stats', { rows: { logs } });
 }
 
+test('names the period in one heading', async () => {
+  await renderStats();
+
+  const headings = await screen.findAllByRole('heading', { name: /2026/ });
+
+  expect(headings).toHaveLength(1);
+});
+
 test("gives a screen reader the latest year's chart as text", async () => {
   await renderStats();
 
