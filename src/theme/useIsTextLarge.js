@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const LARGE_FONT_SCALE = 1.6;
 
-/** When this is true, a row omits its cover so that its text does not break within words. */
+/** When this is true, a layout gives its text more width or more lines. */
 export function useIsTextLarge() {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 }

@@ -1,11 +1,38 @@
-import { StyleSheet, View } from 'react-native';
+import clamp from 'lodash/clamp';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useOpenItem } from '../../hooks/useOpenItem';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import { HorizontalScroller } from '../ui/HorizontalScroller';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { CoverArt } from './CoverArt';
 
-export const TILE_SIZE = 106;
+const TILE_SIZE = 106;
+const MAX_TILE_SCALE = 2;
+
+/** Scales `baseSize` with the text, so that a line under a tile keeps its character count. */
+export function useTileSize(baseSize = TILE_SIZE) {
+  const { fontScale } = useWindowDimensions();
+  return baseSize * clamp(fontScale, 1, MAX_TILE_SCALE);
+}
+
+/** The title of `item` and `caption`, under a cover. */
+export function TileText({ item, caption }) {
+  const lineProps = {
+    align: item.kind === 'artist' ? 'center' : undefined,
+    numberOfLines: useIsTextLarge() ? 2 : 1,
+  };
+  return (
+    <>
+      <Text variant="control" {...lineProps}>
+        {item.title}
+      </Text>
+      <Text variant="caption" color="textSecondary" {...lineProps}>
+        {caption}
+      </Text>
+    </>
+  );
+}
 
 /** A cover that opens its item. `caption` is a second line, `tag` is drawn on the cover and `children` are drawn over the tile. */
 export function CoverTile({
@@ -16,24 +43,14 @@ export function CoverTile({
   children,
 }) {
   const openItem = useOpenItem(fromUser);
-  const align = item.kind === 'artist' ? 'center' : undefined;
+  const size = useTileSize();
   return (
-    <Touchable onPress={() => openItem(item)} style={styles.tile}>
+    <Touchable onPress={() => openItem(item)} style={{ width: size }}>
       <View style={styles.cover}>
-        <CoverArt item={item} size={TILE_SIZE} />
+        <CoverArt item={item} size={size} />
         {tag && <View style={styles.tag}>{tag}</View>}
       </View>
-      <Text variant="control" align={align} numberOfLines={1}>
-        {item.title}
-      </Text>
-      <Text
-        variant="caption"
-        color="textSecondary"
-        align={align}
-        numberOfLines={1}
-      >
-        {caption}
-      </Text>
+      <TileText item={item} caption={caption} />
       {children}
     </Touchable>
   );
@@ -45,7 +62,6 @@ export function CoverRail({ children }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: TILE_SIZE },
   cover: { marginBottom: 6, marginTop: 2 },
   tag: { bottom: 6, left: 6, position: 'absolute' },
 });

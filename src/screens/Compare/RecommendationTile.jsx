@@ -1,16 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '../../components/bookmarks/BookmarkButton';
-import { CoverTile, TILE_SIZE } from '../../components/catalog/CoverRail';
+import { CoverTile, useTileSize } from '../../components/catalog/CoverRail';
 import { radii } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 
 /** A CoverTile with a button that saves `item` to Listen later as a recommendation by `user`. */
 export function RecommendationTile({ item, user }) {
   const { colors } = useTheme();
+  const tileSize = useTileSize();
   return (
     <View>
       <CoverTile item={item} fromUser={user} />
-      <View style={styles.bookmark}>
+      <View style={[styles.bookmark, { top: tileSize }]}>
         <View
           style={[
             StyleSheet.absoluteFill,
@@ -25,6 +26,6 @@ export function RecommendationTile({ item, user }) {
 }
 
 const styles = StyleSheet.create({
-  bookmark: { position: 'absolute', right: -2, top: TILE_SIZE - 40 },
+  bookmark: { marginTop: -40, position: 'absolute', right: -2 },
   background: { borderRadius: radii.round, margin: 7 },
 });

@@ -1,6 +1,6 @@
 import times from 'lodash/times';
 import { StyleSheet, View } from 'react-native';
-import { CoverRail, TILE_SIZE } from '../../components/catalog/CoverRail';
+import { CoverRail, useTileSize } from '../../components/catalog/CoverRail';
 import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { Card } from '../../components/ui/Card';
 import { radii } from '../../theme/metrics';
@@ -9,6 +9,7 @@ const TILE_COUNT = 4;
 const CARD_COUNT = 3;
 
 export function TrendingSkeleton() {
+  const tileSize = useTileSize();
   return (
     <Skeleton style={styles.trending}>
       <SkeletonBlock width="66%" height={24} />
@@ -17,8 +18,8 @@ export function TrendingSkeleton() {
         {times(TILE_COUNT, index => (
           <View key={index} style={styles.tile}>
             <SkeletonBlock
-              width={TILE_SIZE}
-              height={TILE_SIZE}
+              width={tileSize}
+              height={tileSize}
               borderRadius={radii.coverLarge}
             />
             <SkeletonBlock width={70} height={13} />

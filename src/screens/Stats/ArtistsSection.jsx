@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { CoverArt } from '../../components/catalog/CoverArt';
-import { CoverRail } from '../../components/catalog/CoverRail';
+import {
+  CoverRail,
+  TileText,
+  useTileSize,
+} from '../../components/catalog/CoverRail';
 import { Section } from '../../components/layout/Section';
-import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { formatCount } from '../../lib/format';
 
@@ -12,6 +15,7 @@ const TILE_SIZE = 88;
 /** The artists of `ranking`, each with its count of `unit` in `year`. Renders nothing without any. */
 export function ArtistsSection({ title, ranking, year, unit }) {
   const navigation = useNavigation();
+  const tileSize = useTileSize(TILE_SIZE);
   if (ranking.length === 0) {
     return null;
   }
@@ -31,15 +35,10 @@ export function ArtistsSection({ title, ranking, year, unit }) {
           <Touchable
             key={key}
             onPress={() => openArtist(artist)}
-            style={styles.tile}
+            style={{ width: tileSize }}
           >
-            <CoverArt item={artist} size={TILE_SIZE} style={styles.cover} />
-            <Text variant="control" align="center" numberOfLines={1}>
-              {artist.title}
-            </Text>
-            <Text variant="caption" color="textSecondary" align="center">
-              {formatCount(count, unit)}
-            </Text>
+            <CoverArt item={artist} size={tileSize} style={styles.cover} />
+            <TileText item={artist} caption={formatCount(count, unit)} />
           </Touchable>
         ))}
       </CoverRail>
@@ -48,6 +47,5 @@ export function ArtistsSection({ title, ranking, year, unit }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: TILE_SIZE },
   cover: { marginBottom: 6 },
 });
