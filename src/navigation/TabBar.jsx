@@ -3,6 +3,7 @@ import { FloatingBar } from '../components/layout/FloatingBar';
 import { useTabBarLayout } from '../components/layout/useTabBarLayout';
 import { Fade } from '../components/ui/Fade';
 import { Icon } from '../components/ui/Icon';
+import { getTabRoleProps } from '../components/ui/tabRoleProps';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { BAR_MARGIN, TAB_BAR_HEIGHT } from '../theme/metrics';
@@ -10,15 +11,14 @@ import { useTheme } from '../theme/ThemeProvider';
 import { BAR_MAX_FONT_SCALE } from '../theme/typography';
 import { AddButton } from './AddButton';
 
-function Tab({ label, icon, isSelected, onPress }) {
+function Tab({ label, icon, isSelected, ...touchableProps }) {
   const color = isSelected ? 'accent' : 'textSecondary';
   return (
     <Touchable
-      role="tab"
       aria-label={label}
       aria-selected={isSelected}
-      onPress={onPress}
       style={styles.tab}
+      {...touchableProps}
     >
       <Icon icon={icon} size={22} color={color} />
       <Text
@@ -54,6 +54,7 @@ export function TabBar({ state, descriptors, navigation }) {
         {state.routes.map((route, index) => (
           <Tab
             key={route.key}
+            {...getTabRoleProps(index, state.routes.length)}
             label={route.name}
             icon={descriptors[route.key].options.icon}
             isSelected={index === state.index}
