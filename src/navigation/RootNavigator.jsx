@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'react-native';
+import { SheetProvider } from '../components/ui/SheetProvider';
 import { useSignedOutCleanup } from '../notifications/useSignedOutCleanup';
 import { PasswordSetupScreen } from '../screens/Password/PasswordSetupScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetup/ProfileSetupScreen';
@@ -42,9 +42,9 @@ export function RootNavigator() {
       theme={buildNavigationTheme(theme)}
     >
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <SessionContent />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -16,23 +16,12 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { PAGE_GUTTER, radii } from '../../theme/metrics';
 import { SHEET_SPRING } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeProvider';
+import { SheetContainer } from './SheetProvider';
 import { Text } from './Text';
 
 const EDGE_GAP = 12;
 
 export const IsInSheetContext = createContext(false);
-
-/** VoiceOver ignores the siblings of this view, which are the screens behind the sheet. */
-function ModalContainer({ children }) {
-  return (
-    <View
-      accessibilityViewIsModal
-      style={[StyleSheet.absoluteFill, styles.container]}
-    >
-      {children}
-    </View>
-  );
-}
 
 function Backdrop(backdropProps) {
   return (
@@ -101,7 +90,7 @@ function PresentedSheet({ onClose, ...contentProps }) {
       accessible={false}
       animationConfigs={SHEET_SPRING}
       backdropComponent={Backdrop}
-      containerComponent={ModalContainer}
+      containerComponent={SheetContainer}
       keyboardBlurBehavior="restore"
       onDismiss={handleDismiss}
       stackBehavior="push"
@@ -128,7 +117,6 @@ export function Sheet({ isOpen, ...sheetProps }) {
 }
 
 const styles = StyleSheet.create({
-  container: { pointerEvents: 'box-none' },
   background: { borderRadius: radii.sheet },
   handle: { width: 36 },
   content: { gap: 14, paddingHorizontal: PAGE_GUTTER },
