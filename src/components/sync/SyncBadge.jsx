@@ -1,4 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
+import { useCallback } from 'react';
 import { Pressable } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -6,6 +7,7 @@ import { selectIsOnline } from '../../store/connectivitySlice';
 import { retryChange } from '../../sync/requestSync';
 import { selectSyncState } from '../../sync/selectors';
 import { Tag } from '../ui/Tag';
+import { useNestedAction } from '../ui/Touchable';
 
 const PENDING_DELAY_MS = 1000;
 const RETRY_HIT_SLOP = 12;
@@ -19,14 +21,16 @@ function PendingBadge() {
   );
 }
 
-/** It has no role because it is nested in a row's button. SyncFailureCard has the accessible Retry. */
+/** It has no role because it is nested in a row's button. */
 function RetryBadge({ rowId }) {
   const dispatch = useDispatch();
+  const retryRow = useCallback(
+    () => dispatch(retryChange(rowId)),
+    [dispatch, rowId],
+  );
+  useNestedAction('Retry', retryRow);
   return (
-    <Pressable
-      hitSlop={RETRY_HIT_SLOP}
-      onPress={() => dispatch(retryChange(rowId))}
-    >
+    <Pressable hitSlop={RETRY_HIT_SLOP} onPress={retryRow}>
       <Tag label="Not saved · Retry" color="danger" />
     </Pressable>
   );
