@@ -15,11 +15,12 @@ const SUBTLE_TINT_OPACITIES = [0.13, 0.06, 0];
 
 /**
  * The frame of a stack screen. `headerProps` are `title`, `actions`, `onDismiss`
- * and `dismissal` (`back`, `close` or `none`).
+ * and `dismissal` (`back`, `close` or `none`). `toolbar` stays above the scrolling content.
  */
 export function Screen({
   tintColor,
   isTintSubtle = false,
+  toolbar,
   footer,
   children,
   ...headerProps
@@ -50,6 +51,7 @@ export function Screen({
         />
       )}
       <ScreenHeader {...headerProps} />
+      {toolbar}
       <ContentInsetsContext value={contentInsets}>
         <View style={styles.screen}>
           <ScrollPropsContext value={scrollProps}>

@@ -63,8 +63,8 @@ export function DiaryScreen({ route }) {
           )}
         </>
       }
+      toolbar={diary.hasHistory && <DiaryFilters diary={diary} />}
     >
-      {diary.hasHistory && <DiaryFilters diary={diary} />}
       <ScreenList
         {...diaryListProps}
         {...listProps}
