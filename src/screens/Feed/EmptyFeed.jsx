@@ -3,9 +3,12 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useGetFollowingCountQuery } from '../../api/users';
-import { CoverFan } from '../../components/catalog/CoverFan';
 import { DECORATIVE_COVERS } from '../../components/catalog/decorativeCovers';
-import { EmptyState } from '../../components/states/EmptyState';
+import { useIsContentAreaShort } from '../../components/layout/ContentInsetsContext';
+import {
+  CoversIllustration,
+  EmptyState,
+} from '../../components/states/EmptyState';
 import { Button } from '../../components/ui/Button';
 import { useAccount } from '../../session/SessionContext';
 import { selectLogs } from '../../store/logs';
@@ -15,12 +18,13 @@ const WINDOW_HEIGHT_RATIO = 0.68;
 export function EmptyFeed() {
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
+  const minHeight = useIsContentAreaShort() ? 0 : height * WINDOW_HEIGHT_RATIO;
   const hasLogs = useSelector(state => selectLogs(state).length > 0);
   const { data: followingCount } = useGetFollowingCountQuery(useAccount().id);
   return (
-    <View style={{ minHeight: height * WINDOW_HEIGHT_RATIO }}>
+    <View style={{ minHeight }}>
       <EmptyState
-        illustration={<CoverFan items={DECORATIVE_COVERS} />}
+        illustration={<CoversIllustration items={DECORATIVE_COVERS} />}
         title="Follow friends to fill your feed"
         message={
           followingCount > 0

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { CoverFan } from '../../components/catalog/CoverFan';
 import { DECORATIVE_COVERS } from '../../components/catalog/decorativeCovers';
 import { ScreenList } from '../../components/layout/ScreenList';
 import { ListCard } from '../../components/lists/ListCard';
 import { ListCardsSkeleton } from '../../components/lists/ListCardsSkeleton';
-import { EmptyState } from '../../components/states/EmptyState';
+import {
+  CoversIllustration,
+  EmptyState,
+} from '../../components/states/EmptyState';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
 import { OwnRowsFallback } from '../../components/states/OwnRowsFallback';
 import { Button } from '../../components/ui/Button';
@@ -38,7 +40,9 @@ export function OwnLists({ header, onNewList }) {
         <OwnRowsFallback skeleton={<ListCardsSkeleton />}>
           <EmptyState
             illustration={
-              <CoverFan items={DECORATIVE_COVERS.slice(-COVER_ENTRY_COUNT)} />
+              <CoversIllustration
+                items={DECORATIVE_COVERS.slice(-COVER_ENTRY_COUNT)}
+              />
             }
             title="No lists yet"
             message="Rank albums, songs, artists, shows or venues, in whatever order feels right."
