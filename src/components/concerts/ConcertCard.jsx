@@ -31,7 +31,6 @@ export function ConcertCard({
   const { colors } = useTheme();
   const { background, text: color } = getConcertPalette(concert);
   const Container = onPress ? Touchable : View;
-  const maxLineCount = isLarge ? undefined : 2;
   return (
     <Container
       onPress={onPress}
@@ -49,7 +48,7 @@ export function ConcertCard({
           {joinDetails(CONCERT_TYPE_LABELS[concert.type], dateLabel)}
         </Text>
         <Text
-          numberOfLines={maxLineCount}
+          numberOfLines={isLarge ? undefined : 2}
           style={[styles.title, isLarge && styles.largeTitle, { color }]}
         >
           {getConcertTitle(concert)}
@@ -57,7 +56,7 @@ export function ConcertCard({
         {!!description && (
           <Text
             variant="caption"
-            numberOfLines={maxLineCount}
+            numberOfLines={isLarge ? undefined : 3}
             style={{ color }}
           >
             {description}

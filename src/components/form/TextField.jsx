@@ -22,7 +22,7 @@ export function TextField({
       <View
         style={[
           styles.frame,
-          { backgroundColor: colors.surface, borderColor: colors.border },
+          { backgroundColor: colors.surface, borderColor: colors.outline },
           isFocused && { borderColor: colors.textSecondary },
           error && { borderColor: colors.danger },
         ]}

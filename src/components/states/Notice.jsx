@@ -12,7 +12,7 @@ export function Notice({ icon, message }) {
       role="alert"
       style={[styles.notice, { backgroundColor: colors.accentSurface }]}
     >
-      <Icon icon={icon} size={17} />
+      <Icon icon={icon} size={16} />
       <Text variant="caption" style={styles.message}>
         {message}
       </Text>
@@ -25,8 +25,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: radii.input,
     flexDirection: 'row',
-    gap: 10,
-    paddingHorizontal: 14,
+    gap: 8,
+    paddingLeft: 12,
+    paddingRight: 8,
     paddingVertical: 11,
   },
   message: { flex: 1 },

@@ -53,7 +53,7 @@ export function StatCard({ children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 6 },
+  card: { flexDirection: 'row', gap: 4, paddingHorizontal: 10 },
   stat: {
     alignItems: 'center',
     flex: 1,

@@ -56,7 +56,7 @@ export function RatingGap({ pair }) {
 function LegendKey({ name, color }) {
   const { colors } = useTheme();
   return (
-    <>
+    <View style={styles.legendKey}>
       <View style={[styles.dot, { backgroundColor: colors[color] }]} />
       <Text
         variant="caption"
@@ -66,7 +66,7 @@ function LegendKey({ name, color }) {
       >
         {name}
       </Text>
-    </>
+    </View>
   );
 }
 
@@ -90,7 +90,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: MARKER_SIZE,
   },
-  legend: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  legend: { flexDirection: 'row', gap: 12 },
+  legendKey: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   dot: { borderRadius: radii.round, height: 7, width: 7 },
   name: { maxWidth: 140 },
 });
