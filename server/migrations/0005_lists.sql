@@ -30,14 +30,18 @@ CREATE TABLE list_entries (
   position smallint NOT NULL CHECK (position BETWEEN 1 AND 500),
   note text CHECK (char_length(note) BETWEEN 1 AND 280),
   updated_at timestamptz NOT NULL,
+  -- Null until the first update of the note. That update applies even when it is older than
+  -- the entry, as it is when two phones added the same ref.
+  note_updated_at timestamptz,
   CHECK (num_nonnulls(item_id, venue_id, concert_id) = 1),
-  UNIQUE (list_id, ref_id),
   -- A deferrable constraint is checked after the statement, so one UPDATE can permute positions.
   UNIQUE (list_id, position) DEFERRABLE
 );
-CREATE INDEX list_entries_item_index ON list_entries (item_id) WHERE item_id IS NOT NULL;
-CREATE INDEX list_entries_venue_index ON list_entries (venue_id) WHERE venue_id IS NOT NULL;
-CREATE INDEX list_entries_concert_index ON list_entries (concert_id) WHERE concert_id IS NOT NULL;
+-- A reorder inserts every row into each of its indexes again, so one index both
+-- serves the foreign key and keeps a ref unique within a list.
+CREATE UNIQUE INDEX list_entries_item_index ON list_entries (item_id, list_id) WHERE item_id IS NOT NULL;
+CREATE UNIQUE INDEX list_entries_venue_index ON list_entries (venue_id, list_id) WHERE venue_id IS NOT NULL;
+CREATE UNIQUE INDEX list_entries_concert_index ON list_entries (concert_id, list_id) WHERE concert_id IS NOT NULL;
 
 -- The ids of deleted entries, so that a repeated request cannot add one again.
 CREATE TABLE list_entry_tombstones (
