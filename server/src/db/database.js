@@ -4,12 +4,15 @@ import { camelCase, memoize, noop } from 'lodash-es';
 const getPropertyName = memoize(camelCase);
 const getStatementName = memoize(text => hash('sha1', text));
 
-function convertRow(row, fields) {
-  const converted = {};
-  for (const { name } of fields) {
-    converted[getPropertyName(name)] = row[name];
-  }
-  return converted;
+function convertRows({ rows, fields }) {
+  const propertyNames = fields.map(field => getPropertyName(field.name));
+  return rows.map(values => {
+    const row = {};
+    propertyNames.forEach((name, index) => {
+      row[name] = values[index];
+    });
+    return row;
+  });
 }
 
 /**
@@ -18,12 +21,12 @@ function convertRow(row, fields) {
  */
 function createExecutor(connection) {
   function runStatement({ text, values }) {
-    return connection.query({ name: getStatementName(text), text, values });
+    const name = getStatementName(text);
+    return connection.query({ name, text, values, rowMode: 'array' });
   }
 
   async function getRows(statement) {
-    const { rows, fields } = await runStatement(statement);
-    return rows.map(row => convertRow(row, fields));
+    return convertRows(await runStatement(statement));
   }
 
   return {
