@@ -3,6 +3,7 @@ import { buildItemJson } from '../catalog/queries.js';
 import { formatTimestamp } from '../db/formatTimestamp.js';
 import { buildFolloweeQuery } from '../follows/queries.js';
 import { buildPageQuery } from '../http/pagination.js';
+import { buildNewRecordClause } from '../sync/queries.js';
 import { findRowPageWhere, findRowsByIds } from '../sync/rowQueries.js';
 import { buildUserJson } from '../users/queries.js';
 import { buildVisibilityCondition } from '../users/visibility.js';
@@ -85,35 +86,51 @@ export function findFriendReviewPage(db, { itemId, viewerId, cursor }) {
   );
 }
 
+function buildLogInsert(log) {
+  return sql`
+    INSERT INTO logs (
+      id, user_id, item_id, listened_on, rating, review,
+      on_repeat, visibility, is_imported, created_at, updated_at
+    )
+    SELECT ${log.id}, ${log.userId}, ${log.itemId}, ${log.listenedOn}, ${log.rating}, nullif(${log.review}, ''),
+           ${log.onRepeat ?? false}, ${log.visibility}, ${log.isImported ?? false}, ${log.updatedAt}, ${log.updatedAt}
+  `;
+}
+
+function buildBookmarkCondition({ userId, itemId }) {
+  return sql`EXISTS (SELECT FROM bookmarks WHERE user_id = ${userId} AND item_id = ${itemId})`;
+}
+
+/**
+ * Inserts `log` and its sync record in one statement, and returns the stored Log. Returns undefined
+ * and inserts neither when `log.id` is in use, the item is bookmarked or the user has a concurrent write.
+ */
+export function insertLogWithRecord(db, log) {
+  const { id: rowId, userId, updatedAt } = log;
+  const recordClause = buildNewRecordClause(
+    { entity: 'logs', rowId, userId, updatedAt },
+    sql`NOT ${buildBookmarkCondition(log)}`,
+  );
+  return db.getRow(sql`
+    ${recordClause}
+    ${buildLogInsert(log)}
+    FROM record
+    RETURNING ${logColumns}
+  `);
+}
+
 /** Inserts `log`, or updates its editable columns, and returns the stored Log with `isBookmarked`. */
 export function upsertLog(db, log) {
   return db.getRow(sql`
-    WITH written AS (
-      INSERT INTO logs (
-        id, user_id, item_id, listened_on, rating, review,
-        on_repeat, visibility, is_imported, created_at, updated_at
-      )
-      VALUES (
-        ${log.id}, ${log.userId}, ${log.itemId}, ${log.listenedOn}, ${log.rating}, nullif(${log.review}, ''),
-        ${log.onRepeat ?? false}, ${log.visibility}, ${log.isImported ?? false}, ${log.updatedAt}, ${log.updatedAt}
-      )
-      ON CONFLICT (id) DO UPDATE
-      SET listened_on = excluded.listened_on,
-          rating = excluded.rating,
-          review = excluded.review,
-          on_repeat = excluded.on_repeat,
-          visibility = excluded.visibility,
-          updated_at = excluded.updated_at
-      RETURNING *
-    )
-    SELECT ${logColumns},
-           EXISTS (
-             SELECT
-             FROM bookmarks
-             WHERE bookmarks.user_id = logs.user_id
-               AND bookmarks.item_id = logs.item_id
-           ) AS is_bookmarked
-    FROM written AS logs
+    ${buildLogInsert(log)}
+    ON CONFLICT (id) DO UPDATE
+    SET listened_on = excluded.listened_on,
+        rating = excluded.rating,
+        review = excluded.review,
+        on_repeat = excluded.on_repeat,
+        visibility = excluded.visibility,
+        updated_at = excluded.updated_at
+    RETURNING ${logColumns}, ${buildBookmarkCondition(log)} AS is_bookmarked
   `);
 }
 

@@ -7,7 +7,7 @@ import {
   logUpdateSchema,
 } from './schemas.js';
 import {
-  createLog,
+  createAndCommitLog,
   deleteLog,
   getLog,
   listLogs,
@@ -24,9 +24,10 @@ export const logRoutes = defineRowRoutes({
     detail: logDetailSchema,
     page: logPageSchema,
   },
+  isCreateTransactional: false,
   service: {
     listRows: listLogs,
-    createRow: createLog,
+    createRow: createAndCommitLog,
     getRow: getLog,
     updateRow: updateLog,
     deleteRow: deleteLog,

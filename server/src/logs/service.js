@@ -7,20 +7,27 @@ import {
 } from '../http/problems.js';
 import { assertNotFuture } from '../lib/dates.js';
 import { findRowDetail, findRowPage } from '../sync/rowQueries.js';
-import { createRow, deleteRow, updateRow } from '../sync/rows.js';
+import {
+  applyRowDefaults,
+  createRow,
+  deleteRow,
+  updateRow,
+} from '../sync/rows.js';
+import { clampTimestamp } from '../sync/writes.js';
 import { requireVisibleRow } from '../users/visibility.js';
 import {
   deleteLogRow,
   findFriendReviewPage,
   findLog,
   findOnRepeatPage,
+  insertLogWithRecord,
   logTable,
   upsertLog,
 } from './queries.js';
 import { logRecreateSchema } from './schemas.js';
 
-function storeLog(db, log) {
-  return mapConstraintErrors(upsertLog(db, log), {
+function mapLogErrors(promise, log) {
+  return mapConstraintErrors(promise, {
     logs_item_id_fkey: () => createReferenceProblem('itemId', log.itemId),
     logs_date_required: () =>
       createFieldProblem(
@@ -34,7 +41,7 @@ function storeLog(db, log) {
 const logRepository = {
   entity: 'logs',
   findRow: findLog,
-  storeRow: storeLog,
+  storeRow: (db, log) => mapLogErrors(upsertLog(db, log), log),
   deleteRow: deleteLogRow,
   recreateSchema: logRecreateSchema,
 };
@@ -48,9 +55,22 @@ async function completeLogWrite(db, user, { isBookmarked, ...log }) {
 }
 
 export async function createLog(db, user, input) {
-  assertNotFuture('listenedOn', input.listenedOn, input.utcOffsetMinutes);
   const row = await createRow(db, logRepository, { user, input });
   return completeLogWrite(db, user, row);
+}
+
+/**
+ * Has the effect of `createLog` in a transaction, which takes four round trips.
+ * Most logs take one. `db` must not be a transaction.
+ */
+export async function createAndCommitLog(db, user, input) {
+  assertNotFuture('listenedOn', input.listenedOn, input.utcOffsetMinutes);
+  const updatedAt = clampTimestamp(input.updatedAt);
+  const values = { ...applyRowDefaults(user, input), updatedAt };
+  const log = await mapLogErrors(insertLogWithRecord(db, values), values);
+  return (
+    log ?? db.runTransaction(transaction => createLog(transaction, user, input))
+  );
 }
 
 export async function updateLog(db, user, logId, input) {

@@ -6,7 +6,13 @@ import { deleteQuerySchema } from './writeSchemas.js';
  * Returns the five routes that every synchronized entity has under `path`.
  * @returns {import('../http/createRouter.js').Route[]}
  */
-export function defineRowRoutes({ path, resourceName, schemas, service }) {
+export function defineRowRoutes({
+  path,
+  resourceName,
+  schemas,
+  isCreateTransactional = true,
+  service,
+}) {
   return [
     {
       method: 'get',
@@ -24,6 +30,7 @@ export function defineRowRoutes({ path, resourceName, schemas, service }) {
       body: schemas.create,
       response: schemas.row,
       status: 201,
+      isTransactional: isCreateTransactional,
       handler: ({ db, user, body }) => service.createRow(db, user, body),
     },
     {

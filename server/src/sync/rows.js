@@ -19,19 +19,24 @@ function describeWrite({ entity }, { user, rowId, input }) {
   return { entity, rowId, userId: user.id, updatedAt: input.updatedAt };
 }
 
+/** Returns the values of a new row, except its clamped `updatedAt`. */
+export function applyRowDefaults(user, input) {
+  const { id = randomUUID(), visibility = user.defaultVisibility } = input;
+  return { ...input, id, userId: user.id, visibility };
+}
+
 /**
  * Returns the new row, or the current version of the row for a repeated request.
  * @param {Repository} repository
  */
 export async function createRow(db, repository, { user, input }) {
-  const { id = randomUUID(), visibility = user.defaultVisibility } = input;
-  const write = describeWrite(repository, { user, rowId: id, input });
+  const values = applyRowDefaults(user, input);
+  const write = describeWrite(repository, { user, rowId: values.id, input });
   const { isNew, updatedAt } = await recordCreation(db, write);
   if (!isNew) {
-    return repository.findRow(db, id, user.id);
+    return repository.findRow(db, values.id, user.id);
   }
-  const values = { ...input, id, userId: user.id, visibility, updatedAt };
-  return repository.storeRow(db, values);
+  return repository.storeRow(db, { ...values, updatedAt });
 }
 
 /**

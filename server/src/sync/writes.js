@@ -17,12 +17,7 @@ export function clampTimestamp(timestamp) {
 
 async function recordWrite(db, write) {
   const updatedAt = clampTimestamp(write.updatedAt);
-  const record = await upsertSyncRecord(db, {
-    keepsStoredState: false,
-    isDeletion: false,
-    ...write,
-    updatedAt,
-  });
+  const record = await upsertSyncRecord(db, { ...write, updatedAt });
   if (!record) {
     const detail = `id must identify one of the user's own ${write.entity}, received ${write.rowId}`;
     throw new Problem('not_owner', detail);
