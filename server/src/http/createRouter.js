@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import { authenticateRequest } from '../auth/sessions.js';
 import { runTasksAfterCommit } from './afterCommit.js';
+import { JsonText } from './jsonText.js';
 import { readUpload } from './uploads.js';
 import { parseInput } from './validation.js';
 
@@ -40,6 +41,10 @@ function parseInputs(route, request) {
 }
 
 function sendResult(route, response, result) {
+  if (result instanceof JsonText) {
+    response.status(getSuccessStatus(route)).type('json').send(result.text);
+    return;
+  }
   if (!route.contentType) {
     response.status(getSuccessStatus(route)).json(result);
     return;

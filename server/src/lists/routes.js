@@ -13,7 +13,7 @@ import {
 import {
   createList,
   deleteList,
-  getList,
+  getListJson,
   listSummaries,
   updateList,
 } from './service.js';
@@ -33,7 +33,7 @@ export const listRoutes = [
     service: {
       listRows: listSummaries,
       createRow: createList,
-      getRow: getList,
+      getRow: getListJson,
       updateRow: updateList,
       deleteRow: deleteList,
     },

@@ -1,3 +1,4 @@
+import { serializeWithProperty } from '../http/jsonText.js';
 import { buildPage } from '../http/pagination.js';
 import { findListRatings } from '../ratings/queries.js';
 import { resolveUpdate } from '../sync/resolveUpdate.js';
@@ -6,10 +7,10 @@ import { createRow, deleteRow } from '../sync/rows.js';
 import { requireVisibleRow } from '../users/visibility.js';
 import { beginListWrite } from './beginListWrite.js';
 import { createInitialEntries } from './entries/createInitialEntries.js';
+import { findEntriesJson } from './entries/queries.js';
 import { generateShareSlug } from './generateShareSlug.js';
 import {
   deleteListRow,
-  embedEntries,
   findList,
   findListPage,
   insertList,
@@ -47,14 +48,19 @@ export function deleteList(db, user, listId, input) {
   return deleteRow(db, listRepository, { user, rowId: listId, input });
 }
 
-export async function getList(db, viewer, listId) {
+/** Returns the ListDetail as a JsonText. */
+export async function getListJson(db, viewer, listId) {
   const row = await findRowDetail(db, listTable, listId, viewer.id);
   const list = requireVisibleRow(row, 'list', listId);
-  const [[listWithEntries], ownerRatings] = await Promise.all([
-    embedEntries(db, [list], viewer.id),
+  const [entriesJson, ownerRatings] = await Promise.all([
+    findEntriesJson(db, listId, viewer.id),
     findListRatings(db, list, viewer.id),
   ]);
-  return { ...listWithEntries, ownerRatings };
+  return serializeWithProperty(
+    { ...list, ownerRatings },
+    'entries',
+    entriesJson,
+  );
 }
 
 export async function listSummaries(db, viewer, ownerId, cursor) {

@@ -14,6 +14,17 @@ async function listSummariesAsNonFollower(owner) {
   return getItems(await createUser(), `/users/${owner.id}/lists`);
 }
 
+test('returns JSON syntax in a title and a note unchanged', async () => {
+  const text = '"}],\\ 🎸';
+  const user = await createUser();
+  const list = await createList(user, { title: text });
+  const entry = await createEntry(user, list, { note: text });
+
+  const { body } = await user.get(`/lists/${list.id}`);
+
+  expect(body).toMatchObject({ title: text, entries: [entry] });
+});
+
 test('summarizes a list with its count and first three entries', async () => {
   const { user, entries } = await createListFixture(['A', 'B', 'C', 'D']);
 

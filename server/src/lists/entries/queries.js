@@ -23,15 +23,16 @@ function buildEntryQuery(rowQuery, viewerId) {
   const isVisible = sql`list_entries.concert_id IS NULL OR visible_concert.id IS NOT NULL`;
   return sql`
     SELECT list_entries.id,
-           list_entries.list_id,
-           CASE WHEN ${isVisible} THEN list_entries.ref_id END AS ref_id,
+           list_entries.list_id AS "listId",
+           CASE WHEN ${isVisible} THEN list_entries.ref_id END AS "refId",
            list_entries.position,
            CASE WHEN ${isVisible} THEN list_entries.note END AS note,
-           ${formatTimestamp(sql`list_entries.updated_at`)} AS updated_at,
+           ${formatTimestamp(sql`list_entries.updated_at`)} AS "updatedAt",
            ${buildItemJson(sql`list_entries.item_id`)} AS item,
            (SELECT ${venueJson} FROM venues WHERE venues.id = list_entries.venue_id) AS venue,
            to_json(visible_concert) AS concert
-    FROM (${rowQuery}) AS list_entries
+    -- With sorted input, PostgreSQL sends each row as soon as it is built.
+    FROM (${rowQuery} ORDER BY position) AS list_entries
     LEFT JOIN LATERAL (
       SELECT ${concertColumns}
       FROM concerts
@@ -45,18 +46,30 @@ function buildEntryQuery(rowQuery, viewerId) {
 }
 
 export function findEntries(db, { listIds, viewerId, maxPosition }) {
+  // The scalar subqueries hide the values from the planner, which otherwise plans every execution.
   const rowQuery = sql`
     SELECT leading_entries.*
-    FROM unnest(${listIds}::uuid[]) AS requested (list_id)
+    FROM unnest((SELECT ${listIds}::uuid[])) AS requested (list_id)
     CROSS JOIN LATERAL (
       SELECT *
       FROM list_entries
       WHERE list_entries.list_id = requested.list_id
       ORDER BY position
-      LIMIT ${maxPosition}
+      LIMIT (SELECT ${maxPosition}::integer)
     ) AS leading_entries
   `;
   return db.getRows(buildEntryQuery(rowQuery, viewerId));
+}
+
+/** Returns the list's entries as the text of a JSON array, so that the API neither parses nor serializes them. */
+export async function findEntriesJson(db, listId, viewerId) {
+  const rowQuery = sql`SELECT * FROM list_entries WHERE list_id = ${listId}`;
+  const rows = await db.getRows(sql`
+    SELECT row_to_json(entries)::text AS json
+    FROM (${buildEntryQuery(rowQuery, viewerId)}) AS entries
+    ORDER BY position
+  `);
+  return `[${rows.map(row => row.json).join(',')}]`;
 }
 
 export function findEntry(db, entryId, viewerId) {

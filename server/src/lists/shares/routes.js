@@ -9,7 +9,7 @@ import {
   slugParamsSchema,
 } from './schemas.js';
 import {
-  getListBySlug,
+  getListJsonBySlug,
   listRecipients,
   listSharedLists,
   shareList,
@@ -22,7 +22,7 @@ export const shareRoutes = [
     summary: 'Get the list of a share link',
     params: slugParamsSchema,
     response: listDetailSchema,
-    handler: ({ db, user, params }) => getListBySlug(db, user, params.slug),
+    handler: ({ db, user, params }) => getListJsonBySlug(db, user, params.slug),
   },
   {
     method: 'get',

@@ -7,7 +7,7 @@ import {
 } from '../../http/problems.js';
 import { notifyListShare } from '../../notifications/events.js';
 import { requireVisibleUser } from '../../users/service.js';
-import { getList } from '../service.js';
+import { getListJson } from '../service.js';
 import {
   findListIdBySlug,
   findRecipientPage,
@@ -15,12 +15,17 @@ import {
   insertShare,
 } from './queries.js';
 
-export async function getListBySlug(db, viewer, slug) {
+export async function getListJsonBySlug(db, viewer, slug) {
   const listId = await findListIdBySlug(db, slug);
   if (!listId) {
     throw createNotFoundProblem('list', slug);
   }
-  return getList(db, viewer, listId);
+  return getListJson(db, viewer, listId);
+}
+
+export async function getListBySlug(db, viewer, slug) {
+  const { text } = await getListJsonBySlug(db, viewer, slug);
+  return JSON.parse(text);
 }
 
 async function requireOwnList(db, user, id) {
