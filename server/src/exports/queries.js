@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { formatTimestamp } from '../db/formatTimestamp.js';
 
 function buildExportedItem(itemId) {
   return sql`(
@@ -38,10 +39,12 @@ export function findProfile(db, userId) {
 export function findLogs(db, userId) {
   return db.getRows(sql`
     SELECT id, ${buildExportedItem(sql`logs.item_id`)} AS item,
-           listened_on, rating, review, on_repeat, visibility, created_at, updated_at
+           listened_on, rating, review, on_repeat, visibility,
+           ${formatTimestamp(sql`created_at`)} AS created_at,
+           ${formatTimestamp(sql`updated_at`)} AS updated_at
     FROM logs
     WHERE user_id = ${userId}
-    ORDER BY created_at, id
+    ORDER BY logs.created_at, id
   `);
 }
 
