@@ -3,10 +3,14 @@ import { buildEngagementColumns } from '../activities/engagement.js';
 import { buildItemJson } from '../catalog/queries.js';
 import { concertTable } from '../concerts/queries.js';
 import { buildFolloweeQuery } from '../follows/queries.js';
-import { buildCursorColumn, pageLimitClause } from '../http/pagination.js';
+import {
+  buildCursorColumn,
+  PAGE_SIZE,
+  pageLimitClause,
+} from '../http/pagination.js';
 import { listSummaryTable } from '../lists/queries.js';
 import { logTable } from '../logs/queries.js';
-import { buildLatestRatingsQuery } from '../ratings/queries.js';
+import { buildLatestRatingQuery } from '../ratings/queries.js';
 import { buildRowJson } from '../sync/rowQueries.js';
 import { buildUserJson } from '../users/queries.js';
 import { buildVisibilityCondition } from '../users/visibility.js';
@@ -34,6 +38,11 @@ function buildActivityPageQuery(page) {
     page.viewerId,
     sql`${buildAuthorQuery(sql`follows.followee_id`, page)} LIMIT 1`,
   );
+  // When the latest posts of `authors` fill the page, no older post can be on it.
+  const minPostedAt = sql`coalesce(
+    (SELECT posted_at FROM authors ORDER BY posted_at DESC OFFSET ${PAGE_SIZE}),
+    '-infinity'
+  )`;
   return sql`
     WITH authors AS (
       ${latestPostsQuery}
@@ -42,7 +51,13 @@ function buildActivityPageQuery(page) {
     )
     SELECT posts.*
     FROM authors
-    CROSS JOIN LATERAL (${buildAuthorQuery(sql`authors.user_id`, page)} ${pageLimitClause}) AS posts
+    CROSS JOIN LATERAL (
+      SELECT *
+      FROM (${buildAuthorQuery(sql`authors.user_id`, page)}) AS author_posts
+      WHERE posted_at >= ${minPostedAt}
+      ORDER BY posted_at DESC, id DESC
+      ${pageLimitClause}
+    ) AS posts
     ORDER BY posts.posted_at DESC, posts.id DESC
     ${pageLimitClause}
   `;
@@ -72,30 +87,34 @@ export function findFeedPage(db, viewerId, cursor) {
  * them. Ratings only break ties, so they are read only for the most logged items.
  */
 export function findTrendingItems(db, viewerId) {
-  const recentLogsQuery = sql`
-    SELECT item_id, user_id
-    FROM logs
-    WHERE logs.user_id = follows.followee_id
-      AND logs.created_at > now() - make_interval(days => ${TRENDING_DAYS})
-      AND NOT logs.is_imported
-      AND ${buildVisibilityCondition('logs', viewerId)}
-  `;
-  const ratingCondition = sql`logs.item_id = candidates.item_id AND logs.user_id = friends.id`;
+  const logKey = {
+    userId: sql`listeners.user_id`,
+    itemId: sql`listeners.item_id`,
+  };
   return db.getRows(sql`
-    WITH candidates AS (
-      SELECT item_id, count(*) AS log_count, array_agg(user_id) AS friend_ids
-      FROM (${buildFolloweeQuery(viewerId, recentLogsQuery)}) AS recent_logs
+    WITH recent_logs AS (
+      SELECT item_id, user_id
+      FROM logs
+      WHERE user_id = ANY(ARRAY(SELECT followee_id FROM follows WHERE follower_id = ${viewerId}))
+        -- The scalar subquery hides the value from the planner, which otherwise plans every execution.
+        AND created_at > (SELECT now() - make_interval(days => ${TRENDING_DAYS}))
+        AND NOT is_imported
+        AND ${buildVisibilityCondition('logs', viewerId)}
+    ), candidates AS (
+      SELECT item_id, count(*) AS log_count
+      FROM recent_logs
       GROUP BY item_id
       ORDER BY log_count DESC
       FETCH FIRST ${TRENDING_ITEM_COUNT} ROWS WITH TIES
-    ), trending AS (
-      SELECT item_id, log_count, average_rating, rating_count
+    ), listeners AS (
+      SELECT DISTINCT item_id, log_count, user_id
       FROM candidates
-      CROSS JOIN LATERAL (
-        SELECT avg(rating) AS average_rating, count(*) AS rating_count
-        FROM (SELECT DISTINCT unnest(friend_ids) AS id) AS friends
-        CROSS JOIN LATERAL (${buildLatestRatingsQuery(ratingCondition, viewerId)}) AS latest
-      ) AS ratings
+      JOIN recent_logs USING (item_id)
+    ), trending AS (
+      SELECT listeners.item_id, log_count, avg(rating) AS average_rating, count(rating) AS rating_count
+      FROM listeners
+      LEFT JOIN LATERAL (${buildLatestRatingQuery(logKey, viewerId)}) AS latest ON true
+      GROUP BY listeners.item_id, log_count
       ORDER BY log_count DESC, average_rating DESC NULLS LAST, item_id
       LIMIT ${TRENDING_ITEM_COUNT}
     )

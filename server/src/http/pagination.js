@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './schemas.js';
 
-const PAGE_SIZE = 20;
+export const PAGE_SIZE = 20;
 export const CURSOR_SEPARATOR = '_';
 export const MIN_ID = '00000000-0000-0000-0000-000000000000';
 

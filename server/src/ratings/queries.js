@@ -15,6 +15,12 @@ export function buildLatestRatingsQuery(logCondition, viewerId) {
   `;
 }
 
+/** Selects the same for one user and item. LIMIT ends the index scan before their older logs. */
+export function buildLatestRatingQuery({ userId, itemId }, viewerId) {
+  const condition = sql`logs.user_id = ${userId} AND logs.item_id = ${itemId}`;
+  return sql`${buildLatestRatingsQuery(condition, viewerId)} LIMIT 1`;
+}
+
 /** `ratingQuery` selects the rating of `follows.followee_id`. */
 function findFriendsRating(db, viewerId, ratingQuery) {
   return db.getRow(sql`
@@ -25,11 +31,11 @@ function findFriendsRating(db, viewerId, ratingQuery) {
 }
 
 export function findFriendsItemRating(db, itemId, viewerId) {
-  const condition = sql`logs.user_id = follows.followee_id AND logs.item_id = ${itemId}`;
+  const logKey = { userId: sql`follows.followee_id`, itemId };
   return findFriendsRating(
     db,
     viewerId,
-    buildLatestRatingsQuery(condition, viewerId),
+    buildLatestRatingQuery(logKey, viewerId),
   );
 }
 
@@ -51,11 +57,11 @@ export function findFriendsVenueRating(db, venueId, viewerId) {
 
 /** Returns the owner's rating of each rated item of `list`, by item id. */
 export async function findListRatings(db, list, viewerId) {
-  const condition = sql`logs.user_id = ${list.userId} AND logs.item_id = list_entries.item_id`;
+  const logKey = { userId: list.userId, itemId: sql`list_entries.item_id` };
   const { ratings } = await db.getRow(sql`
     SELECT coalesce(json_object_agg(latest.item_id, latest.rating), '{}') AS ratings
     FROM list_entries
-    CROSS JOIN LATERAL (${buildLatestRatingsQuery(condition, viewerId)}) AS latest
+    CROSS JOIN LATERAL (${buildLatestRatingQuery(logKey, viewerId)}) AS latest
     WHERE list_entries.list_id = ${list.id}
   `);
   return ratings;

@@ -147,6 +147,18 @@ test('orders the cards of more followees than a page holds', async () => {
   expect(await getIds(follower, '/feed')).toEqual(expectedIds);
 });
 
+test('returns the cards of 23 followees with equal timestamps', async () => {
+  const logs = await Promise.all(
+    times(23, async () => createLog(await createFollowee(follower))),
+  );
+  const logIds = map(logs, 'id');
+  await server.db.execute(
+    sql`UPDATE activities SET posted_at = now() WHERE id = ANY(${logIds})`,
+  );
+
+  expect(await getIds(follower, '/feed')).toEqual(logIds.sort().reverse());
+});
+
 test('takes the same number of queries for 1 card as for 20', async () => {
   await createEntry(followee, await createList(followee));
   const singleCardQueryCount = await countFeedQueries();
