@@ -1,7 +1,12 @@
 import sql from 'sql-template-tag';
+import { copyRows } from '../db/copyRows.js';
 import { computeKey, computeMatchKey } from './keys.js';
-import { buildVocabularyUpsert } from './search/queries.js';
-import { buildSearchVector, computeTitleKey } from './search/tokens.js';
+import {
+  computeTitleKey,
+  formatSearchVector,
+  tokenizeItem,
+} from './search/tokens.js';
+import { upsertVocabulary } from './search/vocabulary.js';
 
 /** The columns that an entry supplies. */
 const entryColumns = sql`
@@ -9,14 +14,21 @@ const entryColumns = sql`
   artist_id, other_artist_ids, album_id, release_count, popularity, created_by, is_operator_supplied
 `;
 
+const catalogLockKey = sql`'catalog_items'::regclass::bigint`;
+
 /**
  * Serializes the transactions that create items, until the current one ends.
  * A unique index cannot express the matching rule. A request must call it within
  * `runQueuedTransaction`, or the requests that wait for it exhaust the pool.
  */
 export function lockCatalog(db) {
+  return db.execute(sql`SELECT pg_advisory_xact_lock(${catalogLockKey})`);
+}
+
+/** Excludes the holders of `lockCatalog`, but not the parallel transactions of an import. */
+export function lockCatalogShared(db) {
   return db.execute(
-    sql`SELECT pg_advisory_xact_lock('catalog_items'::regclass::bigint)`,
+    sql`SELECT pg_advisory_xact_lock_shared(${catalogLockKey})`,
   );
 }
 
@@ -28,15 +40,19 @@ export function findItemsByDiscogsIds(db, sourceIds) {
   `);
 }
 
-export function findItemsByMatchKeys(db, matchKeys) {
+export function findItemsByMatchKeys(db, matchKeys, excludedSource) {
   return db.getRows(sql`
     SELECT requested.key, ${entryColumns}
     FROM unnest(${matchKeys}::text[]) AS requested (key)
     JOIN catalog_items ON match_key = requested.key::uuid
+    WHERE source IS DISTINCT FROM ${excludedSource}
   `);
 }
 
-export function findItemsByIdempotencyKeys(db, keys) {
+export async function findItemsByIdempotencyKeys(db, keys) {
+  if (keys.length === 0) {
+    return [];
+  }
   const hashes = keys.map(key => computeKey(key));
   return db.getRows(sql`
     SELECT requested.key, ${entryColumns}
@@ -58,7 +74,15 @@ export function insertIdempotencyKeys(db, rows) {
   `);
 }
 
-function convertToRow(item) {
+function computeSearchFields(item) {
+  return {
+    item,
+    tokens: tokenizeItem(item),
+    popularity: Math.max(item.popularity, item.releaseCount),
+  };
+}
+
+function convertToRow({ item, tokens, popularity }) {
   return {
     id: item.id,
     kind: item.kind,
@@ -71,33 +95,42 @@ function convertToRow(item) {
     year: item.year,
     art_url: item.artUrl,
     artist_id: item.artistId,
-    other_artist_ids: item.otherArtistIds,
+    other_artist_ids: item.otherArtistIds && `{${item.otherArtistIds.join()}}`,
     album_id: item.albumId,
     release_count: item.releaseCount,
-    popularity: Math.max(item.popularity, item.releaseCount),
+    popularity,
     created_by: item.createdBy,
     is_operator_supplied: item.isOperatorSupplied,
     match_key: computeMatchKey(item),
     title_key: computeTitleKey(item.kind, item.title),
-    search_vector: buildSearchVector(item),
+    search_vector: formatSearchVector(tokens),
   };
 }
 
-/** Inserts or replaces `items` and adds their words to the vocabulary. */
-export function upsertItems(db, items) {
-  const rows = JSON.stringify(items.map(convertToRow));
-  return db.execute(sql`
-    WITH written AS (
-      INSERT INTO catalog_items (${entryColumns}, match_key, title_key, search_vector)
-      SELECT ${entryColumns}, match_key, title_key, search_vector
-      FROM json_populate_recordset(NULL::catalog_items, ${rows})
-      ON CONFLICT (id) DO UPDATE
-      SET (${entryColumns}, match_key, title_key, search_vector, cached_at) = (
-        SELECT ${entryColumns}, match_key, title_key, search_vector, now()
-        FROM (SELECT excluded.*) AS replacement
-      )
-      RETURNING search_vector, popularity
+async function upsertRows(db, rows) {
+  if (rows.length === 0) {
+    return;
+  }
+  await db.execute(sql`
+    INSERT INTO catalog_items (${entryColumns}, match_key, title_key, search_vector)
+    SELECT ${entryColumns}, match_key, title_key, search_vector
+    FROM json_populate_recordset(NULL::catalog_items, ${JSON.stringify(rows)})
+    ON CONFLICT (id) DO UPDATE
+    SET (${entryColumns}, match_key, title_key, search_vector, cached_at) = (
+      SELECT ${entryColumns}, match_key, title_key, search_vector, now()
+      FROM (SELECT excluded.*) AS replacement
     )
-    ${buildVocabularyUpsert(sql`written`)}
   `);
+}
+
+/**
+ * Inserts or replaces `items`, inserts `newItems` with the faster COPY, and adds
+ * the words of both to the vocabulary.
+ */
+export async function upsertItems(db, items, newItems = []) {
+  const upserts = items.map(computeSearchFields);
+  const inserts = newItems.map(computeSearchFields);
+  await upsertRows(db, upserts.map(convertToRow));
+  await copyRows(db, 'catalog_items', inserts.map(convertToRow));
+  await upsertVocabulary(db, [...upserts, ...inserts]);
 }

@@ -33,6 +33,11 @@ function selectEquivalentCandidate(entry, candidates) {
   );
 }
 
+/** Returns the source of the items that none of `entries` can merge with, or null. Two Discogs ids never merge. */
+function getExcludedSource(entries) {
+  return entries.every(entry => entry.source === 'discogs') ? 'discogs' : null;
+}
+
 /**
  * The matching rule. `candidates` have the kind, title and artist of `entry`.
  * Returns the only one that `entry` may merge with, or undefined.
@@ -42,7 +47,7 @@ function selectCandidate(entry, candidates) {
     return undefined;
   }
   const matches = candidates.filter(
-    ({ item }) => entry.source !== 'discogs' || item.source !== 'discogs',
+    ({ item }) => item.source !== getExcludedSource([entry]),
   );
   if (entry.kind !== 'album') {
     return selectEquivalentCandidate(entry, matches);
@@ -93,9 +98,11 @@ async function loadMatchIndex(db, entries) {
       candidatesByEntry.set(entry, candidates);
     }
   }
-  const candidateRows = await findItemsByMatchKeys(db, [
-    ...candidatesByKey.keys(),
-  ]);
+  const candidateRows = await findItemsByMatchKeys(
+    db,
+    [...candidatesByKey.keys()],
+    getExcludedSource(entries),
+  );
   for (const { key, ...item } of candidateRows) {
     candidatesByKey.get(key).push(getMatch(item));
   }

@@ -1,6 +1,7 @@
 import { deburr } from 'lodash-es';
 
-const ASCII_TEXT = /^[ -~]*$/;
+const NON_ASCII_OR_REPEATED_SPACE = /[^ -~]| {2}/;
+const SURROGATE = /[\ud800-\udfff]/;
 
 export function collapseWhitespace(text) {
   return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
@@ -11,8 +12,8 @@ export function collapseWhitespace(text) {
  * and typographic punctuation. PostgreSQL cannot do this in locale C.
  */
 export function normalizeText(text) {
-  if (ASCII_TEXT.test(text)) {
-    return collapseWhitespace(text.toLowerCase());
+  if (!NON_ASCII_OR_REPEATED_SPACE.test(text)) {
+    return text.toLowerCase().trim();
   }
   const foldedText = deburr(text.normalize('NFKD').toLowerCase())
     .replaceAll('ς', 'σ')
@@ -24,7 +25,8 @@ export function normalizeText(text) {
 
 /** Returns the first `maxLength` code points of `text`. */
 export function truncateText(text, maxLength) {
-  return text.length <= maxLength
-    ? text
-    : [...text].slice(0, maxLength).join('');
+  if (text.length <= maxLength || !SURROGATE.test(text)) {
+    return text.slice(0, maxLength);
+  }
+  return [...text].slice(0, maxLength).join('');
 }

@@ -4,16 +4,14 @@ import { pipeline } from 'node:stream';
 import { constants, createGunzip } from 'node:zlib';
 import { noop, uniq } from 'lodash-es';
 import { createDatabase } from '../../db/database.js';
-import { forceIndexScans } from '../../db/forceIndexScans.js';
-import { lockCatalog } from '../bulkQueries.js';
 import { readCsvEntries } from './csvReader.js';
 import { saveCsvEntries } from './csvWriter.js';
 import { readDiscogsRecords } from './discogsReader.js';
 import { saveDiscogsRecords } from './discogsWriter.js';
-import { lockImports } from './queries.js';
 import { refreshCatalog } from './refreshCatalog.js';
+import { runWithImportLock } from './transactions.js';
 
-/** The number of records and tracks in one transaction. */
+/** The number of records and tracks in one batch. */
 const BATCH_SIZE = 5000;
 
 const FORMATS = [
@@ -115,12 +113,9 @@ async function importRecords(database, filePath, summary, onProgress) {
     : fileStream;
 
   async function saveBatch(batch) {
-    const matches = await database.runTransaction(async db => {
-      await lockImports(db);
-      await lockCatalog(db);
-      await forceIndexScans(db);
-      return saveRecords(db, batch);
-    });
+    const matches = await runWithImportLock(database, () =>
+      saveRecords(database, batch),
+    );
     addToSummary(summary, batch, matches);
     onProgress({
       recordCount: summary.recordCount,

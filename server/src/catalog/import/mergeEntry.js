@@ -24,13 +24,15 @@ function getNamedAlbumId({ albumTitle, albumId }) {
 /**
  * Returns `item` with the fields of an imported `entry` merged in. Names and links
  * come from the source with the lowest rank, whichever was imported first.
+ * The fields are listed because spreading `item` is several times slower.
  */
 export function mergeEntry(item, entry) {
   const [preferred, other] = isPreferredSource(entry, item)
     ? [entry, item]
     : [item, entry];
   return {
-    ...item,
+    id: item.id,
+    kind: item.kind,
     source: preferred.source,
     sourceId: preferred.sourceId,
     sourceRank: preferred.sourceRank,
@@ -48,6 +50,7 @@ export function mergeEntry(item, entry) {
     artUrl: item.artUrl ?? entry.artUrl,
     releaseCount: item.releaseCount + entry.releaseCount,
     popularity: Math.max(item.popularity, entry.popularity),
+    createdBy: item.createdBy,
     isOperatorSupplied: true,
   };
 }

@@ -1,26 +1,34 @@
 import sql from 'sql-template-tag';
 import { isForeignKeyViolation } from '../../db/errors.js';
 import { buildCreditCondition } from '../queries.js';
-import { buildVocabularyUpsert } from '../search/queries.js';
+import { buildVocabularyUpsert } from '../search/vocabulary.js';
 
 const MAX_DISAMBIGUATION_TITLE_LENGTH = 60;
 
-/** Serializes the transactions of concurrent imports, without blocking manual items. */
+/** Serializes the batches of concurrent imports, without blocking manual items. */
 export function lockImports(db) {
   return db.execute(
     sql`SELECT pg_advisory_xact_lock('discogs_releases'::regclass::bigint)`,
   );
 }
 
-/** Records `releaseIds` as imported and returns those that were not yet. */
-export async function insertReleaseIds(db, releaseIds) {
+/** Returns those of `releaseIds` that have not been imported. */
+export async function findNewReleaseIds(db, releaseIds) {
   const rows = await db.getRows(sql`
-    INSERT INTO discogs_releases (id)
-    SELECT unnest(${releaseIds}::bigint[])
-    ON CONFLICT (id) DO NOTHING
-    RETURNING id
+    SELECT unnest(${releaseIds}::bigint[]) AS id
+    EXCEPT
+    SELECT id
+    FROM discogs_releases
+    WHERE id = ANY(${releaseIds})
   `);
   return rows.map(row => row.id);
+}
+
+export function insertReleaseIds(db, releaseIds) {
+  return db.execute(sql`
+    INSERT INTO discogs_releases (id)
+    SELECT unnest(${releaseIds}::bigint[])
+  `);
 }
 
 /** @param {{ sourceId: string, increment: number }[]} counts */
@@ -119,10 +127,12 @@ export function updateLinks(db, items) {
   `);
 }
 
-export function applyPendingCounts(db) {
+/** Applies the counts in one hash partition of the source ids. */
+export function applyPendingCounts(db, partitionIndex, partitionCount) {
   return db.execute(sql`
     WITH pending AS (
       DELETE FROM discogs_pending_counts
+      WHERE abs(hashtext(source_id) % ${partitionCount}) = ${partitionIndex}
       RETURNING source_id, increment
     ), totals AS (
       SELECT source_id, sum(increment) AS increment
@@ -137,7 +147,7 @@ export function applyPendingCounts(db) {
         AND catalog_items.source = 'discogs'
       RETURNING search_vector, popularity
     )
-    ${buildVocabularyUpsert(sql`updated`)}
+    ${buildVocabularyUpsert(sql`SELECT unnest(tsvector_to_array(search_vector)), popularity FROM updated`)}
   `);
 }
 

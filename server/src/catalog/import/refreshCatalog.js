@@ -1,13 +1,17 @@
-import { isEqual } from 'lodash-es';
+import { isEqual, times } from 'lodash-es';
 import { resolveLinks } from '../links.js';
 import {
   applyPendingCounts,
-  lockImports,
   readUnlinkedItems,
   updateDisambiguations,
   updateLinks,
   vacuumCatalog,
 } from './queries.js';
+import {
+  awaitTransactions,
+  PARTITION_COUNT,
+  runWithImportLock,
+} from './transactions.js';
 
 /** Links the items that were stored before their artist or album. */
 async function linkItems(db) {
@@ -25,15 +29,14 @@ async function linkItems(db) {
  * data, so the next import completes the work of an interrupted one.
  */
 export async function refreshCatalog(database) {
-  for (const runStep of [
-    linkItems,
-    applyPendingCounts,
-    updateDisambiguations,
-  ]) {
-    await database.runTransaction(async db => {
-      await lockImports(db);
-      await runStep(db);
-    });
-  }
+  await runWithImportLock(database, async () => {
+    await database.runTransaction(linkItems);
+    await awaitTransactions(
+      times(PARTITION_COUNT, partitionIndex =>
+        applyPendingCounts(database, partitionIndex, PARTITION_COUNT),
+      ),
+    );
+    await updateDisambiguations(database);
+  });
   await vacuumCatalog(database);
 }

@@ -1,7 +1,6 @@
 import { isEqual, partition, uniq } from 'lodash-es';
 import { upsertItems } from '../bulkQueries.js';
 import { matchEntries } from '../matching.js';
-import { saveIdempotencyKeys } from '../storage.js';
 import { mergeEntry } from './mergeEntry.js';
 import { insertPendingCounts, updateRanksAndYears } from './queries.js';
 
@@ -9,13 +8,10 @@ import { insertPendingCounts, updateRanksAndYears } from './queries.js';
 const RELEASE_FIELDS = ['releaseCount', 'sourceRank', 'year'];
 
 function requiresUpsert({ item, storedItem }) {
-  return (
-    storedItem === null ||
-    Object.keys(storedItem).some(
-      field =>
-        !RELEASE_FIELDS.includes(field) &&
-        !isEqual(item[field], storedItem[field]),
-    )
+  return Object.keys(storedItem).some(
+    field =>
+      !isEqual(item[field], storedItem[field]) &&
+      !RELEASE_FIELDS.includes(field),
   );
 }
 
@@ -37,19 +33,21 @@ function buildPendingCounts(matches) {
 /** Creates or updates the item of each entry, and returns one Match for each entry. */
 export async function saveEntries(db, entries) {
   const matches = await matchEntries(db, entries, mergeEntry);
+  const [storedMatches, newMatches] = partition(uniq(matches), 'storedItem');
   const [changedMatches, otherMatches] = partition(
-    uniq(matches),
+    storedMatches,
     requiresUpsert,
-  );
-  await upsertItems(
-    db,
-    changedMatches.map(match => match.item),
   );
   await updateRanksAndYears(
     db,
     otherMatches.filter(hasNewRankOrYear).map(match => match.item),
   );
   await insertPendingCounts(db, buildPendingCounts(otherMatches));
-  await saveIdempotencyKeys(db, entries, matches);
+  // Last, because parallel transactions wait for the vocabulary rows that it locks.
+  await upsertItems(
+    db,
+    changedMatches.map(match => match.item),
+    newMatches.map(match => match.item),
+  );
   return matches;
 }

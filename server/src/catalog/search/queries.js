@@ -1,10 +1,10 @@
 import sql, { join } from 'sql-template-tag';
 import { catalogItemJson, getItems } from '../queries.js';
 import { buildSearchQuery } from './tokens.js';
+import { MIN_WORD_LENGTH } from './vocabulary.js';
 
 const TOP_ITEM_COUNT = 1500;
 const MAX_CANDIDATE_COUNT = 1000;
-const MIN_WORD_LENGTH = 4;
 const MAX_EDIT_DISTANCE = 2;
 
 /** The predicates of the partial indexes. A generic plan can use them only as literals. */
@@ -134,28 +134,4 @@ export async function correctSpelling(db, tokens) {
     ORDER BY query_tokens.token_index
   `);
   return rows.map(row => row.token);
-}
-
-/**
- * Returns a statement that adds the words of the relation `items` to the vocabulary.
- * Only ASCII words are kept, because pg_trgm sees no other letters in locale C.
- */
-export function buildVocabularyUpsert(items) {
-  return sql`
-    INSERT INTO catalog_words (word, popularity)
-    SELECT word, popularity
-    FROM (
-      SELECT word COLLATE "C", max(popularity) AS popularity
-      FROM (SELECT unnest(tsvector_to_array(search_vector)) AS word, popularity FROM ${items}) AS lexemes
-      WHERE octet_length(word) >= ${MIN_WORD_LENGTH}
-      GROUP BY 1
-    ) AS words
-    WHERE word ~ '^[a-z]+$'
-      AND popularity > coalesce(
-        (SELECT stored.popularity FROM catalog_words AS stored WHERE stored.word = words.word),
-        -1
-      )
-    ON CONFLICT (word) DO UPDATE
-    SET popularity = excluded.popularity
-  `;
 }

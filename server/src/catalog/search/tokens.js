@@ -76,18 +76,27 @@ function quoteLexeme(lexeme) {
   return `'${isPlain ? lexeme : lexeme.replaceAll(/['\\]/g, '\\$&')}'`;
 }
 
-/** Returns the text of the tsvector for an item. */
-export function buildSearchVector({ title, artistName }) {
-  const lexemes = new Set();
-  for (const token of tokenizeName(`${title} ${artistName ?? ''}`)) {
-    lexemes.add(truncateText(token, MAX_TOKEN_LENGTH));
+export function tokenizeItem({ title, artistName }) {
+  return tokenizeName(`${title} ${artistName ?? ''}`).map(token =>
+    truncateText(token, MAX_TOKEN_LENGTH),
+  );
+}
+
+/** Returns the text of a tsvector with `tokens` and their indexed prefixes. PostgreSQL removes the duplicates. */
+export function formatSearchVector(tokens) {
+  const lexemes = [...tokens];
+  for (const token of tokens) {
     let prefix = '';
     for (const character of truncateText(token, MAX_INDEXED_PREFIX_LENGTH)) {
       prefix += character;
-      lexemes.add(prefix);
+      lexemes.push(prefix);
     }
   }
-  return [...lexemes].map(quoteLexeme).join(' ');
+  return lexemes.map(quoteLexeme).join(' ');
+}
+
+export function buildSearchVector(item) {
+  return formatSearchVector(tokenizeItem(item));
 }
 
 export function isIndexedPrefix(token) {
