@@ -84,6 +84,26 @@ export function updateLog(log, values) {
   };
 }
 
+/** Changes no other field of the log, and does nothing when it has been deleted. */
+export function setLogOnRepeat(logId, onRepeat) {
+  return async (dispatch, getState) => {
+    const log = selectLog(getState(), logId);
+    if (!log) {
+      return;
+    }
+    await dispatch(
+      enqueueMutation({
+        type: 'logs/setOnRepeat',
+        rowId: logId,
+        dependencyIds: [log.itemId],
+        values: { onRepeat },
+        baseUpdatedAt: log.updatedAt,
+        updatedAt: dispatch(createTimestamp(log.updatedAt)),
+      }),
+    );
+  };
+}
+
 export function deleteLog(log) {
   return enqueueDeletion('logs/delete', log);
 }

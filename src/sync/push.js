@@ -54,11 +54,19 @@ function recordRefusal(mutation, { code, existingId }) {
   return mutationFailed({ mutationId: mutation.id, code });
 }
 
+/** Resolves with the server's version of the mutation's subject. */
+async function writeSubject(sendRequest, mutation) {
+  const { buildRequest, buildConflictRequest } = getMutationType(mutation);
+  const subject = await sendRequest(buildRequest(mutation));
+  const conflictRequest = buildConflictRequest?.(mutation, subject);
+  return conflictRequest ? sendRequest(conflictRequest) : subject;
+}
+
 /** Returns the action that records the server's answer. Throws when `mutation` must stay pending. */
 async function sendMutation(sendRequest, mutation) {
   try {
-    const request = getMutationType(mutation).buildRequest(mutation);
-    return acknowledgeSubject(mutation, await sendRequest(request));
+    const subject = await writeSubject(sendRequest, mutation);
+    return acknowledgeSubject(mutation, subject);
   } catch (error) {
     if (isRetryableError(error) || isSessionError(error)) {
       throw error;

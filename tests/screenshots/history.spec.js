@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/browser/captureScreen';
 import { openHistory } from '../support/browser/history';
 import { disconnectApi } from '../support/browser/network';
+import { openScreen } from '../support/browser/openScreen';
 import {
   fillField,
   getControl,
@@ -8,6 +9,7 @@ import {
   tapControl,
   test,
 } from '../support/browser/test';
+import { createLog, createUser } from '../support/testApi';
 
 const LARGE_LOG_COUNT = 3000;
 const LAST_YEAR = String(new Date().getFullYear() - 1);
@@ -40,6 +42,18 @@ for (const logCount of [3, LARGE_LOG_COUNT]) {
     await captureScreen(page, `on-repeat-${logCount}`);
   });
 }
+
+test('taking an item off repeat', async ({ page }) => {
+  const user = await createUser();
+  for (const query of ['Blue', 'The Dark Side of the Moon', 'Homogenic']) {
+    await createLog(user, query, { rating: 9, onRepeat: true });
+  }
+  await openScreen(page, 'OnRepeat', { user });
+  await tapButton(page, 'Take Blue off repeat');
+  await captureScreen(page, 'on-repeat-undo');
+  await tapButton(page, /^Homogenic/);
+  await captureScreen(page, 'item-on-repeat');
+});
 
 test('on this day', async ({ page }) => {
   await openHistory(page, LARGE_LOG_COUNT);

@@ -14,6 +14,7 @@ import { ItemActions } from './ItemActions';
 import { ItemHero, ItemHeroSkeleton } from './ItemHero';
 import { ItemStats } from './ItemStats';
 import { ItemSyncFailure } from './ItemSyncFailure';
+import { OnRepeatStatus } from './OnRepeatStatus';
 import { OwnLogs } from './OwnLogs';
 import { RelatedItems } from './RelatedItems';
 import { useItemDetail } from './useItemDetail';
@@ -48,6 +49,7 @@ export function ItemDetailScreen({ route }) {
         <ItemActions item={item} />
         <ItemSyncFailure item={item} />
         <ItemStats item={item} detail={detail} />
+        <OnRepeatStatus itemId={item.id} />
         <OfflineNotice />
         {item.kind === 'artist' && <ArtistShows artist={item} />}
         {detail && <FriendReviews item={item} />}

@@ -1,5 +1,6 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import { StyleSheet, View } from 'react-native';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { EmptyHistory } from '../../components/history/EmptyHistory';
 import { ItemSummaryRow } from '../../components/history/ItemSummaryRow';
@@ -10,6 +11,8 @@ import { ScreenList } from '../../components/layout/ScreenList';
 import { Section } from '../../components/layout/Section';
 import { LogItemButton } from '../../components/logs/LogItemButton';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
+import { IconButton } from '../../components/ui/IconButton';
+import { useClearOnRepeat } from '../../hooks/useClearOnRepeat';
 import { useToday } from '../../hooks/useToday';
 import { getItemPalette } from '../../lib/coverDesign';
 import { RECENT_DAY_COUNT } from '../../lib/itemRanking';
@@ -17,17 +20,31 @@ import { selectRecentTopItems } from '../../store/history';
 import { selectItemSummaries, selectOnRepeatItems } from '../../store/logs';
 import { SECTION_GAP } from '../../theme/metrics';
 
+/** In a narrower window, the rating and both buttons leave too little room for the title. */
+const MIN_WIDTH_FOR_RATING = 360;
+
 function OnRepeatRow({ summary }) {
-  const { item } = summary;
+  const { item, latestLog } = summary;
+  const clearOnRepeat = useClearOnRepeat();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_RATING;
   return (
     <ItemSummaryRow
       summary={summary}
+      {...(isNarrow && { trailing: null })}
       action={
-        <LogItemButton
-          item={item}
-          label={`Log ${item.title} again`}
-          color="accent"
-        />
+        <View style={styles.actions}>
+          <LogItemButton
+            item={item}
+            label={`Log ${item.title} again`}
+            color="accent"
+          />
+          <IconButton
+            icon={X}
+            label={`Take ${item.title} off repeat`}
+            color="textSecondary"
+            onPress={() => clearOnRepeat(latestLog)}
+          />
+        </View>
       }
     />
   );
@@ -83,5 +100,6 @@ export function OnRepeatScreen() {
 }
 
 const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', marginLeft: -6, marginRight: -12 },
   footer: { marginTop: SECTION_GAP },
 });

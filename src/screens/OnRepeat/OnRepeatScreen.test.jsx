@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 import { buildItem, buildLog } from '../../../tests/support/fixtures';
-import { pressButton, renderScreen } from '../../../tests/support/renderApp';
+import {
+  navigateTo,
+  pressButton,
+  renderScreen,
+  setConnected,
+} from '../../../tests/support/renderApp';
 import { getToday } from '../../lib/dates';
 
 function buildRecentLogs(logCount, fields) {
@@ -46,4 +51,32 @@ test('opens the editor to log an on-repeat item again', async () => {
   expect(
     await screen.findByRole('button', { name: 'Save log' }),
   ).toBeOnTheScreen();
+});
+
+describe.each([
+  ['OnRepeat', 'Take Blue off repeat'],
+  ['ItemDetail', 'Take off repeat'],
+])('offline on %s, "%s"', (routeName, name) => {
+  beforeEach(async () => {
+    const logs = buildRecentLogs(2, { onRepeat: true });
+    const services = await renderScreen(routeName, {
+      params: { itemId: logs[0].itemId },
+      rows: { logs },
+    });
+    await setConnected(services, false);
+    await pressButton(name);
+    await screen.findByText('Took Blue off repeat');
+  });
+
+  test('removes the item from On repeat', async () => {
+    await navigateTo('OnRepeat');
+
+    expect(screen.getByText('Nothing on repeat')).toBeOnTheScreen();
+  });
+
+  test('is reverted by Undo', async () => {
+    await pressButton('Undo');
+
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  });
 });

@@ -1,5 +1,6 @@
 import { defineRowMutations } from './defineRowMutations';
 import { entryMutations, listMutations } from './listMutations';
+import { logMutations } from './logMutations';
 
 /**
  * One change that the user made. Mutations are stored, so these fields and the
@@ -14,6 +15,7 @@ import { entryMutations, listMutations } from './listMutations';
  * @property {object} [values] The fields to send.
  * @property {object} [row] The subject as the user saved it.
  * @property {string} updatedAt
+ * @property {string} [baseUpdatedAt] The `updatedAt` of the log that `logs/setOnRepeat` changes.
  * @property {{ code: string } | null} failure Set when the server refused the mutation.
  */
 
@@ -24,12 +26,13 @@ import { entryMutations, listMutations } from './listMutations';
  *   A `replace` sets all of it, which makes its earlier mutations redundant.
  * @property {(row: object | undefined, mutation: Mutation) => object | null} applyToRow Returns the row to show.
  * @property {(mutation: Mutation) => import('axios').AxiosRequestConfig} buildRequest
+ * @property {(mutation: Mutation, subject: object) => import('axios').AxiosRequestConfig | null} [buildConflictRequest]
+ *   Returns a second request when `subject`, the response to the first, shows that it must be repeated.
  * @property {(row: object | undefined, mutation: Mutation, subject: object | null) => object | null} [applyResponse]
  *   Returns the confirmed row when the response is only a part of it.
  */
 
 const itemMutations = defineRowMutations('items', '/catalog');
-const logMutations = defineRowMutations('logs', '/logs');
 const venueMutations = defineRowMutations('venues', '/venues');
 const concertMutations = defineRowMutations('concerts', '/concerts');
 const bookmarkMutations = defineRowMutations('bookmarks', '/bookmarks');
@@ -38,6 +41,7 @@ export const MUTATION_TYPES = {
   'items/create': itemMutations.create,
   'logs/create': logMutations.create,
   'logs/update': logMutations.update,
+  'logs/setOnRepeat': logMutations.setOnRepeat,
   'logs/delete': logMutations.delete,
   'venues/create': venueMutations.create,
   'concerts/create': concertMutations.create,
