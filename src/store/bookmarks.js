@@ -4,23 +4,32 @@ import maxBy from 'lodash/maxBy';
 import uniqBy from 'lodash/uniqBy';
 import { v4 as generateUuid } from 'uuid';
 import { omitLoggedBookmarks } from '../lib/bookmarks';
+import { selectConfirmedRows } from '../sync/confirmedRows';
 import {
   createTimestamp,
   enqueueDeletion,
   enqueueMutation,
 } from '../sync/enqueueMutation';
-import { createRowsSelector } from '../sync/selectors';
-import { selectItemLogs, selectLogs } from './logs';
+import { createMutationsSelector, createRowsSelector } from '../sync/selectors';
+import { selectItemLogs } from './logs';
 
-/** Returns the user's bookmarks, newest first. */
+/**
+ * Returns the user's bookmarks, newest first. A log whose deletion is
+ * queued still clears one, because the server receives the log first.
+ */
 export const selectBookmarks = createSelector(
-  [createRowsSelector('bookmarks'), selectLogs],
-  (bookmarks, logs) => {
+  [
+    createRowsSelector('bookmarks'),
+    state => selectConfirmedRows(state, 'logs'),
+    createMutationsSelector('logs'),
+  ],
+  (bookmarks, confirmedLogs, logMutations) => {
+    const queuedLogs = logMutations.flatMap(mutation => mutation.row ?? []);
     const itemIds = new Set(bookmarks.map(bookmark => bookmark.itemId));
-    // Until the next pull, a bookmark that a log cleared remains beside a newer one.
+    // Until a log syncs, the bookmark that it cleared remains beside a newer one.
     return omitLoggedBookmarks(
       uniqBy(bookmarks, 'itemId'),
-      logs.filter(log => itemIds.has(log.itemId)),
+      [...confirmedLogs, ...queuedLogs].filter(log => itemIds.has(log.itemId)),
     );
   },
 );

@@ -1,5 +1,6 @@
 import { isRetryableError, isSessionError } from '../api/errors';
-import { selectConfirmedRow } from './confirmedRows';
+import { findClearedBookmarks } from '../lib/bookmarks';
+import { selectConfirmedRow, selectConfirmedRows } from './confirmedRows';
 import { entities } from './entities';
 import { getMutationType } from './mutations/mutationTypes';
 import { findNextMutation } from './queueRules';
@@ -28,9 +29,26 @@ function acknowledgeRow(mutation, row) {
   });
 }
 
+/** The server also deleted the bookmark that `log` clears, which only the next pull would report. */
+function acknowledgeLog({ id: mutationId }, log) {
+  return (dispatch, getState) => {
+    const bookmarks = selectConfirmedRows(getState(), 'bookmarks');
+    const deletions = findClearedBookmarks(bookmarks, log).map(({ id }) => ({
+      entity: 'bookmarks',
+      id,
+      row: null,
+    }));
+    const changes = [{ entity: 'logs', id: log.id, row: log }, ...deletions];
+    dispatch(mutationAcknowledged({ mutationId, changes }));
+  };
+}
+
 /** `subject` is the server's version of the mutation's subject, or null when it is deleted. */
 function acknowledgeSubject(mutation, subject) {
   const { entity, applyResponse } = getMutationType(mutation);
+  if (entity === 'logs' && subject?.id === mutation.rowId) {
+    return acknowledgeLog(mutation, subject);
+  }
   if (!applyResponse) {
     return acknowledgeRow(mutation, subject);
   }

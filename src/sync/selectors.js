@@ -31,9 +31,9 @@ function applyMutations(confirmedRows, entity, mutations) {
   return applyChanges(confirmedRows, entity, changes);
 }
 
-/** Returns a selector of the sorted rows of `entity`, with its queued mutations applied. */
-export function createRowsSelector(entity) {
-  const selectEntityMutations = createSelector(
+/** Returns a selector of the queued mutations that apply to the rows of `entity`. */
+export function createMutationsSelector(entity) {
+  return createSelector(
     [selectMutations],
     mutations =>
       mutations.filter(
@@ -45,8 +45,15 @@ export function createRowsSelector(entity) {
       memoizeOptions: { resultEqualityCheck: shallowEqual },
     },
   );
+}
+
+/** Returns a selector of the sorted rows of `entity`, with its queued mutations applied. */
+export function createRowsSelector(entity) {
   return createSelector(
-    [state => selectConfirmedRows(state, entity), selectEntityMutations],
+    [
+      state => selectConfirmedRows(state, entity),
+      createMutationsSelector(entity),
+    ],
     (confirmedRows, mutations) =>
       applyMutations(confirmedRows, entity, mutations),
   );
