@@ -3,7 +3,7 @@ import { definePagedQuery } from './pagination';
 
 /** @typedef {import('./generated/api').components['schemas']} Schemas */
 
-const catalogApi = baseApi.injectEndpoints({
+export const catalogApi = baseApi.injectEndpoints({
   endpoints: build => ({
     searchCatalog: build.query({
       /** @param {{ query: string, kind: Schemas['ItemKind'] }} search */
@@ -16,6 +16,14 @@ const catalogApi = baseApi.injectEndpoints({
     getItem: build.query({
       query: itemId => ({ url: `/catalog/${itemId}` }),
       providesTags: ['Relationships'],
+    }),
+    correctItem: build.mutation({
+      /** @param {{ itemId: string, values: Schemas['CatalogItemUpdate'] }} correction */
+      query: ({ itemId, values }) => ({
+        method: 'put',
+        url: `/catalog/${itemId}`,
+        data: values,
+      }),
     }),
     getFriendReviews: build.infiniteQuery({
       ...definePagedQuery(itemId => ({ url: `/catalog/${itemId}/reviews` })),

@@ -9,6 +9,7 @@ const MESSAGES_BY_CODE = {
   database_unavailable:
     'Earmark is briefly unavailable. Try again in a moment.',
   duplicate_entry: "That's already in this list.",
+  duplicate_item: "That's already on Earmark. Search for it to log it instead.",
   foreign_entry: "The new order wasn't accepted. Discard it and try again.",
   future_date: FUTURE_DATE_MESSAGE,
   handle_taken: 'That handle is taken. Try another.',
@@ -16,6 +17,7 @@ const MESSAGES_BY_CODE = {
   invalid_code: 'That code is wrong or has expired.',
   invalid_credentials: "That email and password don't match.",
   invalid_image: "We couldn't read that photo. Try a JPEG or PNG.",
+  item_in_use: "This is now shared with other people, so it can't be edited.",
   list_full: 'This list is full. Remove something to make room.',
   mail_unavailable: "We couldn't send the email. Try again in a moment.",
   network_unavailable:

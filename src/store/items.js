@@ -1,6 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import uniqBy from 'lodash/uniqBy';
 import { v4 as generateUuid } from 'uuid';
+import { catalogApi } from '../api/catalog';
+import { refetchActiveQueries } from '../api/refetchActiveQueries';
+import { changesPulled, selectSyncCursor } from '../sync/confirmedRows';
 import { createTimestamp, enqueueMutation } from '../sync/enqueueMutation';
 import { createRowsSelector } from '../sync/selectors';
 import { selectBookmarks } from './bookmarks';
@@ -62,5 +65,28 @@ export function createManualItem(values) {
       }),
     );
     return row;
+  };
+}
+
+/** It is not queued, because only the server knows whether another account uses the item. */
+export function correctManualItem(itemId, values) {
+  return async (dispatch, getState) => {
+    const { endpoints, util } = catalogApi;
+    const item = await dispatch(
+      endpoints.correctItem.initiate({ itemId, values }, { track: false }),
+    ).unwrap();
+    dispatch(
+      changesPulled({
+        changes: [{ entity: 'items', id: itemId, row: item }],
+        cursor: selectSyncCursor(getState()),
+      }),
+    );
+    dispatch(
+      util.updateQueryData('getItem', itemId, detail => ({
+        ...detail,
+        ...item,
+      })),
+    );
+    dispatch(refetchActiveQueries());
   };
 }

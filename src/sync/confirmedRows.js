@@ -3,6 +3,7 @@ import mapValues from 'lodash/mapValues';
 import { entities } from './entities';
 import { insertSorted } from './insertSorted';
 import { mutationAcknowledged } from './queueSlice';
+import { replaceEmbeddedItems } from './replaceEmbeddedItems';
 
 /** @typedef {{ entity: string, id: string, row: object | null }} Change A null `row` is a deletion. */
 
@@ -33,7 +34,7 @@ export function applyChanges(rows, entity, changes) {
 }
 
 function applyChangesToTables(tables, changes) {
-  return mapValues(tables, (rows, entity) =>
+  return mapValues(replaceEmbeddedItems(tables, changes), (rows, entity) =>
     applyChanges(rows, entity, changes),
   );
 }

@@ -3,11 +3,13 @@ import { pageQuerySchema } from '../http/pagination.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { reviewPageSchema } from '../logs/schemas.js';
 import { listFriendReviews } from '../logs/service.js';
+import { correctManualItem } from './correctManualItem.js';
 import {
   catalogItemCreateSchema,
   catalogItemDetailSchema,
   catalogItemPageSchema,
   catalogItemSchema,
+  catalogItemUpdateSchema,
   catalogSearchQuerySchema,
 } from './schemas.js';
 import { searchCatalog } from './search/service.js';
@@ -45,6 +47,20 @@ export const catalogRoutes = [
     params: idParamsSchema,
     response: catalogItemDetailSchema,
     handler: ({ db, user, params }) => getItemDetail(db, user, params.id),
+  },
+  {
+    method: 'put',
+    path: '/catalog/:id',
+    summary: 'Correct a manual item that only its creator uses',
+    params: idParamsSchema,
+    body: catalogItemUpdateSchema,
+    response: catalogItemSchema,
+    rateLimit: ITEM_LIMIT,
+    isTransactional: false,
+    handler: ({ db, user, params, body }) =>
+      db.runQueuedTransaction(transaction =>
+        correctManualItem(transaction, user, params.id, body),
+      ),
   },
   {
     method: 'get',

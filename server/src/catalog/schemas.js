@@ -47,6 +47,13 @@ export const catalogItemCreateSchema = z
   })
   .meta({ id: 'CatalogItemCreate' });
 
+export const catalogItemUpdateSchema = catalogItemCreateSchema
+  .omit({ id: true, kind: true })
+  .meta({
+    id: 'CatalogItemUpdate',
+    description: 'An omitted `artistName` or `year` becomes null.',
+  });
+
 const trackSchema = z
   .object({
     ...catalogItemSchema.shape,
@@ -60,6 +67,9 @@ export const catalogItemDetailSchema = z
   .object({
     ...catalogItemSchema.shape,
     ...friendsRatingFields,
+    isCorrectable: z.boolean().optional().meta({
+      description: 'Returned only to the user who added the item.',
+    }),
     album: z.union([catalogItemSchema, z.null()]),
     tracks: z.array(trackSchema),
     releases: z.array(catalogItemSchema).meta({

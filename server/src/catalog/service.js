@@ -3,6 +3,7 @@ import { createNotFoundProblem, Problem } from '../http/problems.js';
 import { findFriendsItemRating } from '../ratings/queries.js';
 import { recordCreation } from '../sync/writes.js';
 import { lockCatalog } from './bulkQueries.js';
+import { isItemCorrectable } from './correctionQueries.js';
 import {
   findAlbumTracks,
   findArtistItems,
@@ -53,13 +54,16 @@ async function listReleases(db, artistId) {
 }
 
 export async function getItemDetail(db, viewer, itemId) {
-  const item = await findItem(db, itemId);
+  const { item, createdBy } = (await findItemWithCreator(db, itemId)) ?? {};
   if (!item) {
     throw createNotFoundProblem('catalog item', itemId);
   }
   return {
     ...item,
     ...(await findFriendsItemRating(db, itemId, viewer.id)),
+    ...(createdBy === viewer.id && {
+      isCorrectable: await isItemCorrectable(db, item, createdBy),
+    }),
     album: item.albumId ? await findItem(db, item.albumId) : null,
     tracks:
       item.kind === 'album'

@@ -22,6 +22,7 @@ const OWNER_ONLY_ROUTES = {
   'post /bookmarks': 'not_owner',
   'delete /bookmarks/:id': 'not_owner',
   'post /catalog': 'not_owner',
+  'put /catalog/:id': 'not_owner',
   'post /venues': 'not_owner',
   'delete /comments/:id': 'not_owner',
   'delete /imports/:id': 'not_found',

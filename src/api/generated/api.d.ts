@@ -827,7 +827,42 @@ export interface paths {
                 };
             };
         };
-        put?: never;
+        /** Correct a manual item that only its creator uses */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: {
+                content: {
+                    "application/json": components["schemas"]["CatalogItemUpdate"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["CatalogItem"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
         post?: never;
         delete?: never;
         options?: never;
@@ -4513,7 +4548,7 @@ export interface components {
             title: string;
             status: number;
             /** @enum {string} */
-            code: "malformed_request" | "authentication_required" | "invalid_code" | "invalid_credentials" | "account_suspended" | "followers_only" | "handle_required" | "not_owner" | "private_content" | "reauthentication_failed" | "not_found" | "duplicate_entry" | "handle_taken" | "unknown_cursor" | "entry_deleted" | "link_expired" | "row_deleted" | "payload_too_large" | "too_many_columns" | "too_many_rows" | "empty_file" | "invalid_backup" | "malformed_csv" | "missing_header" | "not_utf8" | "options_required" | "spreadsheet_file" | "unsupported_file" | "unsupported_version" | "zip_file" | "common_password" | "foreign_entry" | "future_date" | "ineligible_recipient" | "invalid_image" | "list_full" | "unknown_reference" | "validation_failed" | "wrong_kind" | "rate_limited" | "internal_error" | "database_unavailable" | "mail_unavailable";
+            code: "malformed_request" | "authentication_required" | "invalid_code" | "invalid_credentials" | "account_suspended" | "followers_only" | "handle_required" | "not_owner" | "private_content" | "reauthentication_failed" | "not_found" | "duplicate_entry" | "duplicate_item" | "handle_taken" | "item_in_use" | "unknown_cursor" | "entry_deleted" | "link_expired" | "row_deleted" | "payload_too_large" | "too_many_columns" | "too_many_rows" | "empty_file" | "invalid_backup" | "malformed_csv" | "missing_header" | "not_utf8" | "options_required" | "spreadsheet_file" | "unsupported_file" | "unsupported_version" | "zip_file" | "common_password" | "foreign_entry" | "future_date" | "ineligible_recipient" | "invalid_image" | "list_full" | "unknown_reference" | "validation_failed" | "wrong_kind" | "rate_limited" | "internal_error" | "database_unavailable" | "mail_unavailable";
             detail: string;
             errors: {
                 field: string;
@@ -4670,6 +4705,8 @@ export interface components {
             /** @description The unrounded mean of each followee's latest visible rating. */
             friendsAverageRating: number | null;
             friendsRatingCount: number;
+            /** @description Returned only to the user who added the item. */
+            isCorrectable?: boolean;
             album: components["schemas"]["CatalogItem"] | null;
             tracks: components["schemas"]["Track"][];
             /** @description An artist's albums, newest first, then their most popular songs. */
@@ -4696,6 +4733,12 @@ export interface components {
             cachedAt: string;
             /** @description As printed on the release, such as A1. Null when unknown. */
             position: string | null;
+        };
+        /** @description An omitted `artistName` or `year` becomes null. */
+        CatalogItemUpdate: {
+            title: string;
+            artistName?: string | null;
+            year?: number | null;
         };
         ReviewPage: {
             items: components["schemas"]["Review"][];

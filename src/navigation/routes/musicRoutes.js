@@ -1,6 +1,7 @@
 import { ItemDetailScreen } from '../../screens/ItemDetail/ItemDetailScreen';
 import { LogDetailScreen } from '../../screens/LogDetail/LogDetailScreen';
 import { LogEditorScreen } from '../../screens/LogEditor/LogEditorScreen';
+import { ItemCorrectionScreen } from '../../screens/NewItem/ItemCorrectionScreen';
 import { NewItemScreen } from '../../screens/NewItem/NewItemScreen';
 import { defineEditorRoute } from '../defineEditorRoute';
 
@@ -9,4 +10,5 @@ export const musicRoutes = [
   { name: 'LogDetail', component: LogDetailScreen },
   defineEditorRoute('LogEditor', LogEditorScreen),
   defineEditorRoute('NewItem', NewItemScreen),
+  defineEditorRoute('ItemCorrection', ItemCorrectionScreen),
 ];

@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { BookmarkButton } from '../../components/bookmarks/BookmarkButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
@@ -20,8 +21,13 @@ import { RelatedItems } from './RelatedItems';
 import { useItemDetail } from './useItemDetail';
 
 /** Params: `itemId`, `item` when the caller has it, and `fromUser` for a friend's recommendation. */
-export function ItemDetailScreen({ route }) {
+export function ItemDetailScreen({ navigation, route }) {
   const { item, detail, query } = useItemDetail(route.params);
+  const editAction = {
+    icon: Pencil,
+    label: 'Edit details',
+    onPress: () => navigation.push('ItemCorrection', { item }),
+  };
 
   if (!item) {
     return (
@@ -39,6 +45,7 @@ export function ItemDetailScreen({ route }) {
               subjectType="item"
               subjectId={item.id}
               title={item.title}
+              actions={detail.isCorrectable ? [editAction] : []}
             />
           )}
         </>

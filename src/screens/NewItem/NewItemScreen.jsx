@@ -1,14 +1,16 @@
 import Globe from 'lucide-react-native/icons/globe';
+import { useDispatch } from 'react-redux';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { Notice } from '../../components/states/Notice';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { ITEM_KIND_OPTIONS } from '../../lib/items';
 import { UnsavedChangesGuard } from '../../overlays/UnsavedChangesGuard';
+import { createManualItem } from '../../store/items';
+import { ItemFields } from './ItemFields';
 import { LikelyMatches } from './LikelyMatches';
-import { useNewItemForm } from './useNewItemForm';
+import { useItemForm } from './useItemForm';
 import { useSelectItem } from './useSelectItem';
 
 /**
@@ -17,13 +19,14 @@ import { useSelectItem } from './useSelectItem';
  */
 export function NewItemScreen({ route }) {
   const { kind, title, listId, refusedItem } = route.params;
+  const dispatch = useDispatch();
   const selectItem = useSelectItem({ listId, refusedItem });
-  const form = useNewItemForm({
+  const form = useItemForm({
     item: refusedItem ?? { kind, title },
-    onCreated: selectItem,
+    onSubmit: async values =>
+      selectItem(await dispatch(createManualItem(values))),
   });
   const submitLabel = `${refusedItem ? 'Save' : 'Add'} ${form.values.kind}`;
-  const isArtist = form.values.kind === 'artist';
 
   function selectMatch(item) {
     form.discardChanges();
@@ -44,30 +47,13 @@ export function NewItemScreen({ route }) {
             {...form.getFieldProps('kind')}
           />
         )}
-        <TextField
-          label={isArtist ? 'Name' : 'Title'}
-          autoCapitalize="words"
-          {...form.getFieldProps('title')}
-        />
-        <LikelyMatches
-          values={form.values}
-          excludedId={refusedItem?.id}
-          onSelect={selectMatch}
-        />
-        {!isArtist && (
-          <>
-            <TextField
-              label="Artist (optional)"
-              autoCapitalize="words"
-              {...form.getFieldProps('artistName')}
-            />
-            <TextField
-              label="Year (optional)"
-              inputMode="numeric"
-              {...form.getFieldProps('year')}
-            />
-          </>
-        )}
+        <ItemFields form={form}>
+          <LikelyMatches
+            values={form.values}
+            excludedId={refusedItem?.id}
+            onSelect={selectMatch}
+          />
+        </ItemFields>
         <Notice
           icon={Globe}
           message="Everyone on Earmark can find what you add. Nobody sees who added it."

@@ -138,6 +138,7 @@ const VALUE_BUILDERS = {
     return { file: { name: 'photo', content: await createPhoto(format) } };
   },
   'get /catalog/search': buildOffsetCursor,
+  'put /catalog/:id': ({ row }) => ({ title: `Corrected ${row.title}` }),
   'get /sync': async ({ user }) => {
     await createLog(user);
     return { cursor: (await getBody(user, '/sync')).nextCursor };

@@ -1,8 +1,6 @@
-import { useDispatch } from 'react-redux';
 import { zCatalogItemCreate } from '../../api/generated/schemas';
 import { useForm } from '../../hooks/useForm';
 import { trimToNull } from '../../lib/text';
-import { createManualItem } from '../../store/items';
 
 const { maxLength } = zCatalogItemCreate.shape.title;
 
@@ -16,10 +14,9 @@ function getPayload({ kind, title, artistName, year }) {
   };
 }
 
-/** The form that creates a manual item. `item` has its initial values. */
-export function useNewItemForm({ item, onCreated }) {
+/** The form of a manual item. `item` has its initial values. */
+export function useItemForm({ item, onSubmit }) {
   const { kind, title, artistName, year } = item;
-  const dispatch = useDispatch();
   return useForm({
     initialValues: {
       kind,
@@ -34,7 +31,6 @@ export function useNewItemForm({ item, onCreated }) {
       year: 'Enter a four-digit year, like 1971',
     },
     getPayload,
-    onSubmit: async payload =>
-      onCreated(await dispatch(createManualItem(payload))),
+    onSubmit,
   });
 }
