@@ -12,7 +12,7 @@ import { refreshCatalog } from './refreshCatalog.js';
 import { runWithImportLock } from './transactions.js';
 
 /** The number of records and tracks in one batch. */
-const BATCH_SIZE = 5000;
+const BATCH_SIZE = 10_000;
 
 const FORMATS = [
   {
