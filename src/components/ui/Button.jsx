@@ -11,6 +11,8 @@ const VARIANTS = {
   outline: { border: 'outline', content: 'textPrimary' },
   text: { content: 'accent' },
 };
+// A disabled label can give the reason, so it keeps its contrast.
+const DISABLED_VARIANT = { background: 'fill', content: 'textSecondary' };
 
 export function Button({
   label,
@@ -23,7 +25,9 @@ export function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
-  const { background, border, content } = VARIANTS[variant];
+  const { background, border, content } = isDisabled
+    ? DISABLED_VARIANT
+    : VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
@@ -36,7 +40,6 @@ export function Button({
         style={[
           styles.button,
           isCompact && styles.compact,
-          isDisabled && styles.disabled,
           background && { backgroundColor: colors[background] },
           border && [styles.bordered, { borderColor: colors[border] }],
         ]}
@@ -70,7 +73,6 @@ const styles = StyleSheet.create({
   },
   compact: { gap: 6, minHeight: 36 },
   bordered: { borderWidth: 1, paddingHorizontal: 15 },
-  disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
   compactLabel: { fontSize: 14 },
 });
