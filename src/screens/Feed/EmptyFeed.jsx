@@ -4,13 +4,13 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useGetFollowingCountQuery } from '../../api/users';
 import { DECORATIVE_COVERS } from '../../components/catalog/decorativeCovers';
-import { useIsContentAreaShort } from '../../components/layout/ContentInsetsContext';
 import {
   CoversIllustration,
   EmptyState,
 } from '../../components/states/EmptyState';
 import { Button } from '../../components/ui/Button';
 import { useAccount } from '../../session/SessionContext';
+import { selectIsOnline } from '../../store/connectivitySlice';
 import { selectLogs } from '../../store/logs';
 
 const WINDOW_HEIGHT_RATIO = 0.68;
@@ -18,7 +18,9 @@ const WINDOW_HEIGHT_RATIO = 0.68;
 export function EmptyFeed() {
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
-  const minHeight = useIsContentAreaShort() ? 0 : height * WINDOW_HEIGHT_RATIO;
+  const isOnline = useSelector(selectIsOnline);
+  // Under the offline notice, centering would move a button beneath the tab bar.
+  const minHeight = isOnline ? height * WINDOW_HEIGHT_RATIO : 0;
   const hasLogs = useSelector(state => selectLogs(state).length > 0);
   const { data: followingCount } = useGetFollowingCountQuery(useAccount().id);
   return (
