@@ -4,7 +4,8 @@ import { upsertSyncRecord } from './queries.js';
 /**
  * Each transaction that writes a synchronized row starts with one of the
  * `record` functions. They check ownership, decide whether the write is the
- * latest, and serialize the transactions of one user.
+ * latest, and serialize the transactions of one user. A creation in a single
+ * statement starts with `buildNewRecordClause` instead.
  *
  * @typedef {{ entity: string, rowId: string, userId: string, updatedAt?: string }} Write
  */
