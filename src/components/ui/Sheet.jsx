@@ -16,7 +16,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { PAGE_GUTTER, radii } from '../../theme/metrics';
 import { SHEET_SPRING } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeProvider';
-import { SheetContainer } from './SheetProvider';
+import { SheetContainer, useSheetStackEntry } from './SheetProvider';
 import { Text } from './Text';
 
 const EDGE_GAP = 12;
@@ -30,23 +30,23 @@ function Backdrop(backdropProps) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessibilityLabel="Dismiss"
+      accessibilityHint="Returns to the screen"
     />
   );
 }
 
 function SheetContent({ ref, title, message, onClose, children }) {
   const safeArea = useSafeAreaInsets();
-  const [isDisabled, setIsDisabled] = useState(false);
-  useImperativeHandle(ref, () => ({
-    disableTouches: () => setIsDisabled(true),
-  }));
+  const [isOpen, setIsOpen] = useState(true);
+  useImperativeHandle(ref, () => ({ markClosed: () => setIsOpen(false) }));
+  useSheetStackEntry(isOpen);
   return (
     <View
       role="dialog"
       onAccessibilityEscape={onClose}
       style={[
         styles.content,
-        isDisabled && styles.disabled,
+        !isOpen && styles.disabled,
         { paddingBottom: safeArea.bottom + EDGE_GAP },
       ]}
     >
@@ -69,11 +69,16 @@ function PresentedSheet({ onClose, ...contentProps }) {
   useBackButton(onClose);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current.present();
-    // After unmounting, BottomSheetModal keeps the content on screen for its closing animation.
-    const disableContent = () => contentRef.current?.disableTouches();
-    return disableContent;
+    modal.present();
+    function closeSheet() {
+      // After unmounting, BottomSheetModal keeps the content on screen for its closing animation.
+      contentRef.current?.markClosed();
+      // Unmounting alone does not remove a sheet whose opening animation has not started.
+      modal.dismiss();
+    }
+    return closeSheet;
   }, []);
 
   function handleDismiss() {

@@ -1,57 +1,72 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useEffect, useId, useState } from 'react';
+import last from 'lodash/last';
+import noop from 'lodash/noop';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Provides `[sheetIds, setSheetIds]`. The last id is that of the top sheet. */
+/** The last of `openSheetIds` is that of the top sheet. */
 const SheetStackContext = createContext(null);
+/** Provides a function that pushes the enclosing sheet and returns one that removes it. */
+const PushSheetContext = createContext(noop);
 
-/** Android has no `accessibilityViewIsModal`, so each covered layer hides itself from TalkBack. */
-function Layer({ isCovered, ...viewProps }) {
+/** A full-screen view. A screen reader reaches `children` only while `isTop`. */
+function Layer({ isTop, children }) {
   return (
     <View
-      // Without this, a change of `isCovered` unflattens the view, which reparents its native children.
+      // Without this, a change of `isTop` unflattens the view, which reparents its native children.
       collapsable={false}
-      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      accessibilityElementsHidden={!isTop}
+      importantForAccessibility={isTop ? 'auto' : 'no-hide-descendants'}
       style={[StyleSheet.absoluteFill, styles.layer]}
-      {...viewProps}
-    />
+    >
+      {children}
+    </View>
   );
 }
 
-/** The `containerComponent` of a BottomSheetModal. It is mounted until the closing animation ends. */
+/** The `containerComponent` of a BottomSheetModal. */
 export function SheetContainer({ children }) {
-  const [sheetIds, setSheetIds] = useContext(SheetStackContext);
+  const { openSheetIds, setOpenSheetIds } = useContext(SheetStackContext);
   const sheetId = useId();
-  const isCovered = sheetIds.slice(0, -1).includes(sheetId);
-
-  useEffect(() => {
-    setSheetIds(ids => [...ids, sheetId]);
-    return () => setSheetIds(ids => ids.filter(id => id !== sheetId));
-  }, [sheetId, setSheetIds]);
-
+  const pushSheet = useCallback(() => {
+    setOpenSheetIds(ids => [...ids, sheetId]);
+    return () => setOpenSheetIds(ids => ids.filter(id => id !== sheetId));
+  }, [sheetId, setOpenSheetIds]);
   return (
-    <Layer isCovered={isCovered} accessibilityViewIsModal={!isCovered}>
-      {children}
+    <Layer isTop={last(openSheetIds) === sheetId}>
+      <PushSheetContext value={pushSheet}>{children}</PushSheetContext>
     </Layer>
   );
 }
 
+/**
+ * Keeps the enclosing SheetContainer on the stack while `isOpen`. Being mounted is not enough,
+ * because BottomSheetModal never unmounts a sheet whose closing animation is interrupted.
+ */
+export function useSheetStackEntry(isOpen) {
+  const pushSheet = useContext(PushSheetContext);
+  useEffect(() => (isOpen ? pushSheet() : undefined), [isOpen, pushSheet]);
+}
+
 /** Renders open sheets above `children`, and limits a screen reader to the top sheet. */
 export function SheetProvider({ children }) {
-  const [sheetIds, setSheetIds] = useState([]);
+  const [openSheetIds, setOpenSheetIds] = useState([]);
   return (
-    <SheetStackContext value={[sheetIds, setSheetIds]}>
-      {/* VoiceOver ignores a sheet's siblings, so this view separates the sheets from the toast. */}
-      <View collapsable={false} style={styles.host}>
-        <BottomSheetModalProvider>
-          <Layer isCovered={sheetIds.length > 0}>{children}</Layer>
-        </BottomSheetModalProvider>
-      </View>
+    <SheetStackContext value={{ openSheetIds, setOpenSheetIds }}>
+      <BottomSheetModalProvider>
+        <Layer isTop={openSheetIds.length === 0}>{children}</Layer>
+      </BottomSheetModalProvider>
     </SheetStackContext>
   );
 }
 
 const styles = StyleSheet.create({
-  host: { flex: 1 },
   layer: { pointerEvents: 'box-none' },
 });
