@@ -11,8 +11,15 @@ const VARIANTS = {
   outline: { border: 'outline', content: 'textPrimary' },
   text: { content: 'accent' },
 };
-// A disabled label can give the reason, so it keeps its contrast.
-const DISABLED_VARIANT = { background: 'fill', content: 'textSecondary' };
+
+/** A disabled label can give the reason, so it keeps its contrast. */
+function getDisabledVariant({ background, border }) {
+  return {
+    background: background && 'fill',
+    border: border && 'border',
+    content: 'textSecondary',
+  };
+}
 
 export function Button({
   label,
@@ -26,7 +33,7 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const { background, border, content } = isDisabled
-    ? DISABLED_VARIANT
+    ? getDisabledVariant(VARIANTS[variant])
     : VARIANTS[variant];
   return (
     <Touchable
