@@ -16,18 +16,23 @@ export function useTileSize(baseSize = TILE_SIZE) {
   return baseSize * clamp(fontScale, 1, MAX_TILE_SCALE);
 }
 
-/** The title of `item` and `caption`, under a cover. */
-export function TileText({ item, caption }) {
-  const lineProps = {
+/** Returns the props of a Text under the cover of `item`. */
+export function useTileTextProps(item) {
+  return {
     align: item.kind === 'artist' ? 'center' : undefined,
     numberOfLines: useIsTextLarge() ? 2 : 1,
   };
+}
+
+/** The title of `item` and `caption`, under a cover. */
+export function TileText({ item, caption }) {
+  const textProps = useTileTextProps(item);
   return (
     <>
-      <Text variant="control" {...lineProps}>
+      <Text variant="control" {...textProps}>
         {item.title}
       </Text>
-      <Text variant="caption" color="textSecondary" {...lineProps}>
+      <Text variant="caption" color="textSecondary" {...textProps}>
         {caption}
       </Text>
     </>

@@ -1,11 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { buildItem } from '../../../tests/support/fixtures';
+import { setFontScale } from '../../../tests/support/setFontScale';
 import { CoverTile } from './CoverRail';
 
 function renderTile(fontScale) {
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+  setFontScale(fontScale);
   render(<CoverTile item={buildItem()} caption="7 logs" />, {
     wrapper: NavigationContainer,
   });

@@ -1,18 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { radii } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useIsWindowNarrow } from '../../theme/useIsWindowNarrow';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 export function Notice({ icon, message }) {
   const { colors } = useTheme();
+  const isWindowNarrow = useIsWindowNarrow();
   return (
     <View
       accessible
       role="alert"
       style={[styles.notice, { backgroundColor: colors.accentSurface }]}
     >
-      <Icon icon={icon} size={16} />
+      {!isWindowNarrow && <Icon icon={icon} size={17} />}
       <Text variant="caption" style={styles.message}>
         {message}
       </Text>
@@ -25,9 +27,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: radii.input,
     flexDirection: 'row',
-    gap: 8,
-    paddingLeft: 12,
-    paddingRight: 8,
+    gap: 10,
+    paddingHorizontal: 12,
     paddingVertical: 11,
   },
   message: { flex: 1 },

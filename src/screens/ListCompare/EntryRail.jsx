@@ -1,6 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { CoverArt } from '../../components/catalog/CoverArt';
-import { CoverRail } from '../../components/catalog/CoverRail';
+import {
+  CoverRail,
+  useTileSize,
+  useTileTextProps,
+} from '../../components/catalog/CoverRail';
 import { Section } from '../../components/layout/Section';
 import { getEntryLabel } from '../../components/lists/EntryRow';
 import { Text } from '../../components/ui/Text';
@@ -13,23 +17,20 @@ import { getKindNoun } from '../../lib/lists';
 import { getGroupTitle } from './ComparisonHeading';
 
 const MAX_TILE_COUNT = 10;
-const TILE_SIZE = 104;
 
 function EntryTile({ entry, fromUser }) {
   const openEntry = useOpenEntry(fromUser);
   const { cover, title } = getEntryDisplay(entry);
+  const size = useTileSize();
+  const textProps = useTileTextProps(cover);
   return (
     <Touchable
       aria-label={getEntryLabel(entry)}
       onPress={() => openEntry(entry)}
-      style={styles.tile}
+      style={[styles.tile, { width: size }]}
     >
-      <CoverArt item={cover} size={TILE_SIZE} />
-      <Text
-        variant="control"
-        align={cover.kind === 'artist' ? 'center' : undefined}
-        numberOfLines={1}
-      >
+      <CoverArt item={cover} size={size} />
+      <Text variant="control" {...textProps}>
         <Text variant="control" color="accent">
           {entry.position}
         </Text>{' '}
@@ -68,5 +69,5 @@ export function EntryRail({ comparison, group, onOpenGroup }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 6, width: TILE_SIZE },
+  tile: { gap: 6 },
 });

@@ -9,21 +9,20 @@ import { getEntryDisplay } from '../../lib/entryDisplay';
 import { getChartColumns } from '../../lib/listComparison';
 import { useAccount } from '../../session/SessionContext';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useIsWindowNarrow } from '../../theme/useIsWindowNarrow';
 
 /** With more pairs, the crossing lines are illegible. */
 export const MAX_CHART_PAIR_COUNT = 6;
 
 const ROW_HEIGHT = 58;
-const LINE_INSET = 4;
-const MIN_REGULAR_WIDTH = 360;
 const COVER_SIZE = 44;
-const REGULAR_LAYOUT = { hasCovers: true, linesWidth: 64 };
-const COMPACT_LAYOUT = { hasCovers: false, linesWidth: 84 };
+const REGULAR_LAYOUT = { hasCovers: true, linesWidth: 64, lineInset: 6 };
+const COMPACT_LAYOUT = { hasCovers: false, linesWidth: 84, lineInset: 12 };
 
 function useChartLayout() {
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   return {
-    ...(width < MIN_REGULAR_WIDTH ? COMPACT_LAYOUT : REGULAR_LAYOUT),
+    ...(useIsWindowNarrow() ? COMPACT_LAYOUT : REGULAR_LAYOUT),
     rowHeight: ROW_HEIGHT * Math.max(fontScale, 1),
   };
 }
@@ -79,7 +78,7 @@ function Column({ pairs, side, user }) {
 /** Connects each pair's row in `viewerOrder` to its row in `otherOrder`. */
 function RankLines({ viewerOrder, otherOrder }) {
   const { colors } = useTheme();
-  const { linesWidth, rowHeight } = useChartLayout();
+  const { linesWidth, lineInset, rowHeight } = useChartLayout();
   const middleX = linesWidth / 2;
 
   function renderLine(pair, index) {
@@ -90,7 +89,7 @@ function RankLines({ viewerOrder, otherOrder }) {
     return (
       <Path
         key={pair.viewerEntry.id}
-        d={`M${LINE_INSET} ${startY}C${middleX} ${startY} ${middleX} ${endY} ${linesWidth - LINE_INSET} ${endY}`}
+        d={`M${lineInset} ${startY}C${middleX} ${startY} ${middleX} ${endY} ${linesWidth - lineInset} ${endY}`}
         fill="none"
         stroke={isSamePosition ? colors.success : colors.accent}
         strokeOpacity={isSamePosition ? 1 : 0.55}
