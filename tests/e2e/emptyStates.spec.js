@@ -9,6 +9,9 @@ import {
   test,
 } from '../support/browser/test';
 
+const MIN_TAB_BAR_GAP = 8;
+const CAPTION_LINE_HEIGHT = '18px';
+
 test.use({ viewport: { width: 320, height: 640 } });
 
 async function expectButtonAboveTabBar(page, buttonName) {
@@ -18,10 +21,11 @@ async function expectButtonAboveTabBar(page, buttonName) {
     .poll(() =>
       button.evaluate(element => element.getBoundingClientRect().bottom),
     )
-    .toBeLessThan(tabBox.y);
+    .toBeLessThan(tabBox.y - MIN_TAB_BAR_GAP);
 }
 
-async function showOfflineNotice(page) {
+async function disconnectOnListsTab(page) {
+  await tapControl(page, 'tab', 'Lists');
   await disconnectApi(page);
   await getVisibleText(page, "You're offline.").waitFor();
 }
@@ -38,19 +42,15 @@ for (const [routeName, buttonName] of [
 
     await expectButtonAboveTabBar(page, buttonName);
   });
-}
 
-for (const [routeName, buttonName] of [
-  ['Feed', 'Log your first album'],
-  ['Lists', 'Start your first list'],
-]) {
-  test(`the empty ${routeName} tab shows its button under the offline notice`, async ({
+  test(`the empty ${routeName} tab shows its button while offline`, async ({
     page,
   }) => {
     await openScreen(page, routeName);
     await getControl(page, 'button', buttonName).waitFor();
 
-    await showOfflineNotice(page);
+    await disconnectOnListsTab(page);
+    await tapControl(page, 'tab', routeName);
 
     await expectButtonAboveTabBar(page, buttonName);
   });
@@ -66,7 +66,41 @@ for (const routeName of ['Lists', 'Profile']) {
 
     await expectButtonAboveTabBar(page, 'Retry');
   });
+
+  test(`the offline ${routeName} tab shows Retry without scrolling`, async ({
+    page,
+  }) => {
+    await disconnectApi(page);
+
+    await openScreen(page, routeName);
+
+    await expectButtonAboveTabBar(page, 'Retry');
+  });
 }
+
+test('the offline notice of the empty feed fits on one line', async ({
+  page,
+}) => {
+  await openScreen(page, 'Feed');
+  await getControl(page, 'button', 'Find Friends').waitFor();
+
+  await disconnectApi(page);
+
+  await expect(getVisibleText(page, 'Showing what loaded last')).toHaveCSS(
+    'height',
+    CAPTION_LINE_HEIGHT,
+  );
+});
+
+test('a list centers its error', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await failRequests(page, '/compare/*');
+
+  await openScreen(page, 'Compare', { params: { user: { id: 'unknown' } } });
+
+  const retryBox = await getControl(page, 'button', 'Retry').boundingBox();
+  expect(retryBox.y).toBeGreaterThan(page.viewportSize().height / 2);
+});
 
 test('empty shared lists show their button without scrolling', async ({
   page,

@@ -44,7 +44,7 @@ const LOADING_SCREENS = [
   ],
   ['settings-blocked', 'BlockedUsers', '/blocks'],
   ['lists', 'Lists', '/sync*'],
-  ['profile', 'Profile', '/sync*'],
+  ['profile', 'Profile', '/{sync*,users/*}'],
   ['diary', 'Diary', '/sync*'],
   ['ratings', 'Ratings', '/sync*'],
   ['stats', 'Stats', '/sync*'],

@@ -16,6 +16,8 @@ function getRowId(row) {
 export function ScreenList({ header, empty, footer, onRefresh, ...listProps }) {
   const padding = useContentPadding();
   const paddingBottom = padding.paddingBottom + useKeyboardHeight();
+  // Growing centers an EmptyState, but would separate it from a footer.
+  const flexGrow = footer ? 0 : 1;
   const refreshControl = useRefreshControl(onRefresh);
   const scrollProps = useScrollProps();
   return (
@@ -25,7 +27,7 @@ export function ScreenList({ header, empty, footer, onRefresh, ...listProps }) {
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={CONTENT_POSITION_CONFIG}
       refreshControl={refreshControl}
-      contentContainerStyle={{ ...padding, paddingBottom }}
+      contentContainerStyle={{ ...padding, flexGrow, paddingBottom }}
       ListHeaderComponent={
         header && <View style={styles.header}>{header}</View>
       }

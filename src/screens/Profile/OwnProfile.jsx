@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import { OnThisDayCard } from '../../components/history/OnThisDayCard';
+import { useIsContentAreaShort } from '../../components/layout/ContentInsetsContext';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { EmptyState } from '../../components/states/EmptyState';
 import { OfflineNotice } from '../../components/states/OfflineNotice';
@@ -17,6 +18,9 @@ export function OwnProfile() {
   const navigation = useNavigation();
   const { profile, refreshProfile } = useOwnProfile();
   const hasLogs = profile.recentLogs.length > 0;
+  const isEmpty = !hasLogs && profile.recentConcerts.length === 0;
+  // In a short area, the notice would push the empty state's button under the tab bar.
+  const hasOfflineNotice = !useIsContentAreaShort() || !isEmpty;
   const openTab = screen => navigation.popTo('Tabs', { screen });
   const navigationHandlers = {
     openOnRepeat: () => navigation.push('OnRepeat'),
@@ -43,11 +47,11 @@ export function OwnProfile() {
         profile={profile}
         navigationHandlers={navigationHandlers}
       />
-      <OfflineNotice />
+      {hasOfflineNotice && <OfflineNotice />}
       <FailedChangesNotice />
       <ProfileShortcuts />
       <OnThisDayCard />
-      {!hasLogs && profile.recentConcerts.length === 0 && (
+      {isEmpty && (
         <OwnRowsFallback>
           <EmptyState
             icon={Disc3}

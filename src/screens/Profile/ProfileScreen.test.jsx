@@ -1,16 +1,54 @@
 import { screen } from '@testing-library/react-native';
-import { suspendRequest } from '../../../tests/support/createFakeApi';
-import { buildLog } from '../../../tests/support/fixtures';
+import {
+  buildProblemResponse,
+  buildResponse,
+  suspendRequest,
+} from '../../../tests/support/createFakeApi';
+import { buildAccount, buildLog } from '../../../tests/support/fixtures';
 import { renderScreen } from '../../../tests/support/renderApp';
+import { buildProfile } from '../../../tests/support/socialFixtures';
+
+const account = buildAccount();
+const PROFILE_ROUTE = `GET /users/${account.id}`;
+
+function failRequest() {
+  return buildProblemResponse(500, 'internal_error');
+}
 
 function renderProfile(options) {
-  return renderScreen('Tabs', { params: { screen: 'Profile' }, ...options });
+  return renderScreen('Tabs', {
+    account,
+    params: { screen: 'Profile' },
+    ...options,
+  });
 }
 
 test('shows no count before it is known', async () => {
   await renderProfile({ handlers: { 'GET /sync': suspendRequest } });
 
   expect(screen.getAllByText('–')).toHaveLength(4);
+});
+
+test('shows no count when both requests fail', async () => {
+  await renderProfile({
+    handlers: { 'GET /sync': failRequest, [PROFILE_ROUTE]: failRequest },
+  });
+  await screen.findByText("That didn't load");
+
+  expect(screen.getAllByText('–')).toHaveLength(4);
+});
+
+test("shows the server's log count when only the first sync fails", async () => {
+  await renderProfile({
+    handlers: {
+      'GET /sync': failRequest,
+      [PROFILE_ROUTE]: () => buildResponse(buildProfile({ logCount: 7 })),
+    },
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Logs 7' }),
+  ).toBeOnTheScreen();
 });
 
 test('counts the logs on the phone without the profile response', async () => {
