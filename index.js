@@ -5,7 +5,7 @@ import { App } from './src/App';
 import { pollNotifications } from './src/notifications/pollNotifications';
 import { createNativeServices } from './src/services/createNativeServices';
 
-// @gorhom/bottom-sheet passes dependency arrays, which Reanimated ignores on a phone with this warning.
+// Reanimated logs this for the libraries that docs/phone-builds.md lists.
 LogBox.ignoreLogs(['Dependencies should only be used on the web']);
 
 const services = createNativeServices();
