@@ -1,18 +1,15 @@
 import { createNotFoundProblem, Problem } from '../http/problems.js';
+import { deleteItemAlias, insertItemAlias } from '../imports/itemAliases.js';
+import { computeRowItemKey } from '../imports/keys.js';
 import { lockSyncVersion } from '../sync/bulkQueries.js';
 import { recordEmbeddedChange } from '../sync/writes.js';
-import {
-  insertIdempotencyKeys,
-  lockCatalog,
-  upsertItems,
-} from './bulkQueries.js';
+import { lockCatalog, upsertItems } from './bulkQueries.js';
 import {
   isItemCorrectable,
   lockItem,
   unlistItem,
 } from './correctionQueries.js';
 import { completeEntry } from './entries.js';
-import { computeMatchKey } from './keys.js';
 import { resolveLinks } from './links.js';
 import { findMatchingIds } from './matching.js';
 import { findItem } from './queries.js';
@@ -44,11 +41,6 @@ function buildCorrectedEntry(storedEntry, { title, artistName, year }) {
   return completeEntry({ ...storedEntry, title, artistName, year, artistId });
 }
 
-/** Returns the idempotency key that a CSV import of the entry's creator gives a row with its names and year. */
-function computeImportKey(entry) {
-  return `import:${entry.createdBy}:${computeMatchKey(entry)}:${entry.year ?? ''}:`;
-}
-
 async function assertNoOtherMatch(db, entry) {
   // The item must not be its own candidate. `upsertItems` lists it again.
   await unlistItem(db, entry.id);
@@ -66,11 +58,11 @@ async function assertNoOtherMatch(db, entry) {
 export async function correctManualItem(db, user, itemId, input) {
   const storedEntry = await lockCorrectableItem(db, user, itemId);
   const entry = buildCorrectedEntry(storedEntry, input);
-  const previousKey = computeImportKey(storedEntry);
-  if (computeImportKey(entry) !== previousKey) {
+  if (computeRowItemKey(entry) !== computeRowItemKey(storedEntry)) {
     await assertNoOtherMatch(db, entry);
     // A file with the previous names must still resolve to this item.
-    await insertIdempotencyKeys(db, [{ key: previousKey, itemId }]);
+    await insertItemAlias(db, storedEntry);
+    await deleteItemAlias(db, entry);
   }
   await upsertItems(db, await resolveLinks(db, [entry]));
   await recordEmbeddedChange(db, {

@@ -1,5 +1,6 @@
 import { orderBy } from 'lodash-es';
 import { createNotFoundProblem, Problem } from '../http/problems.js';
+import { deleteItemAlias } from '../imports/itemAliases.js';
 import { findFriendsItemRating } from '../ratings/queries.js';
 import { recordCreation } from '../sync/writes.js';
 import { lockCatalog } from './bulkQueries.js';
@@ -33,6 +34,8 @@ export async function createManualItem(db, user, input) {
   const rowId = match.item.id;
   if (match.storedItem === null) {
     await recordCreation(db, { entity: 'items', rowId, userId: user.id });
+    // The names can be those that another item had before its correction.
+    await deleteItemAlias(db, match.item);
   }
   return findItem(db, rowId);
 }

@@ -1,4 +1,5 @@
 import sql, { raw } from 'sql-template-tag';
+import { computeKey } from '../catalog/keys.js';
 import { buildPageQuery } from '../http/pagination.js';
 
 const importColumns = sql`id, file_name, format, counts, created_at`;
@@ -29,9 +30,15 @@ export function findImportPage(db, userId, cursor) {
   );
 }
 
+/** `itemIds` excludes the items that the user has corrected, which have a sync record. */
 export function findImport(db, importId, userId) {
   return db.getRow(sql`
-    SELECT undo_result, item_ids, venue_ids
+    SELECT undo_result, venue_ids,
+           ARRAY(
+             SELECT item_id
+             FROM unnest(item_ids) AS imported (item_id)
+             WHERE NOT EXISTS (SELECT FROM sync_records WHERE row_id = item_id)
+           ) AS item_ids
     FROM imports
     WHERE id = ${importId}
       AND user_id = ${userId}
@@ -75,5 +82,12 @@ export function markImportUndone(db, importId, undoResult) {
         item_ids = '{}',
         venue_ids = '{}'
     WHERE id = ${importId}
+  `);
+}
+
+export function deleteIdempotencyKey(db, key) {
+  return db.execute(sql`
+    DELETE FROM catalog_idempotency_keys
+    WHERE key = ${computeKey(key)}
   `);
 }

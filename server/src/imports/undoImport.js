@@ -13,11 +13,19 @@ import {
 } from './queries.js';
 
 /**
- * The tombstones keep the timestamps of their rows, so an edit that
- * an offline phone made before the undo still wins and recreates its row.
+ * Each tombstone is 1 ms later than its row. An edit that an offline phone made before
+ * the undo still recreates the row, but a write that keeps the row's timestamp does not.
  */
 async function deleteRecords(db, userId, records) {
-  await upsertImportedRecords(db, { userId, records, isDeleted: true });
+  const tombstones = records.map(record => ({
+    ...record,
+    updatedAt: new Date(record.updatedAt.getTime() + 1),
+  }));
+  await upsertImportedRecords(db, {
+    userId,
+    records: tombstones,
+    isDeleted: true,
+  });
   for (const [entity, group] of Object.entries(groupBy(records, 'entity'))) {
     await deleteRows(
       db,

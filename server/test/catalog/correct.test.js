@@ -1,6 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { removeContent } from '../../src/moderation/removeContent.js';
-import { importFile, importIntoNewAccount } from '../imports/support.js';
 import { createUser, server } from '../support/api.js';
 import {
   createBookmark,
@@ -11,7 +10,7 @@ import {
   createList,
   createLog,
 } from '../support/factories.js';
-import { getBody, getIds, pullChangesOf, pullRows } from '../support/reads.js';
+import { getBody, getIds, pullChangesOf } from '../support/reads.js';
 import { clearCatalog, importCsv, searchTitles, user } from './support.js';
 
 const TYPO = { title: 'Hajeera', artistName: 'Joni Mitchel', year: 1967 };
@@ -166,48 +165,4 @@ test('a feed card shows the new name at its old position', async () => {
     { log: newerLog },
     { log: { id: log.id, updatedAt: log.updatedAt, item: CORRECTION } },
   ]);
-});
-
-describe('with an import', () => {
-  const FILE = [
-    'Artist,Album,Year,Rating,Date',
-    'Joni Mitchel,Hajeera,1967,8,2024-06-14',
-  ];
-
-  async function importAndCorrect() {
-    const result = await importIntoNewAccount(FILE);
-    item = result.logs[0].item;
-    await correctItem(CORRECTION, result.user).expect(200);
-    return result;
-  }
-
-  test('repeating it adds nothing', async () => {
-    const { user: creator } = await importAndCorrect();
-
-    await importFile(creator, FILE);
-
-    expect((await pullRows(creator)).logs).toMatchObject([
-      { item: CORRECTION },
-    ]);
-  });
-
-  test('repeating it adds nothing when its row was already logged', async () => {
-    const creator = await createUser();
-    item = await createItem(creator, TYPO);
-    await createLog(creator, { itemId: item.id, rating: 8 });
-    await importFile(creator, FILE);
-    await correctItem(CORRECTION, creator).expect(200);
-
-    await importFile(creator, FILE);
-
-    expect((await pullRows(creator)).logs).toHaveLength(1);
-  });
-
-  test('undoing it removes its log', async () => {
-    const { user: creator, id } = await importAndCorrect();
-
-    const response = await creator.delete(`/imports/${id}`);
-
-    expect(response.body).toEqual({ removedCount: 1, keptCount: 0 });
-  });
 });

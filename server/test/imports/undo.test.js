@@ -54,6 +54,18 @@ test('accepts an edit that an offline phone made before the undo', async () => {
   expect(response.body.review).toBe('Edited offline');
 });
 
+test('answers row_deleted to an update with the timestamp of the imported log', async () => {
+  const { user, id, logs } = await importIntoNewAccount(buildAlbumFile(1));
+  await user.delete(`/imports/${id}`);
+
+  const response = await user.put(`/logs/${logs[0].id}`, {
+    onRepeat: false,
+    updatedAt: logs[0].updatedAt,
+  });
+
+  expect(response.body.code).toBe('row_deleted');
+});
+
 test('recreates a dated log as imported', async () => {
   const { user, id, logs } = await importIntoNewAccount(buildAlbumFile(1));
   await user.delete(`/imports/${id}`);

@@ -1,8 +1,8 @@
 import { compact } from 'lodash-es';
-import { computeMatchKey } from '../../catalog/keys.js';
 import { MAX_YEAR, MIN_YEAR } from '../../catalog/schemas.js';
 import { MAX_NAME_LENGTH, visibilitySchema } from '../../http/schemas.js';
 import { collapseWhitespace, truncateText } from '../../lib/text.js';
+import { computeRowItemKey } from '../keys.js';
 import { createNotice } from '../notices.js';
 import { parseDate } from './dates.js';
 import { convertRating, parseRating } from './ratings.js';
@@ -107,13 +107,7 @@ export class RowReader {
       albumTitle: this.limitName(album),
       year: this.readYear(),
     };
-    // Albums and songs without an artist never merge, so each of their rows has its own key.
-    const canMerge = kind === 'artist' || item.artistName !== null;
-    item.key = [
-      computeMatchKey(item),
-      item.year,
-      canMerge ? '' : this.rowNumber,
-    ].join(':');
+    item.key = computeRowItemKey(item, this.rowNumber);
     return item;
   }
 

@@ -6,6 +6,7 @@ import {
   groupInBatches,
 } from '../../lib/batches.js';
 import { listItems } from '../history.js';
+import { buildImportIdempotencyKey } from '../keys.js';
 import { findExportedItems } from './queries.js';
 
 /** Copies only the fields that a user may give a manual item. */
@@ -13,14 +14,13 @@ function createEntry(
   { key, kind, title, artistName, albumTitle, year },
   userId,
 ) {
-  const idempotencyKey = `import:${userId}:${key}`;
   return {
     kind,
     title,
     artistName,
     albumTitle,
     year,
-    idempotencyKey,
+    idempotencyKey: buildImportIdempotencyKey(userId, key),
     createdBy: userId,
   };
 }
