@@ -1,22 +1,31 @@
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
+import { findOnRepeatLogs } from '../lib/logs';
 import { showErrorToast, showToast } from '../overlays/toast';
-import { setLogOnRepeat } from '../store/logs';
+import { selectItemLogs, setLogOnRepeat } from '../store/logs';
 
-/** Returns a function that clears `onRepeat` on the latest log of an item and offers Undo. */
+/** Returns a function that takes an item off repeat and offers Undo. */
 export function useClearOnRepeat() {
   const dispatch = useDispatch();
+  const store = useStore();
 
-  function offerUndo(log) {
-    showToast(`Took ${log.item.title} off repeat`, {
+  async function setOnRepeat(logs, onRepeat) {
+    for (const log of logs) {
+      await dispatch(setLogOnRepeat(log.id, onRepeat));
+    }
+  }
+
+  function offerUndo(item, logs) {
+    showToast(`Took ${item.title} off repeat`, {
       label: 'Undo',
-      onPress: () =>
-        dispatch(setLogOnRepeat(log.id, true)).catch(showErrorToast),
+      onPress: () => setOnRepeat(logs, true).catch(showErrorToast),
     });
   }
 
-  return log =>
-    dispatch(setLogOnRepeat(log.id, false)).then(
-      () => offerUndo(log),
+  return function clearOnRepeat(item) {
+    const logs = findOnRepeatLogs(selectItemLogs(store.getState(), item.id));
+    return setOnRepeat(logs, false).then(
+      () => offerUndo(item, logs),
       showErrorToast,
     );
+  };
 }

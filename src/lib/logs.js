@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 import { compareByCreation, compareDescending } from './ordering';
 
 /** Orders logs from the most recent listen to the oldest, with undated logs last. */
@@ -29,6 +31,19 @@ export function summarizeLogsByItem(logs) {
     }
   }
   return summaries;
+}
+
+/**
+ * Returns the logs that show one item as on repeat to its owner, to followers or to others,
+ * who each see the latest log that is visible to them. `itemLogs` must be ordered by compareLogs.
+ */
+export function findOnRepeatLogs(itemLogs) {
+  const latestLogs = [
+    itemLogs[0],
+    itemLogs.find(log => log.visibility !== 'private'),
+    itemLogs.find(log => log.visibility === 'public'),
+  ];
+  return uniq(compact(latestLogs)).filter(log => log.onRepeat);
 }
 
 /** Returns "logged an album". */

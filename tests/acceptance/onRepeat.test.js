@@ -81,17 +81,38 @@ test('clearing onRepeat loses to a later edit', async () => {
   expect(earlierDevice.select(selectOnRepeatItems)).toEqual([log.item]);
 });
 
-test('clearing onRepeat keeps the review of a failed edit', async () => {
-  const values = buildLogValues({ review: 'Unsent', onRepeat: true });
-  device.services.interceptOnce(`PUT /logs/${log.id}`, () =>
-    buildProblemResponse(500, 'internal_error'),
-  );
-  await device.dispatch(updateLog(log, values));
-  await device.syncOnce();
+describe('after a failed edit', () => {
+  const values = buildLogValues({
+    review: 'Unsent',
+    onRepeat: true,
+    visibility: 'public',
+  });
 
-  await clearOnRepeatAndSync();
+  beforeEach(async () => {
+    device = await createDevice(user.session, {
+      getCurrentTime: () => Date.parse(CREATED_AT),
+    });
+    device.services.interceptOnce(`PUT /logs/${log.id}`, () =>
+      buildProblemResponse(500, 'internal_error'),
+    );
+    await device.dispatch(updateLog(log, values));
+    await device.syncOnce();
+  });
 
-  expect(await getLogs(user)).toMatchObject([{ ...values, onRepeat: false }]);
+  test('clearing onRepeat sends its values too', async () => {
+    await clearOnRepeatAndSync();
+
+    expect(await getLogs(user)).toMatchObject([{ ...values, onRepeat: false }]);
+  });
+
+  test("clearing onRepeat keeps another phone's later edit", async () => {
+    const edit = { ...EDIT, visibility: 'private' };
+    await user.put(`/logs/${log.id}`, edit);
+
+    await clearOnRepeatAndSync();
+
+    expect(await getLogs(user)).toMatchObject([{ ...edit, onRepeat: false }]);
+  });
 });
 
 test('clearing onRepeat is dropped when another phone has deleted the log', async () => {

@@ -20,7 +20,7 @@ export function OnRepeatStatus({ itemId }) {
       <OnRepeatTag />
       <TextLink
         label="Take off repeat"
-        onPress={() => clearOnRepeat(latestLog)}
+        onPress={() => clearOnRepeat(latestLog.item)}
       />
     </View>
   );

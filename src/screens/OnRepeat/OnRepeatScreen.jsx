@@ -24,7 +24,7 @@ import { SECTION_GAP } from '../../theme/metrics';
 const MIN_WIDTH_FOR_RATING = 360;
 
 function OnRepeatRow({ summary }) {
-  const { item, latestLog } = summary;
+  const { item } = summary;
   const clearOnRepeat = useClearOnRepeat();
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_RATING;
   return (
@@ -42,7 +42,7 @@ function OnRepeatRow({ summary }) {
             icon={X}
             label={`Take ${item.title} off repeat`}
             color="textSecondary"
-            onPress={() => clearOnRepeat(latestLog)}
+            onPress={() => clearOnRepeat(item)}
           />
         </View>
       }

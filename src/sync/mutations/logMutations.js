@@ -2,11 +2,6 @@ import { defineRowMutations } from './defineRowMutations';
 
 const rowMutations = defineRowMutations('logs', '/logs');
 
-/** The server applies an update that has the `updatedAt` of its row, and keeps that timestamp. */
-function buildUpdateRequest(mutation, updatedAt) {
-  return rowMutations.update.buildRequest({ ...mutation, updatedAt });
-}
-
 /** Returns whether another phone edited `log` after `baseUpdatedAt` and before the mutation. */
 function hasIntermediateEdit(log, { baseUpdatedAt, updatedAt }) {
   const editTime = Date.parse(log.updatedAt);
@@ -15,21 +10,30 @@ function hasIntermediateEdit(log, { baseUpdatedAt, updatedAt }) {
   );
 }
 
+/** It omits the `values` that `mutation` took over from a failed edit, which are older than `log`. */
+function buildConflictRequest(mutation, log) {
+  if (!hasIntermediateEdit(log, mutation)) {
+    return null;
+  }
+  return rowMutations.update.buildRequest({
+    rowId: log.id,
+    values: { onRepeat: mutation.values.onRepeat },
+    updatedAt: log.updatedAt,
+  });
+}
+
 export const logMutations = {
   ...rowMutations,
   /**
-   * Sets `onRepeat` on the version `baseUpdatedAt` of a log. A new timestamp
-   * would make the server drop an earlier edit that another phone has queued.
+   * Sets `onRepeat` with the log's own timestamp, `baseUpdatedAt`. A new one would
+   * make the server drop an earlier edit that another phone has queued.
    */
   setOnRepeat: {
     entity: 'logs',
     operation: 'update',
     applyToRow: (log, { values }) => (log ? { ...log, ...values } : null),
-    buildRequest: mutation =>
-      buildUpdateRequest(mutation, mutation.baseUpdatedAt),
-    buildConflictRequest: (mutation, log) =>
-      hasIntermediateEdit(log, mutation)
-        ? buildUpdateRequest(mutation, log.updatedAt)
-        : null,
+    buildRequest: ({ rowId, values, baseUpdatedAt: updatedAt }) =>
+      rowMutations.update.buildRequest({ rowId, values, updatedAt }),
+    buildConflictRequest,
   },
 };
