@@ -3,7 +3,6 @@ import ReorderableList from 'react-native-reorderable-list';
 import { useContentPadding } from '../../components/layout/ContentInsetsContext';
 import { EditableEntryRow } from './EditableEntryRow';
 import { useDragProps } from './useDragProps';
-import { useScrollToAddedEntries } from './useScrollToAddedEntries';
 
 // By default the dragged row is translucent.
 const CELL_ANIMATIONS = { opacity: 1 };
@@ -19,7 +18,6 @@ export function EditableEntryList({ entries, header, empty, ...rowProps }) {
   const dragProps = useDragProps(({ from, to }) =>
     rowProps.onMove(entries[from], to + 1),
   );
-  const scrollProps = useScrollToAddedEntries(entries);
 
   return (
     <ReorderableList
@@ -43,7 +41,6 @@ export function EditableEntryList({ entries, header, empty, ...rowProps }) {
       shouldUpdateActiveItem
       contentContainerStyle={verticalPadding}
       {...dragProps}
-      {...scrollProps}
     />
   );
 }

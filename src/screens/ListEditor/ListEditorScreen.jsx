@@ -18,6 +18,7 @@ import { EntryMenuSheet } from './EntryMenuSheet';
 import { ListEditorActions } from './ListEditorActions';
 import { MoveEntrySheet } from './MoveEntrySheet';
 import { useEntryActions } from './useEntryActions';
+import { useOpenEntryPicker } from './useOpenEntryPicker';
 
 function EditorHeader({ list }) {
   return (
@@ -40,12 +41,13 @@ function EditorHeader({ list }) {
 }
 
 /** Params: `listId`. */
-export function ListEditorScreen({ navigation, route }) {
+export function ListEditorScreen({ route }) {
   const { listId } = route.params;
   const list = useSelector(state => selectList(state, listId));
   const entryActions = useEntryActions();
   const [menuEntryId, setMenuEntryId] = useState(null);
   const [movingEntry, setMovingEntry] = useState(null);
+  const openEntryPicker = useOpenEntryPicker(list, setMenuEntryId);
 
   if (!list) {
     return <MissingListScreen />;
@@ -57,7 +59,7 @@ export function ListEditorScreen({ navigation, route }) {
         <Button
           icon={Plus}
           label={`Add ${getKindNoun(list.kind)}s`}
-          onPress={() => navigation.push('EntryPicker', { listId })}
+          onPress={openEntryPicker}
         />
       }
     >

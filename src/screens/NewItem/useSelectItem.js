@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useAddEntry } from '../../hooks/useAddEntry';
-import { showToast } from '../../overlays/toast';
 import { existingSubjectChosen } from '../../sync/queueSlice';
 import { requestSync } from '../../sync/requestSync';
 
@@ -23,9 +22,7 @@ export function useSelectItem({ listId, refusedItem }) {
   }
 
   async function addToList(item) {
-    if (await addContent({ item })) {
-      showToast(`Added ${item.title}`);
-    }
+    await addContent({ item });
     navigation.popTo('ListEditor', { listId });
   }
 
