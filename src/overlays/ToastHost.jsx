@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { useSelector } from 'react-redux';
 import { FloatingBar } from '../components/layout/FloatingBar';
 import { useKeyboardHeight } from '../components/layout/useKeyboardHeight';
 import { useTabBarLayout } from '../components/layout/useTabBarLayout';
@@ -9,6 +10,7 @@ import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { TextLink } from '../components/ui/TextLink';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { selectSyncFailure } from '../sync/selectors';
 import { BAR_MARGIN, radii } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 
@@ -44,13 +46,30 @@ function ToastMessage({ toast, icon, color }) {
   );
 }
 
+function SuccessToast({ toast }) {
+  return <ToastMessage toast={toast} icon={CircleCheck} color="success" />;
+}
+
+function ErrorToast({ toast }) {
+  return <ToastMessage toast={toast} icon={CircleAlert} color="danger" />;
+}
+
+function SaveToast({ toast }) {
+  const failure = useSelector(state =>
+    selectSyncFailure(state, toast.props.rowId),
+  );
+  if (failure) {
+    return (
+      <ErrorToast toast={{ ...toast, text1: 'Saved only on this phone' }} />
+    );
+  }
+  return <SuccessToast toast={toast} />;
+}
+
 const TOAST_CONFIG = {
-  success: toast => (
-    <ToastMessage toast={toast} icon={CircleCheck} color="success" />
-  ),
-  error: toast => (
-    <ToastMessage toast={toast} icon={CircleAlert} color="danger" />
-  ),
+  success: toast => <SuccessToast toast={toast} />,
+  error: toast => <ErrorToast toast={toast} />,
+  save: toast => <SaveToast toast={toast} />,
 };
 
 export function ToastHost() {

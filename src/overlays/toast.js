@@ -14,6 +14,16 @@ export function showToast(message, action) {
   });
 }
 
+/** Confirms a queued save of `rowId`. It becomes an error message when the server refuses that save. */
+export function showSaveToast(message, rowId) {
+  Toast.show({
+    type: 'save',
+    text1: message,
+    props: { rowId },
+    visibilityTime: SHORT_DURATION_MS,
+  });
+}
+
 export function showErrorToast(error) {
   Toast.show({
     type: 'error',

@@ -1,5 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
+import { buildProblemResponse } from '../../../tests/support/createFakeApi';
 import {
   buildAccount,
   buildItem,
@@ -33,6 +34,17 @@ test('plays a haptic when the rating changes', async () => {
   await pressControl('radio', 'Rating 8 of 10');
 
   expect(haptics.playedEffects).toEqual(['selection']);
+});
+
+test('replaces "Log saved" when the server refuses the log', async () => {
+  await renderEditor({
+    handlers: { 'POST /logs': () => buildProblemResponse(422, 'future_date') },
+  });
+
+  await pressButton('Save log');
+
+  await screen.findByText('Saved only on this phone');
+  expect(screen.queryByText('Log saved')).toBeNull();
 });
 
 test('presets the date to today', async () => {

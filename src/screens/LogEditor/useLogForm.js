@@ -8,7 +8,7 @@ import { FUTURE_DATE_MESSAGE, getToday, isFutureDate } from '../../lib/dates';
 import { formatNumber } from '../../lib/format';
 import { trimToNull } from '../../lib/text';
 import { getStrictestVisibility } from '../../lib/visibility';
-import { showToast } from '../../overlays/toast';
+import { showSaveToast } from '../../overlays/toast';
 import { useAccount } from '../../session/SessionContext';
 import { createLog, selectItemSummary, updateLog } from '../../store/logs';
 
@@ -59,7 +59,7 @@ export function useLogForm({ item, log, onSaved }) {
           ? updateLog(log, values)
           : createLog({ id: newLog.id, item, values }),
       );
-      showToast('Log saved');
+      showSaveToast('Log saved', (log ?? newLog).id);
       onSaved();
     },
   });
