@@ -53,6 +53,7 @@ test('item detail states', async ({ page }) => {
   await searchAlbums(page, await createUser(), 'joni blue');
   await failRequests(page, '/catalog/*-*');
   await tapButton(page, /^Blue Joni Mitchell/);
+  await getControl(page, 'button', 'Retry').waitFor();
   await captureScreen(page, 'item-error');
   await suspendRequests(page, '/catalog/*-*');
   await tapControl(page, 'link', 'Joni Mitchell');

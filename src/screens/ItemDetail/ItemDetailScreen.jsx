@@ -10,6 +10,7 @@ import {
 } from '../../components/states/QueryFallback';
 import { getItemPalette } from '../../lib/coverDesign';
 import { ArtistShows } from './ArtistShows';
+import { DetailLoadError } from './DetailLoadError';
 import { FriendReviews } from './FriendReviews';
 import { ItemActions } from './ItemActions';
 import { ItemHero, ItemHeroSkeleton } from './ItemHero';
@@ -55,17 +56,17 @@ export function ItemDetailScreen({ navigation, route }) {
         <ItemHero item={item} />
         <ItemActions item={item} />
         <ItemSyncFailure item={item} />
+        {!detail && query.isError && (
+          <DetailLoadError onRetry={query.refetch} />
+        )}
         <ItemStats item={item} detail={detail} />
         <OnRepeatStatus itemId={item.id} />
         <OfflineNotice />
         {item.kind === 'artist' && <ArtistShows artist={item} />}
         {detail && <FriendReviews item={item} />}
         <OwnLogs itemId={item.id} />
-        {detail ? (
-          <RelatedItems detail={detail} />
-        ) : (
-          <SectionFallback query={query} />
-        )}
+        {detail && <RelatedItems detail={detail} />}
+        {!detail && !query.isError && <SectionFallback query={query} />}
       </ScreenScrollView>
     </Screen>
   );
