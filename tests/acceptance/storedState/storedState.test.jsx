@@ -15,7 +15,7 @@ import storedState from './version1.json';
 
 const EXPECTED_ROWS = {
   logs: [
-    { review: 'Queued', rating: 9, visibility: 'private' },
+    { review: 'Queued', rating: 9, onRepeat: true, visibility: 'private' },
     { review: 'Acknowledged' },
     { review: 'Cached' },
   ],

@@ -14,6 +14,7 @@ export const ABSENT = undefined;
  * @property {boolean} isClockMeasured False when the phone's clock changed after its last sync.
  * @property {(actual: unknown, value: unknown) => boolean} [isMatch] Defaults to equality.
  * @property {boolean} [isOptional] The value may be the final one, but it supersedes no write.
+ * @property {boolean} [keepsOtherPhoneWrites] It supersedes only the writes of its own phone.
  * @property {string[]} [requiredKeys] The write guarantees nothing once one of these was deleted.
  * @property {string} [copyId] The id of an entry or bookmark, which each phone can add
  *   separately. A write to one copy leaves that of another phone.
@@ -25,6 +26,9 @@ function isSupersededBy(write, laterWrite) {
   }
   if (write.phoneIndex === laterWrite.phoneIndex) {
     return true;
+  }
+  if (laterWrite.keepsOtherPhoneWrites) {
+    return false;
   }
   const isOtherCopy =
     write.value !== ABSENT &&

@@ -1,6 +1,7 @@
 import uniqueId from 'lodash/uniqueId';
 import { createManualItem, selectLocalItems } from '../../../src/store/items';
 import { createVenue } from '../../../src/store/venues';
+import { selectMutations } from '../../../src/sync/queueSlice';
 import { ABSENT } from './createOracle';
 import { getContentKey, getFieldKey, VISIBILITIES } from './modelKeys';
 
@@ -34,6 +35,8 @@ export function createSaveContext({ phones, oracle, userId }, step) {
     dispatch: phone.dispatchSave,
     select: phone.select,
     wasDeleted: oracle.wasDeleted,
+    isOtherPhoneSynced:
+      phones[1 - phoneIndex].select(selectMutations).length === 0,
     text: uniqueId('text '),
     visibility: pickValue(VISIBILITIES),
     pickRow: rows => rows[rowIndex % rows.length],

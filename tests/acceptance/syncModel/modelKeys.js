@@ -36,7 +36,11 @@ const PAIR_BUILDERS = {
   items: item => [[getContentKey({ item }), true]],
   venues: venue => [[getContentKey({ venue }), true]],
   bookmarks: ({ item }) => [[getBookmarkKey(item), true]],
-  logs: log => [[log.id, getLogValue(log)], getFieldPair(log, 'visibility')],
+  logs: log => [
+    [log.id, getLogValue(log)],
+    getFieldPair(log, 'onRepeat'),
+    getFieldPair(log, 'visibility'),
+  ],
   concerts: concert => [
     [concert.id, getConcertValue(concert)],
     getFieldPair(concert, 'visibility'),

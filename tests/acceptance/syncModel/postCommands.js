@@ -14,12 +14,25 @@ import {
   createLog,
   deleteLog,
   selectLogs,
+  setLogOnRepeat,
   updateLog,
 } from '../../../src/store/logs';
 import { buildConcertValues } from '../../support/concertFixtures';
 import { buildLogValues } from '../../support/fixtures';
 import { ABSENT } from './createOracle';
-import { getBookmarkKey, getConcertValue, getLogValue } from './modelKeys';
+import {
+  getBookmarkKey,
+  getConcertValue,
+  getFieldKey,
+  getLogValue,
+} from './modelKeys';
+
+function recordOnRepeat(context, { id, onRepeat }, options) {
+  context.recordWrite(getFieldKey(id, 'onRepeat'), onRepeat, {
+    ...options,
+    requiredKeys: [id],
+  });
+}
 
 /** Edits `log`, or creates one when it is undefined. */
 async function saveLog(context, log) {
@@ -27,17 +40,30 @@ async function saveLog(context, log) {
   const id = log?.id ?? generateUuid();
   const item = log?.item ?? (await context.findOrCreateItem('album'));
   const rating = valueIndex + 1;
-  const values = buildLogValues({ rating, review: text, visibility });
+  const onRepeat = context.pickValue([true, false]);
+  const values = buildLogValues({ rating, review: text, onRepeat, visibility });
   await context.dispatch(
     log ? updateLog(log, values) : createLog({ id, item, values }),
   );
   context.recordWrite(id, getLogValue({ ...values, item }));
+  recordOnRepeat(context, { id, onRepeat });
   context.recordVisibility({ id, visibility }, log);
   // A new log clears the bookmark of its item. So does an edit that recreates a log.
   context.recordWrite(getBookmarkKey(item), ABSENT, {
     isOptional: log !== undefined,
     requiredKeys: [id],
   });
+}
+
+async function toggleOnRepeat(context, log) {
+  const onRepeat = !log.onRepeat;
+  await context.dispatch(setLogOnRepeat(log.id, onRepeat));
+  // The log keeps its timestamp, so a write that the other phone syncs afterwards can win.
+  recordOnRepeat(
+    context,
+    { id: log.id, onRepeat },
+    { keepsOtherPhoneWrites: !context.isOtherPhoneSynced },
+  );
 }
 
 /** Edits `concert`, or creates one when it is undefined. */
@@ -84,6 +110,7 @@ export const postCommands = {
   createVenue: { runCommand: context => context.findOrCreateVenue() },
   createLog: { runCommand: saveLog },
   updateLog: { runCommand: saveLog, selectTargets: selectLogs },
+  toggleOnRepeat: { runCommand: toggleOnRepeat, selectTargets: selectLogs },
   deleteLog: defineDeletion(selectLogs, deleteLog),
   createConcert: { runCommand: saveConcert },
   updateConcert: { runCommand: saveConcert, selectTargets: selectConcerts },

@@ -17,6 +17,8 @@ const COMMANDS = { ...postCommands, ...listCommands };
 const COMMAND_GROUPS = [
   Object.keys(COMMANDS),
   ['createLog', 'updateLog', 'deleteLog', 'toggleBookmark'],
+  ['updateLog', 'toggleOnRepeat'],
+  ['createLog', 'updateLog', 'deleteLog', 'toggleOnRepeat'],
   ['updateList', 'addEntry', 'moveEntry'],
   ['addEntry', 'updateNote'],
   ['addEntry', 'updateNote', 'moveEntry', 'removeEntry', 'undoRemoval'],
