@@ -1,13 +1,11 @@
-import { createAction } from '@reduxjs/toolkit';
 import mapValues from 'lodash/mapValues';
+import { changesPulled } from './changesPulled';
 import { entities } from './entities';
 import { insertSorted } from './insertSorted';
 import { mutationAcknowledged } from './queueSlice';
 import { replaceEmbeddedItems } from './replaceEmbeddedItems';
 
 /** @typedef {{ entity: string, id: string, row: object | null }} Change A null `row` is a deletion. */
-
-export const changesPulled = createAction('confirmed/changesPulled');
 
 const initialConfirmedState = {
   /** The position in GET /sync that `tables` reflects; null before the first pull. */

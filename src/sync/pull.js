@@ -1,5 +1,6 @@
 import { buildRecoveryMutations } from './buildRecoveryMutations';
-import { changesPulled, selectSyncCursor } from './confirmedRows';
+import { changesPulled } from './changesPulled';
+import { selectSyncCursor } from './confirmedRows';
 import { clockOffsetMeasured, recoveryMutationsQueued } from './queueSlice';
 
 // A longer round trip includes a suspension of the app, which would distort the offset.

@@ -1,5 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import unionBy from 'lodash/unionBy';
+import { changesPulled } from './changesPulled';
 import {
   appendMutation,
   clearBlockingFailures,
@@ -8,6 +9,7 @@ import {
   recordFailure,
   replaceIds,
 } from './queueRules';
+import { replaceQueuedItems } from './replaceEmbeddedItems';
 
 export const queueSlice = createSlice({
   name: 'queue',
@@ -97,6 +99,10 @@ export const queueSlice = createSlice({
       state.clockOffsetMs = clockOffsetMs;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(changesPulled, (state, { payload: { changes } }) => {
+      state.mutations = replaceQueuedItems(original(state).mutations, changes);
+    }),
   selectors: {
     selectMutations: state => state.mutations,
     selectClockOffsetMs: state => state.clockOffsetMs,

@@ -1,3 +1,4 @@
+import cloneDeepWith from 'lodash/cloneDeepWith';
 import { shallowEqual } from 'react-redux';
 
 /** Returns `rows` itself when `mapRow` changes none of them, so that selectors keep their results. */
@@ -6,13 +7,29 @@ function mapChangedRows(rows, mapRow) {
   return shallowEqual(rows, mappedRows) ? rows : mappedRows;
 }
 
-/** Returns `tables` with the items of `changes` in the rows that embed them, which the server does not send again. */
-export function replaceEmbeddedItems(tables, changes) {
-  const itemsById = new Map(
+function indexChangedItems(changes) {
+  return new Map(
     changes
       .filter(({ entity, row }) => entity === 'items' && row)
       .map(({ id, row }) => [id, row]),
   );
+}
+
+/** Returns `mutations` with the items of `changes` in the rows that they show. */
+export function replaceQueuedItems(mutations, changes) {
+  const itemsById = indexChangedItems(changes);
+  if (itemsById.size === 0) {
+    return mutations;
+  }
+  return mutations.map(mutation => ({
+    ...mutation,
+    row: cloneDeepWith(mutation.row, part => itemsById.get(part?.id)),
+  }));
+}
+
+/** Returns `tables` with the items of `changes` in the rows that embed them, which the server does not send again. */
+export function replaceEmbeddedItems(tables, changes) {
+  const itemsById = indexChangedItems(changes);
   if (itemsById.size === 0) {
     return tables;
   }

@@ -1,6 +1,6 @@
 import { v4 as generateUuid } from 'uuid';
 import { selectLogs, updateLog } from '../../src/store/logs';
-import { changesPulled } from '../../src/sync/confirmedRows';
+import { changesPulled } from '../../src/sync/changesPulled';
 import { selectMutations } from '../../src/sync/queueSlice';
 import { buildConcert, buildVenue } from '../support/concertFixtures';
 import { createDevice } from '../support/createDevice';

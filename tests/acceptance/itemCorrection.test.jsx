@@ -4,7 +4,8 @@ import { selectBookmarks } from '../../src/store/bookmarks';
 import { selectConcerts } from '../../src/store/concerts';
 import { selectLists } from '../../src/store/lists';
 import { selectLogs } from '../../src/store/logs';
-import { createDevice } from '../support/createDevice';
+import { createDevice, saveLog } from '../support/createDevice';
+import { buildProblemResponse } from '../support/createFakeApi';
 import { postList } from '../support/listApi';
 import {
   fillField,
@@ -92,6 +93,21 @@ describe('in the editor', () => {
     await screen.findByText(/^Can't reach Earmark/);
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Demo');
   });
+});
+
+test('a refused log shows the corrected title', async () => {
+  await createLoggedItem({ kind: 'album', title: 'Dmeo' });
+  const device = await createDevice(user.session);
+  device.services.interceptOnce('POST /logs', () =>
+    buildProblemResponse(422, 'future_date'),
+  );
+  await saveLog(device, { item });
+
+  await user.put(`/catalog/${item.id}`, { title: 'Demo' });
+  await device.syncOnce();
+
+  const titles = device.select(selectLogs).map(log => log.item.title);
+  expect(titles).toEqual(['Demo', 'Demo']);
 });
 
 describe('with an artist in a log, a concert, two lists and a bookmark', () => {
