@@ -55,6 +55,7 @@ async function completeLogWrite(db, user, { isBookmarked, ...log }) {
 }
 
 export async function createLog(db, user, input) {
+  assertNotFuture('listenedOn', input.listenedOn, input.utcOffsetMinutes);
   const row = await createRow(db, logRepository, { user, input });
   return completeLogWrite(db, user, row);
 }
