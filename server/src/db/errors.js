@@ -6,7 +6,12 @@ const SOCKET_ERROR_CODE = /^E(CONN|HOST|NET|NOTFOUND|AI_AGAIN|PIPE|TIMEDOUT)/;
 const DRIVER_ERROR_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
+const DEADLOCK_SQLSTATE = '40P01';
 const FOREIGN_KEY_VIOLATION_SQLSTATE = '23503';
+
+export function isDeadlock(error) {
+  return error.code === DEADLOCK_SQLSTATE;
+}
 
 export function isForeignKeyViolation(error) {
   return error.code === FOREIGN_KEY_VIOLATION_SQLSTATE;

@@ -18,7 +18,7 @@ afterAll(() => rm(fixtureDirectory, { recursive: true }));
 
 export async function clearCatalog() {
   await server.db.execute(
-    sql`TRUNCATE catalog_items, catalog_words, discogs_releases CASCADE`,
+    sql`TRUNCATE catalog_items, catalog_words, discogs_releases, discogs_pending_counts CASCADE`,
   );
 }
 

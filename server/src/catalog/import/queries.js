@@ -104,7 +104,7 @@ export async function replaceUnusedAlbum(db, albumId, replacementId) {
 export async function* readUnlinkedItems(db) {
   await db.execute(sql`
     DECLARE unlinked_items CURSOR FOR
-    SELECT id, kind, artist_name, album_title, year, artist_id, album_id
+    SELECT id, kind, artist_name, album_title, year, artist_id, album_id, match_key
     FROM catalog_items
     WHERE (source = 'manual' AND artist_name IS NOT NULL AND artist_id IS NULL AND search_vector <> '')
        OR (album_title IS NOT NULL AND album_id IS NULL)
@@ -117,13 +117,16 @@ export async function* readUnlinkedItems(db) {
   }
 }
 
+/** Skips an item that was corrected or unlisted after it was read, which changes its match key. */
 export function updateLinks(db, items) {
   return db.execute(sql`
     UPDATE catalog_items
     SET artist_id = links."artistId",
         album_id = links."albumId"
-    FROM json_to_recordset(${JSON.stringify(items)}) AS links (id uuid, "artistId" uuid, "albumId" uuid)
+    FROM json_to_recordset(${JSON.stringify(items)})
+      AS links (id uuid, "artistId" uuid, "albumId" uuid, "matchKey" uuid)
     WHERE catalog_items.id = links.id
+      AND catalog_items.match_key = links."matchKey"
   `);
 }
 

@@ -10,6 +10,7 @@ import {
 import {
   awaitTransactions,
   PARTITION_COUNT,
+  runTransactionWithRetry,
   runWithImportLock,
 } from './transactions.js';
 
@@ -30,13 +31,15 @@ async function linkItems(db) {
  */
 export async function refreshCatalog(database) {
   await runWithImportLock(database, async () => {
-    await database.runTransaction(linkItems);
+    await runTransactionWithRetry(database, linkItems);
     await awaitTransactions(
       times(PARTITION_COUNT, partitionIndex =>
-        applyPendingCounts(database, partitionIndex, PARTITION_COUNT),
+        runTransactionWithRetry(database, db =>
+          applyPendingCounts(db, partitionIndex, PARTITION_COUNT),
+        ),
       ),
     );
-    await updateDisambiguations(database);
+    await runTransactionWithRetry(database, updateDisambiguations);
   });
   await vacuumCatalog(database);
 }
