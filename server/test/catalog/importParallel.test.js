@@ -1,13 +1,15 @@
 import { times } from 'lodash-es';
 import { beforeEach, expect, test } from 'vitest';
+import { importCatalogFile } from '../../src/catalog/import/importCatalogFile.js';
 import { server } from '../support/api.js';
-import { buildRelease } from './discogsXml.js';
+import { buildMaster, buildRelease } from './discogsXml.js';
 import {
   clearCatalog,
   importCsv,
   importFixture,
   importReleases,
   listItems,
+  writeFixture,
 } from './support.js';
 
 function buildSongRelease(id, title, fields) {
@@ -15,15 +17,18 @@ function buildSongRelease(id, title, fields) {
   return buildRelease({ id, masterId: id, tracks, ...fields });
 }
 
-/** Imports `releases` while the database refuses the song Coyote. */
-async function importWithFailure(releases) {
-  await server.pool.query(
-    "ALTER TABLE catalog_items ADD CONSTRAINT injected_failure CHECK (title <> 'Coyote')",
-  );
-  await expect(importReleases(...releases)).rejects.toThrow('injected_failure');
+/** Returns the error of an import whose connection ends during the COPY of the song Coyote. */
+async function importWithLostConnection(releases) {
+  await server.pool.query(`
+    ALTER TABLE catalog_items ADD CONSTRAINT injected_failure
+    CHECK (title <> 'Coyote' OR pg_terminate_backend(pg_backend_pid()))
+  `);
+  const error = await importReleases(...releases).catch(cause => cause);
   await server.pool.query(
     'ALTER TABLE catalog_items DROP CONSTRAINT injected_failure',
   );
+  expect(error).toBeInstanceOf(Error);
+  return error;
 }
 
 beforeEach(clearCatalog);
@@ -48,12 +53,20 @@ test('merges a manual song with only the first of two namesake songs', async () 
   ]);
 });
 
+test('says how to resume after a lost connection', async () => {
+  const error = await importWithLostConnection([buildSongRelease(1, 'Coyote')]);
+
+  expect(error.message).toMatch(
+    /releases\.xml: the database is unavailable \(.+\); repeat the command to resume$/,
+  );
+});
+
 test('counts each release once when an import resumes a partly saved batch', async () => {
   const releases = [
     buildSongRelease(1, 'River'),
     buildSongRelease(2, 'Coyote'),
   ];
-  await importWithFailure(releases);
+  await importWithLostConnection(releases);
 
   await importReleases(...releases);
 
@@ -78,4 +91,21 @@ test('counts each release once when two imports run concurrently', async () => {
   ]);
 
   expect(await listItems('artist')).toMatchObject([{ popularity: 8 }]);
+});
+
+test('ends a batch of few records when their XML is large', async () => {
+  const notes = `<notes>${'a'.repeat(6_000_000)}</notes>`;
+  const masters = times(3, index =>
+    buildMaster({ id: index + 1 }).replace('</master>', `${notes}</master>`),
+  );
+  const xml = `<masters>${masters.join('')}</masters>`;
+  const recordCounts = [];
+
+  await importCatalogFile(
+    server.pool,
+    await writeFixture('masters.xml', xml),
+    ({ recordCount }) => recordCounts.push(recordCount),
+  );
+
+  expect(recordCounts).toEqual([2, 3]);
 });

@@ -142,14 +142,17 @@ function parseMaster(element, { id, title, credit }) {
 
 /** Yields a record for each master or release of a Discogs dump that has an id and a title. */
 export async function* readDiscogsRecords(byteChunks) {
-  for await (const element of readXmlRecords(byteChunks, DUMP_LAYOUT)) {
+  for await (const { element, xmlLength } of readXmlRecords(
+    byteChunks,
+    DUMP_LAYOUT,
+  )) {
     const { id } = element.attributes;
     const title = sanitizeName(getChildText(element, 'title'));
     if (DISCOGS_ID.test(id) && title) {
       const credit = parseCredit(element) ?? EMPTY_CREDIT;
       const parseRecord =
         element.name === 'master' ? parseMaster : parseRelease;
-      yield parseRecord(element, { id, title, credit });
+      yield { ...parseRecord(element, { id, title, credit }), xmlLength };
     }
   }
 }

@@ -4,6 +4,7 @@ import { pipeline } from 'node:stream';
 import { constants, createGunzip } from 'node:zlib';
 import { noop, uniq } from 'lodash-es';
 import { createDatabase } from '../../db/database.js';
+import { isTransientDatabaseError } from '../../db/errors.js';
 import { readCsvEntries } from './csvReader.js';
 import { saveCsvEntries } from './csvWriter.js';
 import { readDiscogsRecords } from './discogsReader.js';
@@ -13,6 +14,8 @@ import { runWithImportLock } from './transactions.js';
 
 /** The number of records and tracks in one batch. */
 const BATCH_SIZE = 10_000;
+/** A parsed name is a slice that keeps the surrounding XML text in memory. */
+const MAX_BATCH_XML_LENGTH = 10_000_000;
 
 const FORMATS = [
   {
@@ -34,6 +37,14 @@ const MESSAGES_BY_ERROR_CODE = {
   Z_DATA_ERROR: 'the file is not valid gzip data',
   '42P01': 'the database has no catalog tables; run `npm run migrate`',
 };
+
+function describeError(error) {
+  const message = error.message || error.code;
+  if (isTransientDatabaseError(error)) {
+    return `the database is unavailable (${message}); repeat the command to resume`;
+  }
+  return MESSAGES_BY_ERROR_CODE[error.code] ?? message;
+}
 
 function selectFormat(filePath) {
   const format = FORMATS.find(({ fileNamePattern }) =>
@@ -58,14 +69,17 @@ function decompressStream(fileStream) {
 async function* groupIntoBatches(records) {
   let batch = [];
   let size = 0;
+  let xmlLength = 0;
   try {
     for await (const record of records) {
       batch.push(record);
       size += 1 + (record.tracks?.length ?? 0);
-      if (size >= BATCH_SIZE) {
+      xmlLength += record.xmlLength ?? 0;
+      if (size >= BATCH_SIZE || xmlLength >= MAX_BATCH_XML_LENGTH) {
         yield batch;
         batch = [];
         size = 0;
+        xmlLength = 0;
       }
     }
   } catch (error) {
@@ -150,10 +164,7 @@ export async function importCatalogFile(pool, filePath, onProgress = noop) {
     await importRecords(createDatabase(pool), filePath, summary, onProgress);
     return summary;
   } catch (cause) {
-    const message =
-      MESSAGES_BY_ERROR_CODE[cause.code] ?? (cause.message || cause.code);
-    throw Object.assign(new Error(`${filePath}: ${message}`, { cause }), {
-      summary,
-    });
+    const message = `${filePath}: ${describeError(cause)}`;
+    throw Object.assign(new Error(message, { cause }), { summary });
   }
 }

@@ -20,6 +20,7 @@ function createParser({ rootNames, elementNames }, onRecord) {
   const parser = new SaxesParser();
   const openElements = [];
   let skippedDepth = 0;
+  let recordStartPosition = 0;
 
   function appendText(text) {
     if (skippedDepth === 0 && openElements.length > 1) {
@@ -47,7 +48,8 @@ function createParser({ rootNames, elementNames }, onRecord) {
     }
     const element = openElements.pop();
     if (openElements.length === 1) {
-      onRecord(element);
+      onRecord({ element, xmlLength: parser.position - recordStartPosition });
+      recordStartPosition = parser.position;
     } else {
       openElements.at(-1)?.children.push(element);
     }
@@ -72,8 +74,8 @@ function createParser({ rootNames, elementNames }, onRecord) {
 }
 
 /**
- * Yields each child of the root as an XmlElement. Elements that are not in
- * `layout.elementNames` are skipped together with their descendants.
+ * Yields `{ element, xmlLength }` for each child of the root: its XmlElement and its length in
+ * the file. Elements that are not in `layout.elementNames` are skipped with their descendants.
  *
  * @param {{ rootNames: string[], elementNames: Set<string> }} layout
  */
