@@ -95,6 +95,21 @@ describe('in the editor', () => {
   });
 });
 
+test('Item Detail prefers a pulled correction to its cached response', async () => {
+  await createLoggedItem({ kind: 'album', title: 'Dmeo' });
+  await launchApp({ session: user.session });
+  await navigateTo('ItemDetail', { itemId: item.id });
+  await screen.findByRole('button', { name: 'More' });
+  await user.put(`/catalog/${item.id}`, { title: 'Demo' });
+
+  // A save starts a sync and refetches no query.
+  await pressButton(/Listen later/);
+
+  expect(
+    await screen.findByRole('heading', { name: 'Demo' }),
+  ).toBeOnTheScreen();
+});
+
 test('a refused log shows the corrected title', async () => {
   await createLoggedItem({ kind: 'album', title: 'Dmeo' });
   const device = await createDevice(user.session);
