@@ -1,4 +1,4 @@
 import { createAction } from '@reduxjs/toolkit';
 
-/** Its payload is `{ changes, cursor }`. */
+/** Its payload is `{ changes, cursor, isLastPage }`. */
 export const changesPulled = createAction('sync/changesPulled');

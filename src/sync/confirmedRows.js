@@ -10,6 +10,8 @@ import { replaceEmbeddedItems } from './replaceEmbeddedItems';
 const initialConfirmedState = {
   /** The position in GET /sync that `tables` reflects; null before the first pull. */
   cursor: null,
+  /** True until a pull reaches its last page. */
+  isIncomplete: true,
   lastAcknowledgedId: null,
   tables: mapValues(entities, () => []),
 };
@@ -40,10 +42,11 @@ function applyChangesToTables(tables, changes) {
 /** Holds the rows that the server confirmed. It avoids Immer, which would visit every row. */
 export function confirmedReducer(state = initialConfirmedState, action) {
   if (changesPulled.match(action)) {
-    const { changes, cursor } = action.payload;
+    const { changes, cursor, isLastPage } = action.payload;
     return {
       ...state,
       cursor,
+      isIncomplete: state.isIncomplete && !isLastPage,
       tables: applyChangesToTables(state.tables, changes),
     };
   }

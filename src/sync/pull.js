@@ -2,6 +2,7 @@ import { buildRecoveryMutations } from './buildRecoveryMutations';
 import { changesPulled } from './changesPulled';
 import { selectSyncCursor } from './confirmedRows';
 import { clockOffsetMeasured, recoveryMutationsQueued } from './queueSlice';
+import { selectHasPulled } from './selectors';
 
 // A longer round trip includes a suspension of the app, which would distort the offset.
 const MAX_CLOCK_SAMPLE_MS = 15_000;
@@ -15,7 +16,7 @@ function fetchPages(cursor, handlePage) {
     if (receivedAt - sentAt <= MAX_CLOCK_SAMPLE_MS) {
       dispatch(clockOffsetMeasured(Date.parse(page.serverTime) - receivedAt));
     }
-    if (page.nextCursor !== cursor) {
+    if (page.nextCursor !== cursor || !selectHasPulled(getState())) {
       handlePage(page);
     }
     return page.hasMore
@@ -28,8 +29,16 @@ function fetchPages(cursor, handlePage) {
 export function pullChanges() {
   return (dispatch, getState) =>
     dispatch(
-      fetchPages(selectSyncCursor(getState()), ({ items, nextCursor }) =>
-        dispatch(changesPulled({ changes: items, cursor: nextCursor })),
+      fetchPages(
+        selectSyncCursor(getState()),
+        ({ items, nextCursor, hasMore }) =>
+          dispatch(
+            changesPulled({
+              changes: items,
+              cursor: nextCursor,
+              isLastPage: !hasMore,
+            }),
+          ),
       ),
     );
 }
@@ -44,7 +53,7 @@ export function pullRestoredDatabase() {
     const { tables } = getState().confirmed;
     dispatch(recoveryMutationsQueued(buildRecoveryMutations(tables, changes)));
     await flushQueue();
-    dispatch(changesPulled({ changes, cursor }));
+    dispatch(changesPulled({ changes, cursor, isLastPage: true }));
     // The repeated writes can make the stored cursor valid again, although it skips changes.
     flushState();
   };

@@ -1,10 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import {
-  applyChanges,
-  selectConfirmedRows,
-  selectSyncCursor,
-} from './confirmedRows';
+import { applyChanges, selectConfirmedRows } from './confirmedRows';
 import { getMutationType, isDeletion } from './mutations/mutationTypes';
 import { mapFailures } from './queueRules';
 import { selectMutations } from './queueSlice';
@@ -94,7 +90,7 @@ export function selectSyncState(state, id) {
   return isQueued ? 'pending' : 'synced';
 }
 
-/** Until the first pull on this phone, an empty table does not mean that the user has no rows. */
+/** Until the first pull on this phone ends, the server can have rows that the tables lack. */
 export function selectHasPulled(state) {
-  return selectSyncCursor(state) !== null;
+  return !state.confirmed.isIncomplete;
 }

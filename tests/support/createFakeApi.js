@@ -28,7 +28,7 @@ export function createDeferredHandler() {
   };
 }
 
-function buildSyncPage(rowsByEntity) {
+export function buildSyncPage(rowsByEntity) {
   return zSyncPage.parse({
     items: Object.entries(rowsByEntity).flatMap(([entity, rows]) =>
       rows.map(row => ({ entity, id: row.id, row })),

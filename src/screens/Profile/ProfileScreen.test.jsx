@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   buildProblemResponse,
   buildResponse,
+  buildSyncPage,
   suspendRequest,
 } from '../../../tests/support/createFakeApi';
 import { buildAccount, buildLog } from '../../../tests/support/fixtures';
@@ -48,6 +49,23 @@ test("shows the server's log count when only the first sync fails", async () => 
 
   expect(
     await screen.findByRole('button', { name: 'Logs 7' }),
+  ).toBeOnTheScreen();
+});
+
+test("shows the server's log count until the last page of the first sync", async () => {
+  const log = buildLog();
+  const firstPage = { ...buildSyncPage({ logs: [log] }), hasMore: true };
+  await renderProfile({
+    handlers: {
+      'GET /sync': ({ params }) =>
+        params.cursor ? suspendRequest() : buildResponse(firstPage),
+      [PROFILE_ROUTE]: () => buildResponse(buildProfile({ logCount: 700 })),
+    },
+  });
+  await screen.findAllByText(log.item.title);
+
+  expect(
+    await screen.findByRole('button', { name: 'Logs 700' }),
   ).toBeOnTheScreen();
 });
 
