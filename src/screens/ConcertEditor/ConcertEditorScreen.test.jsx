@@ -4,7 +4,10 @@ import {
   buildConcert,
   buildVenue,
 } from '../../../tests/support/concertFixtures';
-import { buildResponse } from '../../../tests/support/createFakeApi';
+import {
+  buildProblemResponse,
+  buildResponse,
+} from '../../../tests/support/createFakeApi';
 import { buildItem } from '../../../tests/support/fixtures';
 import {
   fillField,
@@ -70,6 +73,23 @@ test('refuses a future date', async () => {
   expect(
     await screen.findByText("Date can't be in the future"),
   ).toBeOnTheScreen();
+});
+
+test('replaces "Show saved" when the server refuses the concert', async () => {
+  const concert = buildConcert();
+  await renderEditor({
+    params: { concert },
+    rows: { concerts: [concert] },
+    handlers: {
+      [`PUT /concerts/${concert.id}`]: () =>
+        buildProblemResponse(422, 'future_date'),
+    },
+  });
+  await fillField('Notes', 'Front row');
+
+  await pressButton('Save show');
+
+  expect(await screen.findByText('Saved only on this phone')).toBeOnTheScreen();
 });
 
 test('reaches a date in 1995 in four taps of the calendar', async () => {

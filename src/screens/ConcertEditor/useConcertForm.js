@@ -6,7 +6,7 @@ import { useForm } from '../../hooks/useForm';
 import { getHeadlinerName } from '../../lib/concerts';
 import { getToday } from '../../lib/dates';
 import { trimToNull } from '../../lib/text';
-import { showToast } from '../../overlays/toast';
+import { showSaveToast } from '../../overlays/toast';
 import { useAccount } from '../../session/SessionContext';
 import { createConcert, updateConcert } from '../../store/concerts';
 import { createVenue } from '../../store/venues';
@@ -86,7 +86,7 @@ export function useConcertForm({ concert, headliner, venue, onSaved }) {
           ? updateConcert(concert, values)
           : createConcert({ id, values }),
       );
-      showToast('Show saved');
+      showSaveToast('Show saved', id);
       await onSaved({ id, ...values });
     },
   });

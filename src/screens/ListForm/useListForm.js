@@ -5,7 +5,7 @@ import { v4 as generateUuid } from 'uuid';
 import { zListCreate } from '../../api/generated/schemas';
 import { useAddEntry } from '../../hooks/useAddEntry';
 import { useForm } from '../../hooks/useForm';
-import { showToast } from '../../overlays/toast';
+import { showSaveToast } from '../../overlays/toast';
 import { useAccount } from '../../session/SessionContext';
 import { createList, updateList } from '../../store/lists';
 
@@ -31,7 +31,7 @@ export function useListForm({ list, kind = 'album', content }) {
 
   async function saveDetails({ title, visibility }) {
     await dispatch(updateList(list, { title, visibility }));
-    showToast('List saved');
+    showSaveToast('List saved', list.id);
     navigation.goBack();
   }
 
