@@ -86,13 +86,15 @@ export function OnRepeatScreen() {
           />
         }
         footer={
-          <View style={styles.footer}>
-            <TopItemsSection
-              title="Most logged"
-              subtitle={`Last ${RECENT_DAY_COUNT} days`}
-              summaries={recentTopItems}
-            />
-          </View>
+          recentTopItems.length > 0 ? (
+            <View style={styles.footer}>
+              <TopItemsSection
+                title="Most logged"
+                subtitle={`Last ${RECENT_DAY_COUNT} days`}
+                summaries={recentTopItems}
+              />
+            </View>
+          ) : null
         }
       />
     </Screen>
