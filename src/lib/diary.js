@@ -1,5 +1,6 @@
 import { formatDate, getDateMonth } from './dates';
 import { formatCount } from './format';
+import { insertSorted } from './insertSorted';
 import { compareByCreation, compareDescending } from './ordering';
 
 /**
@@ -39,20 +40,13 @@ export function compareDiaryEntries(first, second) {
   );
 }
 
-/** Merges `logs` and `concerts`, each ordered from the most recent, in linear time. */
+/** Merges `logs` and `concerts`, each ordered from the most recent. */
 export function buildDiaryEntries(logs, concerts) {
-  const concertStack = concerts.map(createConcertEntry).reverse();
-  const entries = [];
-  for (const logEntry of createLogEntries(logs)) {
-    while (
-      concertStack.length > 0 &&
-      compareDiaryEntries(concertStack.at(-1), logEntry) < 0
-    ) {
-      entries.push(concertStack.pop());
-    }
-    entries.push(logEntry);
-  }
-  return entries.concat(concertStack.reverse());
+  return insertSorted(
+    createLogEntries(logs),
+    concerts.map(createConcertEntry),
+    compareDiaryEntries,
+  );
 }
 
 export function formatMonth(month) {

@@ -13,24 +13,33 @@ import {
 import { createMutationsSelector, createRowsSelector } from '../sync/selectors';
 import { selectItemLogs } from './logs';
 
+const selectBookmarkRows = createRowsSelector('bookmarks');
+
+const selectConfirmedLogsOfBookmarks = createSelector(
+  [selectBookmarkRows, state => selectConfirmedRows(state, 'logs')],
+  (bookmarks, logs) => {
+    const itemIds = new Set(bookmarks.map(bookmark => bookmark.itemId));
+    return logs.filter(log => itemIds.has(log.itemId));
+  },
+);
+
 /**
  * Returns the user's bookmarks, newest first. A log whose deletion is
  * queued still clears one, because the server receives the log first.
  */
 export const selectBookmarks = createSelector(
   [
-    createRowsSelector('bookmarks'),
-    state => selectConfirmedRows(state, 'logs'),
+    selectBookmarkRows,
+    selectConfirmedLogsOfBookmarks,
     createMutationsSelector('logs'),
   ],
   (bookmarks, confirmedLogs, logMutations) => {
     const queuedLogs = logMutations.flatMap(mutation => mutation.row ?? []);
-    const itemIds = new Set(bookmarks.map(bookmark => bookmark.itemId));
     // Until a log syncs, the bookmark that it cleared remains beside a newer one.
-    return omitLoggedBookmarks(
-      uniqBy(bookmarks, 'itemId'),
-      [...confirmedLogs, ...queuedLogs].filter(log => itemIds.has(log.itemId)),
-    );
+    return omitLoggedBookmarks(uniqBy(bookmarks, 'itemId'), [
+      ...confirmedLogs,
+      ...queuedLogs,
+    ]);
   },
 );
 

@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
+import { insertSorted } from '../lib/insertSorted';
 import { changesPulled } from './changesPulled';
 import { entities } from './entities';
-import { insertSorted } from './insertSorted';
 import { mutationAcknowledged } from './queueSlice';
 import { replaceEmbeddedItems } from './replaceEmbeddedItems';
 
@@ -17,7 +17,7 @@ const initialConfirmedState = {
 };
 
 /** Returns the sorted `rows` of `entity` after those of `changes` that belong to it. */
-export function applyChanges(rows, entity, changes) {
+function applyChanges(rows, entity, changes) {
   const changedRows = new Map(
     changes
       .filter(change => change.entity === entity)

@@ -1,6 +1,8 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { applyChanges, selectConfirmedRows } from './confirmedRows';
+import { insertSorted } from '../lib/insertSorted';
+import { selectConfirmedRows } from './confirmedRows';
+import { entities } from './entities';
 import { getMutationType, isDeletion } from './mutations/mutationTypes';
 import { mapFailures } from './queueRules';
 import { selectMutations } from './queueSlice';
@@ -15,16 +17,25 @@ function applyMutations(confirmedRows, entity, mutations) {
     return confirmedRows;
   }
   const rowIds = new Set(mutations.map(mutation => mutation.rowId));
-  const changedRows = new Map(
-    confirmedRows.filter(row => rowIds.has(row.id)).map(row => [row.id, row]),
-  );
+  const changedRows = new Map();
+  const unchangedRows = [];
+  for (const row of confirmedRows) {
+    if (rowIds.has(row.id)) {
+      changedRows.set(row.id, row);
+    } else {
+      unchangedRows.push(row);
+    }
+  }
   for (const mutation of mutations) {
     const { rowId } = mutation;
     const row = changedRows.get(rowId);
     changedRows.set(rowId, getMutationType(mutation).applyToRow(row, mutation));
   }
-  const changes = [...changedRows].map(([id, row]) => ({ entity, id, row }));
-  return applyChanges(confirmedRows, entity, changes);
+  return insertSorted(
+    unchangedRows,
+    [...changedRows.values()].filter(Boolean),
+    entities[entity].compareRows,
+  );
 }
 
 /** Returns a selector of the queued mutations that apply to the rows of `entity`. */
