@@ -1,6 +1,6 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { EmptyHistory } from '../../components/history/EmptyHistory';
 import { ItemSummaryRow } from '../../components/history/ItemSummaryRow';
@@ -19,14 +19,13 @@ import { RECENT_DAY_COUNT } from '../../lib/itemRanking';
 import { selectRecentTopItems } from '../../store/history';
 import { selectItemSummaries, selectOnRepeatItems } from '../../store/logs';
 import { SECTION_GAP } from '../../theme/metrics';
+import { useIsWindowNarrow } from '../../theme/useIsWindowNarrow';
 
-/** In a narrower window, the rating and both buttons leave too little room for the title. */
-const MIN_WIDTH_FOR_RATING = 360;
-
+/** In a narrow window, it omits the rating to give the title more width. */
 function OnRepeatRow({ summary }) {
   const { item } = summary;
   const clearOnRepeat = useClearOnRepeat();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_RATING;
+  const isNarrow = useIsWindowNarrow();
   return (
     <ItemSummaryRow
       summary={summary}
