@@ -28,7 +28,7 @@ export const listSummaryTable = {
 };
 
 /** Returns `lists`, each with its entries up to `maxPosition` in `field`. */
-export async function embedEntries(
+async function embedEntries(
   db,
   lists,
   viewerId,
